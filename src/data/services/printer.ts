@@ -1,4 +1,4 @@
 export interface Printer {
-  /** Lays an HTML document out on US Letter pages. */
+  /** Lays one of the report's HTML documents out on US Letter pages, inside the report's margins. */
   renderPdf(html: string): Promise<Uint8Array>;
 }
