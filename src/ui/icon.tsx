@@ -1,0 +1,24 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { useColors } from './theme';
+
+/** Import each from its own path, as in `lucide-react-native/icons/plus`, so that the rest stay out of the bundle. */
+export type Glyph = LucideIcon;
+
+interface IconProps {
+  glyph: Glyph;
+  color?: string;
+  size?: number;
+}
+
+/** Decoration only: the word beside it, or its button's label, carries the meaning. */
+export function Icon({ glyph: Drawing, color, size = 22 }: IconProps): ReactNode {
+  const colors = useColors();
+  return (
+    <View aria-hidden>
+      <Drawing color={color ?? colors.secondaryText} size={size} />
+    </View>
+  );
+}

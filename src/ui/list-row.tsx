@@ -1,0 +1,55 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { Children, Fragment, isValidElement, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Icon, type Glyph } from './icon';
+import { Card, Column, Divider } from './layout';
+import { Text } from './text';
+import { SPACE, useColors } from './theme';
+import { Touchable } from './touchable';
+
+interface ListRowProps {
+  title: string;
+  detail?: string;
+  icon?: Glyph;
+  /** Before the chevron: an amount or a badge. */
+  trailing?: ReactNode;
+  destructive?: boolean;
+  onPress(): void;
+}
+
+/** A row that leads somewhere. */
+export function ListRow({ title, detail, icon, trailing, destructive, onPress }: ListRowProps): ReactNode {
+  const colors = useColors();
+  return (
+    <Touchable onPress={onPress} style={styles.row}>
+      {icon && <Icon glyph={icon} color={destructive ? colors.error : colors.primary} />}
+      <Column gap="none" fill>
+        <Text color={destructive ? colors.error : undefined}>{title}</Text>
+        {detail !== undefined && <Text variant="secondary">{detail}</Text>}
+      </Column>
+      {trailing}
+      <Icon glyph={ChevronRight} size={20} />
+    </Touchable>
+  );
+}
+
+/** A card of rows with a hairline between each. */
+export function RowGroup({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <Card flush>
+      {Children.toArray(children)
+        .filter(isValidElement)
+        .map((row, index) => (
+          <Fragment key={row.key}>
+            {index > 0 && <Divider />}
+            {row}
+          </Fragment>
+        ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md, paddingHorizontal: SPACE.md, paddingVertical: 12 },
+});

@@ -1,0 +1,98 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { hasCents } from '../core/money';
+import type { WorksheetLine } from '../core/worksheet';
+import { Column, Divider, Row } from './layout';
+import { Money } from './money';
+import { Heading, Text } from './text';
+import { RADIUS, SPACE, useColors, type Colors } from './theme';
+import { Touchable } from './touchable';
+
+type Inks = Omit<Colors['hero'], 'fill'>;
+
+const SIGNS: Partial<Record<WorksheetLine['role'], string>> = { add: '+', subtract: '−' };
+
+interface WorksheetProps {
+  lines: readonly WorksheetLine[];
+  /** Inside a `FigureCard`. */
+  onHero?: boolean;
+}
+
+/** Label, sign, amount, a rule, the total. Tapping a line explains it. */
+export function Worksheet({ lines, onHero }: WorksheetProps): ReactNode {
+  const colors = useColors();
+  const inks = onHero ? colors.hero : { ink: colors.text, softInk: colors.secondaryText, rule: colors.outline };
+  const showCents = lines.some((line) => hasCents(line.amountCents ?? 0));
+  return (
+    <View>
+      {lines.map((line) => (
+        <Line key={line.key} line={line} inks={inks} showCents={showCents} />
+      ))}
+    </View>
+  );
+}
+
+function Line({ line, inks, showCents }: { line: WorksheetLine; inks: Inks; showCents: boolean }): ReactNode {
+  const [explained, setExplained] = useState(false);
+  const total = line.role === 'total';
+  const color = line.role === 'note' ? inks.softInk : inks.ink;
+  const sign = SIGNS[line.role];
+  return (
+    <>
+      {total && <Divider color={inks.rule} />}
+      <Touchable aria-expanded={explained} onPress={() => setExplained(!explained)} style={styles.line}>
+        <Text strong={total} color={color} style={styles.label}>
+          {line.label}
+        </Text>
+        <Row style={styles.amount}>
+          {sign !== undefined && line.amountCents !== null && <Text color={inks.softInk}>{sign}</Text>}
+          <Money cents={line.amountCents} showCents={showCents} strong={total} color={color} />
+        </Row>
+      </Touchable>
+      {explained && (
+        <Text variant="secondary" color={inks.softInk} style={[styles.explanation, { borderColor: inks.rule }]}>
+          {line.source === undefined ? line.explanation : `${line.explanation} (${line.source})`}
+        </Text>
+      )}
+    </>
+  );
+}
+
+interface FigureCardProps {
+  label: string;
+  cents: number | null;
+  /** Its arithmetic: a `Worksheet` with `onHero`, or text in the `hero` inks. */
+  children?: ReactNode;
+}
+
+/** A screen's one large figure. */
+export function FigureCard({ label, cents, children }: FigureCardProps): ReactNode {
+  const { hero } = useColors();
+  return (
+    <Column gap="sm" role="group" aria-label={label} style={[styles.card, { backgroundColor: hero.fill }]}>
+      <Column gap="none" align="flex-start">
+        <Heading variant="body" color={hero.softInk}>
+          {label}
+        </Heading>
+        <Money variant="figure" cents={cents} color={hero.ink} maxFontSizeMultiplier={1.2} />
+      </Column>
+      {children}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    columnGap: SPACE.md,
+    paddingVertical: SPACE.xs,
+  },
+  label: { flexGrow: 1, flexBasis: '40%' },
+  amount: { marginLeft: 'auto' },
+  explanation: { marginBottom: SPACE.sm, paddingLeft: SPACE.sm, borderLeftWidth: 2 },
+  card: { paddingHorizontal: 20, paddingTop: 20, paddingBottom: 12, borderRadius: RADIUS.card },
+});
