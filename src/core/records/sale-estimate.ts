@@ -2,15 +2,28 @@ import * as z from 'zod';
 
 import { MAX_COST_LABEL_LENGTH, MAX_COST_LINES } from './closing-cost';
 import { calendarDate, cents, id, instant, text, versionShape } from './fields';
-import { saleCircumstancesSchema } from './sale-circumstances';
+import { basisPoints, saleCircumstancesSchema } from './sale-circumstances';
+
+export const sellingExpenseKindSchema = z.enum([
+  'commission',
+  'transfer_tax',
+  'staging',
+  'legal',
+  'title',
+  'buyer_costs',
+  'other',
+  'mortgage_payoff',
+  'owner_bills',
+  'fix_up',
+]);
 
 export const sellingExpenseSchema = z.strictObject({
   id,
-  kind: z.enum(['commission', 'transfer_tax', 'staging', 'legal', 'other']),
+  kind: sellingExpenseKindSchema,
   label: text(MAX_COST_LABEL_LENGTH).nullable(),
   amountCents: cents,
-  /** Set when the line was typed as a percentage of the sale price: 550 is 5.5%. */
-  rateBasisPoints: z.int().min(0).max(10_000).nullable(),
+  /** Set when the line was typed as a percentage of the sale price. */
+  rateBasisPoints: basisPoints.nullable(),
 });
 
 /** Only the inputs are stored. The result is worked out afresh from today's records. */
@@ -27,4 +40,5 @@ export const saleEstimateSchema = z.strictObject({
 });
 
 export type SellingExpense = z.infer<typeof sellingExpenseSchema>;
+export type SellingExpenseKind = SellingExpense['kind'];
 export type SaleEstimate = z.infer<typeof saleEstimateSchema>;

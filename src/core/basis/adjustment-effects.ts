@@ -1,0 +1,71 @@
+import { firstDayOf, yearOf, type CalendarDate, type PartialDate } from '../dates';
+import type { Adjustment } from '../records/adjustment';
+import type { Expense } from '../records/expense';
+import type { Property } from '../records/property';
+import type { PropertyRecords } from '../records/property-records';
+import { ADJUSTMENT_KINDS } from './adjustment-kinds';
+import { whyLeftOut, type BasisEffect } from './expense-effect';
+import { precedes, stepUpOf, stepUpReason, survivingCents } from './step-up';
+
+const FIRST_DAY_OF_SELLER_POINTS_RULE = '1991-01-01';
+
+export type BasisRecords = Pick<PropertyRecords, 'property' | 'expenses' | 'adjustments'>;
+
+export interface AdjustmentEffect extends BasisEffect {
+  adjustment: Adjustment;
+  expense: Expense | null;
+  /** A credit goes by the date of its work, even when the money came the next spring. */
+  effectiveDate: PartialDate;
+  /** The signed amount on the worksheet, where a step-up has lines of its own. */
+  beforeStepUpCents: number;
+}
+
+export function adjustmentEffects(records: BasisRecords, saleDate?: CalendarDate): AdjustmentEffect[] {
+  const stepUp = stepUpOf(records.property, saleDate);
+  const tiedIds = new Set(records.adjustments.map((adjustment) => adjustment.expenseId));
+  const tied = new Map<string | null, Expense>(
+    records.expenses.filter((expense) => tiedIds.has(expense.id)).map((expense) => [expense.id, expense]),
+  );
+
+  return records.adjustments.map((adjustment) => {
+    const { sign, tie } = ADJUSTMENT_KINDS[adjustment.kind];
+    const expense = tied.get(adjustment.expenseId) ?? null;
+    const followsExpense = tie === 'credit' && adjustment.expenseId !== null;
+    const effectiveDate = followsExpense && expense ? expense.date : adjustment.date;
+    const leftOut = followsExpense
+      ? whyCreditIsLeftOut(expense, saleDate)
+      : whyAdjustmentIsLeftOut(adjustment, records.property, saleDate);
+    const beforeStepUpCents = leftOut === null ? sign * adjustment.amountCents : 0;
+    const direction = sign > 0 ? 'It adds to the basis.' : 'It lowers the basis.';
+    return {
+      adjustment,
+      expense,
+      effectiveDate,
+      beforeStepUpCents,
+      countedCents: survivingCents(beforeStepUpCents, effectiveDate, stepUp),
+      reason: leftOut ?? (precedes(effectiveDate, stepUp) ? stepUpReason(stepUp) : direction),
+    };
+  });
+}
+
+// Lines 5e and 5f of Pub. 523's Worksheet 2 subtract only credits on work that is itself in the basis.
+function whyCreditIsLeftOut(expense: Expense | null, saleDate?: CalendarDate): string | null {
+  if (expense === null) return 'The expense that it was for has been deleted.';
+  return whyLeftOut(expense, saleDate) === null ? null : 'The work that it was for is not in the basis.';
+}
+
+function whyAdjustmentIsLeftOut(
+  { kind, date }: Adjustment,
+  property: Property,
+  saleDate?: CalendarDate,
+): string | null {
+  const { sign, hint } = ADJUSTMENT_KINDS[kind];
+  if (sign === 0) return hint;
+  if (kind === 'seller_paid_points' && property.purchaseDate < FIRST_DAY_OF_SELLER_POINTS_RULE) {
+    return 'Seller-paid points do not lower the basis of a home bought before 1991.';
+  }
+  if (saleDate === undefined) return null;
+  // The last year's depreciation, or a payout still expected, is often dated after the closing.
+  const isLater = sign < 0 ? yearOf(date) > yearOf(saleDate) : firstDayOf(date) > saleDate;
+  return isLater ? 'It is dated after the sale.' : null;
+}
