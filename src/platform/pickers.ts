@@ -56,12 +56,7 @@ async function photosFrom(source: string, pick: () => Promise<PickerOutcome>): P
     const outcome = await pick();
     if (outcome === 'denied') return denied;
     if (outcome !== null && 'code' in outcome) return unavailable;
-    // Only a picture from the library has a name that means anything. The camera's is a random id.
-    return success(
-      (outcome?.assets ?? []).map(({ uri, fileName }) =>
-        pickedFile(uri, fileName && !uri.endsWith(fileName) ? fileName : 'Photo'),
-      ),
-    );
+    return success((outcome?.assets ?? []).map(({ uri, fileName }) => pickedFile(uri, fileName ?? '')));
   } catch (error) {
     // Before Android 10 the camera asks for storage as well, and throws if that is refused.
     return (error as { code?: string }).code === 'ERR_USER_REJECTED_PERMISSIONS' ? denied : unavailable;
