@@ -1,0 +1,69 @@
+import type { Category } from '../records/expense';
+import type { Subject } from './catalog/subject';
+import { readTitle, type Phrase } from './read-title';
+import { ruleOnTitle, type Finding } from './rule-on-title';
+import { RULINGS, type Guidance, type Ruling } from './rulings';
+
+export interface Suggestion extends Guidance {
+  category: Category;
+  ruling: Ruling;
+  /** The places in the home that such work fills, for telling when it replaces earlier work. */
+  fills: readonly string[];
+  /** Money that often comes back for such work, and has to be taken off the basis. */
+  offset: 'energy_credit' | 'insurance_payout' | null;
+}
+
+/** What a title's words say of the work. Unsure when in doubt, and null when they say nothing about a home. */
+export function suggestForTitle(title: string): Suggestion | null {
+  const phrases = readTitle(title);
+  const finding = ruleOnTitle(phrases);
+  if (finding === null) return null;
+  const category = categoryOf(finding, phrases);
+  return {
+    ...guidanceFor(finding, category),
+    category,
+    ruling: finding.ruling,
+    fills: finding.subject?.fills ?? [],
+    offset: offsetFor(finding),
+  };
+}
+
+const CLEAR_FROM_A_PAYEE: readonly Ruling[] = ['running_cost', 'movable', 'upkeep', 'store'];
+
+/** A payee's name tells the trade, but not whether the job was an improvement or a repair. */
+export function suggestForMerchant(payee: string): Suggestion | null {
+  const suggestion = suggestForTitle(payee);
+  if (suggestion === null || CLEAR_FROM_A_PAYEE.includes(suggestion.ruling)) return suggestion;
+  return { ...suggestion, ...RULINGS.unclear, ruling: 'unclear', offset: null };
+}
+
+function guidanceFor({ ruling, subject }: Finding, category: Category): Guidance {
+  const counted = ruling === 'improvement' || ruling === 'fee';
+  if (!counted || subject?.listed === undefined || subject.category !== category) return RULINGS[ruling];
+  const [name, source] = subject.listed;
+  return { classification: 'improvement', guidance: `The IRS lists ${name} as adding to a home’s basis.`, source };
+}
+
+function offsetFor({ ruling, subject }: Finding): Suggestion['offset'] {
+  if (ruling === 'casualty') return 'insurance_payout';
+  return ruling === 'improvement' && subject?.energy ? 'energy_credit' : null;
+}
+
+function categoryOf({ ruling, subject }: Finding, phrases: readonly Phrase[]): Category {
+  const named = phrases.flatMap((phrase) => phrase.subjects);
+  const own = subject?.category ?? 'other';
+  const addsRoom = phrases.some(
+    ({ cues, head }) =>
+      (cues.has('addition') && (head === null || head.nature === 'room')) ||
+      (cues.has('new') && head?.nature === 'room' && own === 'other'),
+  );
+  if (addsRoom && RULINGS[ruling].classification === 'improvement') return 'additions';
+  if (own === 'kitchen' && named.some(({ category }) => category === 'bath')) return 'bath';
+  if (subject?.nature === 'movable' || subject?.nature === 'running_cost') return own;
+
+  // A part takes after what it is a part of: a pool filter is no furnace filter.
+  const isPiece = subject?.nature === 'part' || subject?.nature === 'upkeep';
+  const isOwner = ({ nature }: Subject): boolean => nature === 'whole' || nature === 'surface';
+  const owner = isPiece ? named.find(isOwner) : undefined;
+  return [owner, subject, ...named].find((each) => each && each.category !== 'other')?.category ?? 'other';
+}
