@@ -6,33 +6,38 @@ const UNCOMPILED_PACKAGES = [
   '@shopify/flash-list',
   'lucide-react-native',
   'color',
+  '@exodus/bytes',
 ];
+
+const everyProject = {
+  roots: ['<rootDir>/src', '<rootDir>/test'],
+  transformIgnorePatterns: [
+    `/node_modules/(?!${UNCOMPILED_PACKAGES.join('|')})`,
+    '/node_modules/(react-native-reanimated/plugin|@react-native/babel-preset)/',
+  ],
+};
 
 function phoneProject(platform) {
   const { transform } = require(`jest-expo/${platform}/jest-preset`);
   return {
+    ...everyProject,
     displayName: platform,
     preset: `jest-expo/${platform}`,
-    roots: ['<rootDir>/src', '<rootDir>/test'],
     testMatch: ['<rootDir>/test/{screens,platform}/**/*.test.{ts,tsx}'],
     transform: { '\\.mjs$': transform['\\.[jt]sx?$'] },
-    transformIgnorePatterns: [
-      `/node_modules/(?!${UNCOMPILED_PACKAGES.join('|')})`,
-      '/node_modules/(react-native-reanimated/plugin|@react-native/babel-preset)/',
-    ],
   };
 }
-
-const nodeProject = { testEnvironment: 'node', roots: ['<rootDir>/src', '<rootDir>/test'] };
 
 module.exports = {
   testTimeout: 60_000,
   projects: [
-    { ...nodeProject, displayName: 'core', testMatch: ['<rootDir>/test/core/**/*.test.ts'] },
+    { ...everyProject, displayName: 'core', testMatch: ['<rootDir>/test/core/**/*.test.ts'] },
     {
-      ...nodeProject,
+      ...everyProject,
       displayName: 'integration',
       testMatch: ['<rootDir>/test/{data,server,fuzz,dev}/**/*.test.ts'],
+      globalSetup: '<rootDir>/test/support/jest/start-shared-stack.ts',
+      globalTeardown: '<rootDir>/test/support/jest/stop-shared-stack.ts',
     },
     phoneProject('ios'),
     phoneProject('android'),
