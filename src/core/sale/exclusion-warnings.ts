@@ -1,0 +1,51 @@
+import { daysBetween } from '../dates';
+import { formatMoney } from '../money';
+import type { Property } from '../records/property';
+import { exclusionFor, type Exclusion, type SaleTiming } from './exclusion';
+import { filingStatusAt, membersOf, widowedSince } from './household';
+import type { Remark } from './sale-result';
+import { TWO_YEARS_IN_DAYS } from './test-period';
+
+// The regulations and Pub. 523 open the five years a day apart, and a closing can slip.
+const CLOSE_CALL_DAYS = 5;
+
+export function exclusionWarnings(property: Property, sale: SaleTiming, exclusion: Exclusion): Remark[] {
+  const warnings: Remark[] = [];
+  if (filingStatusAt(property, sale.saleDate) !== property.filingStatus) {
+    warnings.push({
+      key: 'filing-status',
+      title: 'Worked out as Single',
+      text: 'You can file as married only for the year in which your spouse died, and as a qualifying surviving spouse for two years more.',
+    });
+  }
+  if (exclusion.barredBy !== null) return warnings;
+
+  if (sale.circumstances.movingReason === 'other_hardship') {
+    const circumstances = { ...sale.circumstances, movingReason: 'unforeseen' as const };
+    const { limitCents } = exclusionFor(property, { ...sale, circumstances });
+    if (limitCents > exclusion.limitCents) {
+      warnings.push({
+        key: 'may-qualify',
+        title: 'You may qualify for a partial exclusion',
+        text: `It is left out here, because the facts decide. If your reason qualifies, your limit is ${formatMoney(limitCents)}. Ask a tax professional.`,
+      });
+    }
+  }
+  if (isCloseCall(property, sale, exclusion)) {
+    warnings.push({
+      key: 'close-call',
+      title: 'A few days decide this',
+      text: 'Your dates are within days of a two-year line. Check them with a tax professional before you set the closing date.',
+    });
+  }
+  return warnings;
+}
+
+function isCloseCall(property: Property, { saleDate }: SaleTiming, exclusion: Exclusion): boolean {
+  const { household, ownedDays, owner, spouse } = exclusion;
+  const events = [widowedSince(property, saleDate), ...membersOf(household).map((person) => person.priorSaleDate)];
+  const sinceEvents = events.flatMap((date) => (date === null ? [] : daysBetween(date, saleDate)));
+  return [ownedDays, owner.usedDays, (spouse ?? owner).usedDays, ...sinceEvents].some(
+    (days) => Math.abs(days - TWO_YEARS_IN_DAYS) <= CLOSE_CALL_DAYS,
+  );
+}

@@ -1,0 +1,81 @@
+import { yearOf, type CalendarDate } from '../dates';
+import type { FilingStatus } from '../records/filing-status';
+import type { Property } from '../records/property';
+import type { Absence, Residence, SaleCircumstances } from '../records/sale-circumstances';
+import { earlierOf, span, without, type Period } from './periods';
+
+export interface Person {
+  /** When it was really their main home. */
+  lived: Period[];
+  away: (Period & Pick<Absence, 'reason'>)[];
+  priorSaleDate: CalendarDate | null;
+}
+
+/** Who owned the home and who lived there, up to the sale. */
+export interface Household {
+  /** With a spouse's or ex-spouse's earlier ownership, which counts as the owner's. */
+  ownedSinceDate: CalendarDate;
+  owner: Person;
+  spouse: Person | null;
+}
+
+/** The day the spouse died, if the owner is an unmarried widow or widower at the sale. */
+export function widowedSince(property: Property, saleDate: CalendarDate): CalendarDate | null {
+  const death = property.history.spouseDeath;
+  return death && !death.remarried && death.date <= saleDate ? death.date : null;
+}
+
+/** A joint return is open only in the year of a death, and the surviving spouse's status for two more (§2(a)). */
+export function filingStatusAt(property: Property, saleDate: CalendarDate): FilingStatus {
+  const deathDate = widowedSince(property, saleDate);
+  const { filingStatus } = property;
+  if (deathDate === null || filingStatus === 'head_of_household') return filingStatus;
+  const yearsOpen = filingStatus === 'qualifying_surviving_spouse' ? 2 : 0;
+  return yearOf(saleDate) - yearOf(deathDate) > yearsOpen ? 'single' : filingStatus;
+}
+
+export function spouseMatters(property: Property, saleDate: CalendarDate): boolean {
+  return property.filingStatus === 'married_joint' || widowedSince(property, saleDate) !== null;
+}
+
+export function householdAt(property: Property, circumstances: SaleCircumstances, saleDate: CalendarDate): Household {
+  const { purchaseDate, primaryResidence, history } = property;
+  const hasSpouse = spouseMatters(property, saleDate);
+  const spouseResidence = hasSpouse ? circumstances.spouseResidence : null;
+  const spouseSinceDate = earlierOf(spouseResidence?.ownedSinceDate ?? purchaseDate, purchaseDate);
+  const exSpouseSinceDate = history.acquisition.kind === 'divorce' ? history.acquisition.earlierOwnerSinceDate : null;
+
+  const owner = timeline(circumstances.residence, purchaseDate, saleDate);
+  const spouse = timeline(
+    spouseResidence ?? circumstances.residence,
+    spouseSinceDate,
+    widowedSince(property, saleDate) ?? saleDate,
+  );
+  const spouseLivedThere = primaryResidence && (spouseResidence?.livedThere ?? true);
+  return {
+    ownedSinceDate: earlierOf(spouseSinceDate, exSpouseSinceDate ?? purchaseDate),
+    owner: { away: owner.away, lived: primaryResidence ? owner.lived : [], priorSaleDate: circumstances.priorSaleDate },
+    spouse: hasSpouse
+      ? {
+          away: spouse.away,
+          lived: spouseLivedThere ? spouse.lived : [],
+          priorSaleDate: circumstances.spousePriorSaleDate,
+        }
+      : null,
+  };
+}
+
+export function membersOf({ owner, spouse }: Household): Person[] {
+  return spouse ? [owner, spouse] : [owner];
+}
+
+export function awayFor(people: readonly Person[], ...reasons: Absence['reason'][]): Period[] {
+  return people.flatMap((person) => person.away.filter((absence) => reasons.includes(absence.reason)));
+}
+
+function timeline(residence: Residence, sinceDate: CalendarDate, endDate: CalendarDate): Omit<Person, 'priorSaleDate'> {
+  const away = residence.absences.flatMap(({ reason, fromDate, toDate }) =>
+    span(fromDate, earlierOf(toDate ?? endDate, endDate)).map((period) => ({ ...period, reason })),
+  );
+  return { away, lived: without(span(residence.movedInDate ?? sinceDate, endDate), away) };
+}

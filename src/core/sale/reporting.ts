@@ -1,0 +1,74 @@
+import { shareOf } from '../basis/share';
+import { formatMoney } from '../money';
+import type { Property } from '../records/property';
+import { typedDateOf } from '../typed-date';
+import { EXCLUSION_PER_PERSON_CENTS } from './exclusion';
+import type { Holding } from './holding-period';
+import { filingStatusAt } from './household';
+import type { Form8949, Gain, Reporting, Sale } from './sale-result';
+
+export function reportingOf(property: Property, sale: Sale, gain: Gain, holding: Holding): Reporting {
+  return { key: 'reporting', ...dutyToReport(property, sale, gain), form8949: form8949(property, sale, gain, holding) };
+}
+
+// Pub. 523, Reporting Gain or Loss on Your Home Sale; Instructions for Form 1099-S, Exceptions.
+function dutyToReport(property: Property, sale: Sale, gain: Gain): Pick<Reporting, 'required' | 'title' | 'text'> {
+  const { received1099S } = sale.circumstances;
+  const title = 'This sale has to be reported';
+  if (gain.separateUnit) {
+    return { required: 'yes', title, text: 'The separate unit goes on Form 4797, and your own part on Form 8949.' };
+  }
+  if (gain.taxableCents > 0) {
+    return { required: 'yes', title, text: 'Some gain is taxable, so it goes on Form 8949 and Schedule D.' };
+  }
+  if (received1099S) {
+    return { required: 'yes', title, text: 'With a Form 1099-S it goes on Form 8949, even though no tax is due.' };
+  }
+  const people = filingStatusAt(property, sale.saleDate).startsWith('married') ? 2 : 1;
+  const formCanBeWaived =
+    sale.salePriceCents <= people * EXCLUSION_PER_PERSON_CENTS &&
+    gain.exclusionLimitCents >= EXCLUSION_PER_PERSON_CENTS;
+  if (received1099S === null && !formCanBeWaived) {
+    return {
+      required: 'likely',
+      title: 'Expect to report this sale',
+      text: 'For a sale like this the closing agent normally issues a Form 1099-S. It then goes on Form 8949, even though no tax is due.',
+    };
+  }
+  return {
+    required: 'no',
+    title: 'No need to report this sale',
+    text: 'No gain is taxable. It goes on your return only if the closing agent sends you a Form 1099-S.',
+  };
+}
+
+function form8949(property: Property, sale: Sale, gain: Gain, holding: Holding): Form8949 {
+  const { separateUnit, received1099S } = sale.circumstances;
+  const ownPart = (cents: number): number =>
+    shareOf(cents - (separateUnit ? shareOf(cents, separateUnit.share) : 0), property.history.share);
+  const realizedCents = ownPart(gain.amountRealizedCents);
+  // Form 1099-S shows the gross price, so selling expenses are an adjustment. Without one, the proceeds are net.
+  const proceedsCents = received1099S === false ? realizedCents : ownPart(sale.salePriceCents);
+  const expensesCents = proceedsCents - realizedCents;
+  const lossCents = Math.max(0, -gain.homeGainCents);
+  const code = `${expensesCents > 0 ? 'E' : ''}${gain.excludedCents > 0 ? 'H' : ''}${lossCents > 0 ? 'L' : ''}`;
+  const adjustmentCents = lossCents - expensesCents - gain.excludedCents;
+  const gainCents = gain.homeGainCents + lossCents - gain.excludedCents;
+  const adjustment = adjustmentCents < 0 ? `(${formatMoney(-adjustmentCents)})` : formatMoney(adjustmentCents);
+  return {
+    code,
+    adjustmentCents,
+    gainCents,
+    entries: [
+      { label: 'Part and box', value: holding.longTerm ? 'Part II, box F' : 'Part I, box C' },
+      { label: '(a) Description', value: property.address ?? property.nickname },
+      { label: '(b) Date acquired', value: holding.sinceDate === null ? 'INHERITED' : typedDateOf(holding.sinceDate) },
+      { label: '(c) Date sold', value: typedDateOf(sale.saleDate) },
+      { label: '(d) Proceeds', value: formatMoney(proceedsCents) },
+      { label: '(e) Cost or other basis', value: formatMoney(realizedCents - gain.homeGainCents) },
+      { label: '(f) Code', value: code || 'Leave blank' },
+      { label: '(g) Adjustment', value: code ? adjustment : 'Leave blank' },
+      { label: '(h) Gain or loss', value: formatMoney(gainCents) },
+    ],
+  };
+}
