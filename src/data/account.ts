@@ -4,8 +4,10 @@ import type { DocumentRow, UploadState } from '../core/records/document';
 import type { PropertyRecords } from '../core/records/property-records';
 import type { Property } from '../core/records/property';
 import type { Settings } from '../core/records/settings';
-import type { Edit, TableRow } from '../core/records/tables';
+import type { Edit, Table, TableRow } from '../core/records/tables';
 import type { Result } from '../core/result';
+import type { SyncedRow } from './records/synced-row';
+import type { FileAddress } from './services/data-services';
 
 export type Watchable<State> = Pick<StoreApi<State>, 'getState' | 'getInitialState' | 'subscribe'>;
 
@@ -16,6 +18,8 @@ export type AttentionItem =
   | { kind: 'conflict'; id: string; current: TableRow; other: TableRow }
   | { kind: 'work_under_deleted_property'; id: string; property: Property; changeCount: number };
 
+export type SettleChoice = 'current' | 'other' | 'retry' | 'discard';
+
 /** Confirmed rows with pending changes on top. What an edit does not touch keeps its identity. */
 export interface AccountRecords {
   /** False on a new device until the server has said which properties exist. */
@@ -23,6 +27,8 @@ export interface AccountRecords {
   settings: Settings | null;
   /** Properties that are not deleted, by id. */
   properties: ReadonlyMap<string, PropertyRecords>;
+  /** Properties that only a newer version of the app can read. */
+  unreadablePropertyCount: number;
   recentlyDeleted: readonly DeletedItem[];
   needsAttention: readonly AttentionItem[];
 }
@@ -32,7 +38,11 @@ export interface SyncStatus {
   /** Why the last try failed, in the server's words. */
   problem: string | null;
   pendingChangeCount: number;
-  /** By document id. A document that is not listed is uploaded. */
+  /** Files that this device has yet to upload, failed ones included. */
+  unsentFileCount: number;
+  /** The device's storage was found damaged at launch. Its records are fetched again, but unsent work may be gone. */
+  storageWasDamaged: boolean;
+  /** By document id. A document that is not listed is uploaded. One that another device has yet to upload is pending. */
   uploads: ReadonlyMap<string, Exclude<UploadState, 'uploaded'>>;
 }
 
@@ -46,7 +56,7 @@ export interface AccountFiles {
   /** From the device, or else fetched and kept for offline use. */
   read(file: KeptFile): Promise<Result<Uint8Array>>;
   /** As `read`, but an address that an image or PDF view can load. Release it when the view goes. */
-  locate(file: KeptFile): Promise<Result<{ uri: string; release(): void }>>;
+  locate(file: KeptFile): Promise<Result<FileAddress>>;
   retryUpload(documentId: string): Promise<void>;
 }
 
@@ -72,9 +82,13 @@ export interface Account {
   drafts: Drafts;
   /** One durable write, all or nothing. Sync follows by itself. */
   save(edits: readonly Edit[]): Promise<Result>;
+  /** As `save`, for rows from an archive. They keep their stamps, and one no later than the device's own is skipped. */
+  adopt(rows: readonly TableRow[]): Promise<Result>;
+  /** The version that this device holds of a row, even a deleted or erased one. */
+  versionOf(table: Table, id: string): SyncedRow | null;
   deleteForever(item: DeletedItem): Promise<Result>;
-  /** Keeps the current or the other version of a conflict, or retries or discards a refused change. */
-  settle(item: AttentionItem, choice: 'current' | 'other' | 'retry' | 'discard'): Promise<Result>;
+  /** Keeps the current or the other version of a conflict, retries or discards a refused change, or dismisses a notice. */
+  settle(item: AttentionItem, choice: SettleChoice): Promise<Result>;
   /** Sends and fetches rows now, whatever the back-off. */
   sync(): Promise<Result>;
   unsentWork(): UnsentWork;

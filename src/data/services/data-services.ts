@@ -1,3 +1,6 @@
+/** Thrown by a device that knows why it cannot keep records. The message is fit to show. */
+export class UnusableDeviceError extends Error {}
+
 export interface JournalEntry {
   /** Counts from 1. */
   position: number;

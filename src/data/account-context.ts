@@ -1,0 +1,11 @@
+import type { Send } from './api/http';
+import type { RecordStore } from './records/record-store';
+import type { DataServices } from './services/data-services';
+
+/** What binds sync and files to one account: its own store, and requests that carry its own token. */
+export interface AccountContext {
+  services: DataServices;
+  userId: string;
+  store: RecordStore;
+  send: Send;
+}

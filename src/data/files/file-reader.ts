@@ -1,0 +1,68 @@
+import { failure, success, type Result } from '../../core/result';
+import type { AccountFiles, KeptFile } from '../account';
+import type { AccountContext } from '../account-context';
+import { getFile } from '../api/calls';
+import type { FileAddress, FileFolder } from '../services/data-services';
+import { createSerialQueue } from '../store/serial-queue';
+import { attemptStorage } from '../store/storage-failure';
+import { describeFile } from './describe-file';
+import type { KeptFiles } from './kept-files';
+
+const DAMAGED = failure('damaged', 'The file did not arrive whole. Check your connection and try again.');
+const DELETED = failure('document_deleted', 'This document has been deleted.');
+
+/** The bytes are of use even when the device has no room to keep them. */
+type Download = Result<{ bytes: Uint8Array; kept: Result }>;
+
+/** Gives a document's file from the device, and fetches it first if need be. */
+export function createFileReader(
+  { services, send }: AccountContext,
+  folder: FileFolder,
+  keptFiles: KeptFiles,
+): Pick<AccountFiles, 'read' | 'locate'> {
+  const underWay = new Map<string, Promise<Download>>();
+  // Browsers open six connections to a server, and a grid of thumbnails must leave some for sync.
+  let lanes = [createSerialQueue(), createSerialQueue(), createSerialQueue()] as const;
+
+  async function fetchAndKeep(file: KeptFile): Promise<Download> {
+    const reply = await send(getFile(file));
+    if (!reply.ok) return reply;
+    const bytes = reply.value;
+    const described = await describeFile(services, bytes);
+    if (!described.ok || bytes.length !== file.sizeBytes || described.value.sha256 !== file.sha256) return DAMAGED;
+    return success({ bytes, kept: await keptFiles.put(file.id, bytes) });
+  }
+
+  function download(file: KeptFile): Promise<Download> {
+    const shared = underWay.get(file.id);
+    if (shared) return shared;
+    const [inTurn, ...others] = lanes;
+    lanes = [...others, inTurn];
+    const started = inTurn(() => fetchAndKeep(file)).finally(() => underWay.delete(file.id));
+    underWay.set(file.id, started);
+    return started;
+  }
+
+  async function read(file: KeptFile): Promise<Result<Uint8Array>> {
+    const local = await attemptStorage(() => folder.read(file.id));
+    if (local.ok && local.value?.length === file.sizeBytes) return success(local.value);
+    const downloaded = await download(file);
+    return downloaded.ok ? success(downloaded.value.bytes) : downloaded;
+  }
+
+  async function locateOnDevice(file: KeptFile): Promise<Result<FileAddress>> {
+    const address = await attemptStorage(() => folder.locate(file.id, file.mime));
+    if (!address.ok) return address;
+    return address.value ? success(address.value) : DELETED;
+  }
+
+  async function locate(file: KeptFile): Promise<Result<FileAddress>> {
+    const local = await locateOnDevice(file);
+    if (local.ok) return local;
+    const downloaded = await download(file);
+    if (!downloaded.ok) return downloaded;
+    return downloaded.value.kept.ok ? locateOnDevice(file) : downloaded.value.kept;
+  }
+
+  return { read, locate };
+}

@@ -1,0 +1,54 @@
+import isEqual from 'fast-deep-equal';
+import * as z from 'zod';
+
+import type { Version } from '../../core/records/fields';
+
+/** What every format of every row has. Sync reads no more, so it can carry rows that this app cannot show. */
+export interface SyncedRow {
+  id: string;
+  changeId: string;
+  replaces: string | null;
+  updatedAt: string;
+  deleted: boolean;
+  erased?: boolean;
+}
+
+/** The property is null for the settings. The table may be one that only a newer app knows. */
+export interface Place {
+  table: string;
+  propertyId: string | null;
+}
+
+export interface PlacedRow extends Place {
+  row: SyncedRow;
+}
+
+const envelopeSchema = z.object({
+  id: z.string(),
+  changeId: z.string(),
+  replaces: z.string().nullable(),
+  updatedAt: z.string(),
+  deleted: z.boolean(),
+});
+
+/** Passes the row through whole, with whatever else it holds. */
+export const syncedRowSchema = z.custom<SyncedRow>((row) => envelopeSchema.safeParse(row).success);
+
+export function rowKey(table: string, id: string): string {
+  return `${table}/${id}`;
+}
+
+/** No later version can undo "Delete forever", or the deletion of a document. */
+export function isFinal({ table, row }: PlacedRow): boolean {
+  return row.erased === true || (table === 'documents' && row.deleted);
+}
+
+export function isLater(row: SyncedRow, other: SyncedRow): boolean {
+  return row.updatedAt === other.updatedAt ? row.changeId > other.changeId : row.updatedAt > other.updatedAt;
+}
+
+const NO_STAMP: Partial<Version> = { changeId: '', replaces: null, updatedAt: '' };
+
+export function saysTheSame(row: object, other: object): boolean {
+  return isEqual({ ...row, ...NO_STAMP }, { ...other, ...NO_STAMP });
+}

@@ -1,0 +1,35 @@
+import * as z from 'zod';
+
+import { failure, success, type Result } from '../../core/result';
+import { parseJson } from '../json';
+import type { Write } from './transaction';
+
+const STORE_FORMAT = 1;
+
+/** One transaction. A snapshot holds the whole store, and replaces everything before it. */
+export interface Entry {
+  snapshot: boolean;
+  writes: Write[];
+}
+
+const newerEntrySchema = z.object({ format: z.int().gt(STORE_FORMAT) });
+
+const entrySchema = z.object({
+  format: z.literal(STORE_FORMAT),
+  snapshot: z.boolean(),
+  writes: z.array(z.tuple([z.string(), z.string(), z.unknown()])),
+});
+
+export function formatEntry(entry: Entry): string {
+  return JSON.stringify({ format: STORE_FORMAT, ...entry });
+}
+
+export function parseEntry(text: string, schemas: Record<string, z.ZodType>): Result<Entry, 'newer' | 'damaged'> {
+  const json = parseJson(text);
+  const entry = entrySchema.safeParse(json).data;
+  const isValid = ([name, , value]: Write): boolean => value === null || !!schemas[name]?.safeParse(value).success;
+  if (entry?.writes.every(isValid)) return success(entry);
+  return newerEntrySchema.safeParse(json).success
+    ? failure('newer', 'A newer version of the app saved the records on this device. Update the app to open them.')
+    : failure('damaged', 'Part of the storage on this device was damaged.');
+}

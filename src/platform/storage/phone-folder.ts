@@ -1,0 +1,30 @@
+import { File, type Directory } from 'expo-file-system';
+
+import type { FileFolder } from '../../data/services/data-services';
+
+export function createPhoneFolder(directory: Directory): FileFolder {
+  function existing(id: string): File | null {
+    const file = new File(directory, id);
+    return file.exists ? file : null;
+  }
+
+  return {
+    async write(id, bytes) {
+      const partial = `${id}.part`;
+      try {
+        const file = new File(directory, partial);
+        file.create({ overwrite: true });
+        file.write(bytes);
+        file.moveSync(new File(directory, id), { overwrite: true });
+      } finally {
+        existing(partial)?.delete();
+      }
+    },
+    read: async (id) => existing(id)?.bytes() ?? null,
+    async locate(id) {
+      const file = existing(id);
+      return file && { uri: file.uri, release: () => {} };
+    },
+    remove: async (id) => existing(id)?.delete(),
+  };
+}
