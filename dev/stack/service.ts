@@ -11,7 +11,7 @@ const KEPT_LOG_LENGTH = 1_000_000;
 interface ServiceOptions {
   name: string;
   command: string[];
-  env: NodeJS.ProcessEnv;
+  env: Partial<NodeJS.ProcessEnv>;
   /** Answers 200 once the service is ready. */
   readyUrl: string;
   onOutput?(text: string): void;
@@ -35,7 +35,11 @@ function answers(url: string): Promise<boolean> {
 
 /** Starts a program that serves HTTP, and waits until it is ready. It does not outlive this process. */
 export async function startService({ name, command, env, readyUrl, onOutput }: ServiceOptions): Promise<Service> {
-  const child = spawn(command[0]!, command.slice(1), { cwd: ROOT, env, stdio: ['ignore', 'pipe', 'pipe'] });
+  const child = spawn(command[0]!, command.slice(1), {
+    cwd: ROOT,
+    env: env as NodeJS.ProcessEnv,
+    stdio: ['ignore', 'pipe', 'pipe'],
+  });
   const kill = (): boolean => child.kill('SIGKILL');
   process.once('exit', kill);
 
