@@ -6,7 +6,7 @@ import { withCleanText } from './clean-row';
 import { enqueue } from './queue';
 import { shownVersion, type RecordTransaction } from './record-store';
 import type { RowReader } from './row-reader';
-import { isFinal, isLater, rowKey, saysTheSame, type PlacedRow } from './synced-row';
+import { isFinal, isLater, placed, rowKey, saysTheSame, type PlacedRow } from './synced-row';
 
 export interface Editing {
   transaction: RecordTransaction;
@@ -17,11 +17,6 @@ export interface Editing {
 const ERASED = failure('erased', 'This was deleted forever, so it can no longer be changed.');
 const NO_PROPERTY = failure('unknown_property', 'The home that this belongs to is no longer in your account.');
 const MOVED = failure('moved', 'A record can’t move to another home. Add it there as a new one.');
-
-function placed(change: TableRow): PlacedRow {
-  if (change.table === 'settings') return { ...change, propertyId: null };
-  return { ...change, propertyId: change.table === 'properties' ? change.row.id : change.row.propertyId };
-}
 
 /** The server's time as best known, yet later than each version that the user may have seen. */
 function stampAfter({ transaction, services }: Editing, ...seenAts: (string | undefined)[]): string {

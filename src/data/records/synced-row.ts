@@ -2,6 +2,7 @@ import isEqual from 'fast-deep-equal';
 import * as z from 'zod';
 
 import type { Version } from '../../core/records/fields';
+import type { TableRow } from '../../core/records/tables';
 
 /** What every format of every row has. Sync reads no more, so it can carry rows that this app cannot show. */
 export interface SyncedRow {
@@ -33,6 +34,11 @@ const envelopeSchema = z.object({
 
 /** Passes the row through whole, with whatever else it holds. */
 export const syncedRowSchema = z.custom<SyncedRow>((row) => envelopeSchema.safeParse(row).success);
+
+export function placed(change: TableRow): PlacedRow {
+  if (change.table === 'settings') return { ...change, propertyId: null };
+  return { ...change, propertyId: change.table === 'properties' ? change.row.id : change.row.propertyId };
+}
 
 export function rowKey(table: string, id: string): string {
   return `${table}/${id}`;
