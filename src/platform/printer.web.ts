@@ -4,7 +4,7 @@ import type { Printer } from '../data/services/printer';
 export function createPrinter(): Printer {
   return {
     async renderPdf(html: string): Promise<Uint8Array> {
-      const { printWithPdfmake } = await import('./pdfmake-printer');
+      const { printWithPdfmake } = await import('./pdfmake-printer.web');
       return printWithPdfmake(html);
     },
   };

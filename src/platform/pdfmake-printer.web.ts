@@ -4,7 +4,7 @@ import fonts from 'pdfmake/build/vfs_fonts';
 import type { Content, CustomTableLayout } from 'pdfmake/interfaces';
 
 import { BODY_FONT_SIZE, CELL_PADDING, CONTENT_WIDTH, INK, MARGINS, PAGE } from '../core/report/page';
-import { drawnText, needsDrawing } from './drawn-text';
+import { drawnText, needsDrawing } from './drawn-text.web';
 
 /** pdfmake reads no style sheet. This is the report's rule for table cells, in its terms. */
 const RULED: CustomTableLayout = {

@@ -1,0 +1,42 @@
+import { formatShare } from '../../basis/share';
+import { formatDate } from '../../dates';
+import type { Residence } from '../../records/sale-circumstances';
+import { ABSENCE_REASONS, MOVING_REASONS } from '../../sale/circumstance-kinds';
+import type { Sale } from '../../sale/sale-result';
+import type { Html } from '../html';
+import { amount, factTable, type Fact } from './worksheet-table';
+
+/** The facts that the estimate rests on, so that an accountant can check them. */
+export function saleAnswers({ salePriceCents, ownershipUseMet, circumstances: answers }: Sale): Html {
+  const { spouseResidence: spouse, priorSaleDate, spousePriorSaleDate, separateUnit: unit } = answers;
+  return factTable([
+    ['Sale price', amount(salePriceCents)],
+    ['Confirmed 2 of the last 5 years of ownership and use', yesOrNo(ownershipUseMet)],
+    ...residenceFacts('Owner', answers.residence),
+    ['Spouse lived there', spouse && yesOrNo(spouse.livedThere)],
+    ['Spouse became an owner', spouse && spouse.ownedSinceDate && formatDate(spouse.ownedSinceDate)],
+    ...(spouse ? residenceFacts('Spouse', spouse) : []),
+    ['Last sale on which gain was excluded', priorSaleDate && formatDate(priorSaleDate)],
+    ['Spouse’s last sale on which gain was excluded', spousePriorSaleDate && formatDate(spousePriorSaleDate)],
+    ['Reason for moving', answers.movingReason && MOVING_REASONS[answers.movingReason].label],
+    ['Claimed a home office', answers.homeOffice && 'Yes'],
+    ['Separate unit’s share of the property', unit && formatShare(unit.share)],
+    ['Separate unit’s own cost', unit && unit.costCents !== null && amount(unit.costCents)],
+    ['Form 1099-S received', answers.received1099S === null ? 'Not known yet' : yesOrNo(answers.received1099S)],
+    ['Income in that year, without the sale', answers.incomeCents !== null && amount(answers.incomeCents)],
+  ]);
+}
+
+function residenceFacts(who: string, { movedInDate, absences }: Residence): Fact[] {
+  return [
+    [`${who} moved in`, movedInDate && formatDate(movedInDate)],
+    ...absences.map(({ reason, fromDate, toDate }): Fact => {
+      const period = `${formatDate(fromDate)} to ${toDate === null ? 'the sale' : formatDate(toDate)}`;
+      return [`${who} lived elsewhere`, `${ABSENCE_REASONS[reason].label}: ${period}`];
+    }),
+  ];
+}
+
+function yesOrNo(answer: boolean): string {
+  return answer ? 'Yes' : 'No';
+}

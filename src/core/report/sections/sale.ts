@@ -1,0 +1,64 @@
+import type { Basis } from '../../basis/adjusted-basis';
+import { formatDate } from '../../dates';
+import { latestSaleEstimate, type PropertyRecords } from '../../records/property-records';
+import { estimateSale } from '../../sale/estimate-sale';
+import type { Remark, Sale, SaleFigures } from '../../sale/sale-result';
+import { SELLING_EXPENSES, sellingExpenseCents } from '../../sale/selling-expenses';
+import { paragraph, section, table, type Html } from '../html';
+import { costTable } from './cost-table';
+import { saleAnswers } from './sale-answers';
+import { annotatedWorksheetTable, factTable, worksheetTable } from './worksheet-table';
+
+/** The latest saved estimate, worked out afresh: in short for the summary page, and in full for the pages after it. */
+export function saleSections(records: PropertyRecords, basis: Basis): { summary: Html; details: Html[] } {
+  const sale = latestSaleEstimate(records);
+  if (sale === null)
+    return { summary: section('Sale estimate', paragraph('No estimate has been saved.')), details: [] };
+  const title = `Sale estimate, for a sale on ${formatDate(sale.saleDate)}`;
+  const result = estimateSale(records, sale);
+  const answers = section('The owner’s answers', saleAnswers(sale));
+  if (result.kind === 'referral') {
+    const lead = paragraph('The app gives no figures for this kind of sale. It needs a tax professional.', 'strong');
+    return { summary: section(title, lead, remarkTable(result.referrals)), details: [answers] };
+  }
+
+  const { lines, tax, warnings, reporting } = result;
+  const form = reporting.form8949.entries.map(({ label, value }) => [label, value] as const);
+  const basisDiffers = result.basis.adjustedBasisCents !== basis.adjustedBasisCents;
+  const details = [
+    basisDiffers && section('Basis on the day of the sale', worksheetTable(result.basis.lines)),
+    section('Sale worksheet', annotatedWorksheetTable(lines)),
+    warnings.length > 0 && section('Points to check', remarkTable(warnings)),
+    sale.sellingExpenses.length > 0 && section('Selling expenses', sellingExpenseTable(sale, result)),
+    result.tests.length > 0 && section('Tests for the exclusion', testTable(result)),
+    answers,
+    tax && section('Estimated tax', paragraph(tax.assumptions, 'quiet'), annotatedWorksheetTable(tax.lines)),
+    section(
+      'Form 8949',
+      paragraph(`${reporting.title}. ${reporting.text}`),
+      ...(reporting.required === 'no' ? [] : [factTable(form)]),
+    ),
+  ];
+  const taxTotal = tax?.lines.filter((line) => line.role === 'total').slice(-1) ?? [];
+  const pointers = warnings.length > 0 ? [paragraph('See “Points to check,” after the sale worksheet.', 'quiet')] : [];
+  return {
+    summary: section(title, worksheetTable([...lines, ...taxTotal]), ...pointers),
+    details: details.flatMap((part) => part || []),
+  };
+}
+
+function remarkTable(remarks: readonly Remark[]): Html {
+  return factTable(remarks.map(({ title, text }) => [title, text]));
+}
+
+function sellingExpenseTable({ sellingExpenses, salePriceCents }: Sale, result: SaleFigures): Html {
+  const lines = sellingExpenses.map((line) => ({ ...line, amountCents: sellingExpenseCents(line, salePriceCents) }));
+  return costTable(SELLING_EXPENSES, lines, result.sellingExpensesCents);
+}
+
+function testTable({ tests }: SaleFigures): Html {
+  return table(
+    [{ percent: 86 }, { percent: 14, numeric: true }],
+    tests.map(({ title, text, passed }) => ({ cells: [[title, text], passed ? 'Met' : 'Not met'] })),
+  );
+}
