@@ -1,6 +1,12 @@
 import { formatDate, type CalendarDate } from '../dates';
-import { MAX_DOCUMENT_NAME_LENGTH } from '../records/document';
+import { MAX_DOCUMENT_NAME_LENGTH, type DocumentMime } from '../records/document';
 import { cleanLine } from '../text';
+
+export const FILE_EXTENSIONS: Record<DocumentMime, string> = {
+  'image/jpeg': 'jpg',
+  'image/png': 'png',
+  'application/pdf': 'pdf',
+};
 
 const EXTENSION = /\.(pdf|jpe?g|png|hei[cf]|webp|avif|gif|bmp|tiff?)$/i;
 /** What cameras hand over in place of a name: nothing, "image", or a random id. */

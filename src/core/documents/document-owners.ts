@@ -1,3 +1,4 @@
+import { ADJUSTMENT_KINDS } from '../basis/adjustment-kinds';
 import type { Adjustment } from '../records/adjustment';
 import type { DocumentRow } from '../records/document';
 import type { Expense } from '../records/expense';
@@ -17,6 +18,17 @@ export function ownerFinder(records: Owners): (document: DocumentRow) => Documen
   for (const row of records.projects) owners.set(row.id, { kind: 'project', row });
   return ({ expenseId, adjustmentId, projectId }) =>
     owners.get(expenseId) ?? owners.get(adjustmentId) ?? owners.get(projectId) ?? null;
+}
+
+export function ownerTitle(owner: DocumentOwner): string {
+  if (owner.kind === 'adjustment') return ADJUSTMENT_KINDS[owner.row.kind].label;
+  return owner.kind === 'expense' ? owner.row.title : owner.row.name;
+}
+
+export function documentCountsByExpense(documents: readonly DocumentRow[]): Map<string | null, number> {
+  const counts = new Map<string | null, number>();
+  for (const { expenseId } of documents) counts.set(expenseId, (counts.get(expenseId) ?? 0) + 1);
+  return counts;
 }
 
 export function oldestFirst(a: DocumentRow, b: DocumentRow): number {

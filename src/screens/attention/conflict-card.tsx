@@ -1,0 +1,70 @@
+import { format } from 'date-fns/format';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { rowDifferences } from '../../core/attention/row-facts';
+import type { AttentionItem } from '../../data/account';
+import { Button } from '../../ui/button';
+import { Card, Column, Row } from '../../ui/layout';
+import { FailureNotice } from '../../ui/notice';
+import { Heading, Text } from '../../ui/text';
+import { useColors } from '../../ui/theme';
+import { useAccount } from '../shared/app-context';
+import { useAction } from '../shared/use-action';
+import { AttentionCard } from './attention-card';
+import { useSubject } from './use-subject';
+
+const VERSIONS = [
+  { version: 'current', heading: 'In use now' },
+  { version: 'other', heading: 'The other version' },
+] as const;
+
+export function ConflictCard({ item }: { item: Extract<AttentionItem, { kind: 'conflict' }> }): ReactNode {
+  const account = useAccount();
+  const colors = useColors();
+  const settling = useAction();
+  const { title, place, titleOf } = useSubject(item.current);
+  const differences = rowDifferences(item.current.row, item.other.row, titleOf);
+  return (
+    <AttentionCard reason="Changed on two devices" title={title} place={place}>
+      <Text>
+        {differences.length > 0
+          ? 'It counts only once. Here is what differs. Which version is right?'
+          : 'The two versions read the same, so you can keep either.'}
+      </Text>
+      <Row wrap align="stretch">
+        {VERSIONS.map(({ version, heading }) => (
+          <Card
+            key={version}
+            role="group"
+            aria-label={heading}
+            style={[styles.version, { backgroundColor: colors.background }]}
+          >
+            <Column gap="none">
+              <Heading level={3}>{heading}</Heading>
+              <Text variant="caption">Saved {format(item[version].row.updatedAt, "MMM d, yyyy 'at' h:mm a")}</Text>
+            </Column>
+            {differences.map((difference) => (
+              <Column key={difference.label} gap="none">
+                <Text variant="secondary">{difference.label}</Text>
+                <Text>{difference[version]}</Text>
+              </Column>
+            ))}
+            <Button
+              label="Keep this one"
+              aria-label={`Keep this one: ${heading.toLowerCase()}`}
+              onPress={() => settling.run(() => account.settle(item, version))}
+              style={styles.keep}
+            />
+          </Card>
+        ))}
+      </Row>
+      <FailureNotice message={settling.failure} />
+    </AttentionCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  version: { flexGrow: 1, flexShrink: 1, flexBasis: 220 },
+  keep: { marginTop: 'auto' },
+});
