@@ -1,6 +1,6 @@
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import type { ReactNode, Ref } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from './button';
@@ -47,23 +47,37 @@ export function Page({ title, onBack, backLabel = 'Back', actions, width = 'form
   );
 }
 
+export interface Refresh {
+  refreshing: boolean;
+  onRefresh(): void;
+}
+
 export interface PageBodyProps {
   width?: PageWidth;
   /** False when the content is a list, which scrolls and pads itself. */
   scroll?: boolean;
   scrollRef?: Ref<ScrollView>;
+  refresh?: Refresh;
   /** Stays in view below the content and above the keyboard. */
   footer?: ReactNode;
   children: ReactNode;
 }
 
-export function PageBody({ width = 'form', scroll = true, scrollRef, footer, children }: PageBodyProps): ReactNode {
+export function PageBody({
+  width = 'form',
+  scroll = true,
+  scrollRef,
+  refresh,
+  footer,
+  children,
+}: PageBodyProps): ReactNode {
   const colors = useColors();
   return (
     <View style={styles.fill}>
       {scroll ? (
         <ScrollView
           ref={scrollRef}
+          refreshControl={refresh && <RefreshControl {...refresh} />}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[styles[width], styles.content]}
         >

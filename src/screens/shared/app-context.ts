@@ -38,6 +38,11 @@ export function useAccount(): Account {
   return useProvided(AccountContext);
 }
 
+export function useAccountEmail(): string {
+  const state = useSessionState();
+  return state.phase === 'signed_in' ? state.email : '';
+}
+
 /** The selector must return something already in the state, or a plain value, never a new object. */
 export function useAccountRecords<Selected>(select: (records: AccountRecords) => Selected): Selected {
   return useStore(useAccount().records, select);

@@ -1,0 +1,1 @@
+export { PropertyTabs as default } from '../../../../../screens/shell/property-tabs';

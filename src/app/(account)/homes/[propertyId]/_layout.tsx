@@ -1,0 +1,1 @@
+export { PropertyLayout as default } from '../../../../screens/shell/property-layout';

@@ -1,0 +1,1 @@
+export { PropertyEditorScreen as default } from '../../../../screens/property-form/property-editor-screen';

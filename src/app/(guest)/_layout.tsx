@@ -1,0 +1,1 @@
+export { GuestLayout as default } from '../../screens/shell/guest-layout';

@@ -1,0 +1,1 @@
+export { SignUpScreen as default } from '../../screens/sign-in/sign-up-screen';

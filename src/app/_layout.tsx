@@ -1,0 +1,2 @@
+export { RootLayout as default } from '../screens/shell/root-layout';
+export { CrashScreen as ErrorBoundary } from '../screens/shell/crash-screen';

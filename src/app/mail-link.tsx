@@ -1,0 +1,1 @@
+export { MailLinkScreen as default } from '../screens/sign-in/mail-link-screen';

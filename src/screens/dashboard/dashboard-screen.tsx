@@ -1,0 +1,106 @@
+import type { FlashListRef } from '@shopify/flash-list';
+import { useRouter } from 'expo-router';
+import Plus from 'lucide-react-native/icons/plus';
+import { useCallback, useMemo, useRef, useState, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { filterExpenses, NO_FILTER, type ExpenseFilter } from '../../core/dashboard/expense-list';
+import { createExpenseSearch } from '../../core/dashboard/search';
+import { FloatingButton } from '../../ui/button';
+import { Row, useIsWide } from '../../ui/layout';
+import { PageBody } from '../../ui/page';
+import { SPACE } from '../../ui/theme';
+import { ExpenseList, type ListItem } from './expense-list';
+import { ListControls } from './list-controls';
+import { NoExpenses, NoMatch } from './list-empty';
+import { SelectionBar } from './selection-bar';
+import { Summary } from './summary';
+import { useOverview } from './use-overview';
+import { useSelection } from './use-selection';
+
+export function DashboardScreen(): ReactNode {
+  const router = useRouter();
+  const wide = useIsWide();
+  const overview = useOverview();
+  const propertyId = overview.records.property.id;
+  const [search] = useState(createExpenseSearch);
+  const [filter, setFilter] = useState(NO_FILTER);
+  const shown = useMemo(
+    () => filterExpenses(overview.expenses, filter, overview.toDo, search),
+    [overview, filter, search],
+  );
+  const selection = useSelection();
+  const list = useRef<FlashListRef<ListItem>>(null);
+  const summaryHeight = useRef(0);
+
+  const narrow = useCallback(
+    (change: Partial<ExpenseFilter>): void => setFilter((last) => ({ ...last, ...change })),
+    [],
+  );
+  const showOnly = useCallback(
+    (only: Partial<ExpenseFilter>): void => {
+      setFilter({ ...NO_FILTER, ...only });
+      list.current?.scrollToOffset({ offset: wide ? 0 : summaryHeight.current, animated: true });
+    },
+    [wide],
+  );
+  const open = useCallback(
+    (id: string): void => router.push(`/homes/${propertyId}/expenses/${id}`),
+    [router, propertyId],
+  );
+
+  const hasExpenses = overview.expenses.length > 0;
+  const summary = <Summary overview={overview} onShow={showOnly} />;
+  const header = (
+    <>
+      {!wide && <View onLayout={(event) => (summaryHeight.current = event.nativeEvent.layout.height)}>{summary}</View>}
+      {hasExpenses && (
+        <ListControls
+          filter={filter}
+          years={overview.years}
+          count={shown.length}
+          selecting={selection.ids !== null}
+          onFilter={narrow}
+          onSelecting={selection.setActive}
+        />
+      )}
+    </>
+  );
+  return (
+    <PageBody
+      width="wide"
+      scroll={false}
+      footer={selection.ids && <SelectionBar shown={shown} selection={selection} />}
+    >
+      {selection.ids === null && <FloatingButton icon={Plus} label="Add expense" onPress={() => open('new')} />}
+      <Row fill gap="none" align="stretch">
+        {wide && (
+          <ScrollView style={styles.side} contentContainerStyle={styles.sideContent}>
+            {summary}
+          </ScrollView>
+        )}
+        <ExpenseList
+          ref={list}
+          overview={overview}
+          expenses={shown}
+          filter={filter}
+          selectedIds={selection.ids}
+          onPress={selection.ids ? selection.toggle : open}
+          header={header}
+          empty={
+            hasExpenses ? (
+              <NoMatch filter={filter} onClear={() => setFilter(NO_FILTER)} />
+            ) : (
+              <NoExpenses propertyId={propertyId} />
+            )
+          }
+        />
+      </Row>
+    </PageBody>
+  );
+}
+
+const styles = StyleSheet.create({
+  side: { flexGrow: 0, flexShrink: 0, width: '40%' },
+  sideContent: { paddingHorizontal: SPACE.md },
+});

@@ -1,0 +1,101 @@
+import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
+import { useCallback, useMemo, type ReactElement, type ReactNode, type Ref } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { describeFilter, withHeadings, type ExpenseFilter, type GroupHeading } from '../../core/dashboard/expense-list';
+import type { Expense } from '../../core/records/expense';
+import { FLOATING_BUTTON_CLEARANCE } from '../../ui/button';
+import { Column, Row } from '../../ui/layout';
+import { Money } from '../../ui/money';
+import { Heading, Text } from '../../ui/text';
+import { SPACE } from '../../ui/theme';
+import { usePullToSync } from '../shared/use-pull-to-sync';
+import { ExpenseRow } from './expense-row';
+import type { Overview } from './use-overview';
+import { useUploadsByExpense } from './use-uploads-by-expense';
+
+export type ListItem = GroupHeading | Expense;
+
+interface ExpenseListProps {
+  ref: Ref<FlashListRef<ListItem>>;
+  overview: Overview;
+  expenses: readonly Expense[];
+  filter: ExpenseFilter;
+  selectedIds: ReadonlySet<string> | null;
+  onPress(expenseId: string): void;
+  header: ReactElement;
+  empty: ReactElement;
+}
+
+// Otherwise a row added at the top stays scrolled out of view.
+const FOLLOW_THE_TOP = { disabled: true };
+
+const isHeading = (item: ListItem | undefined): item is GroupHeading | undefined =>
+  item === undefined || 'heading' in item;
+const keyOf = (item: ListItem): string => (isHeading(item) ? item.heading : item.id);
+const typeOf = (item: ListItem): string => (isHeading(item) ? 'heading' : 'expense');
+
+export function ExpenseList({
+  ref,
+  overview,
+  expenses,
+  filter,
+  selectedIds,
+  onPress,
+  header,
+  empty,
+}: ExpenseListProps): ReactNode {
+  const { documentCounts, toDo, showCents } = overview;
+  const { height } = useWindowDimensions();
+  const uploads = useUploadsByExpense(overview.records.documents);
+  const items = useMemo(() => withHeadings(expenses, filter.showing), [expenses, filter.showing]);
+  const renderItem = useCallback(
+    ({ item, index }: ListRenderItemInfo<ListItem>): ReactElement =>
+      isHeading(item) ? (
+        <Row wrap justify="space-between" style={styles.heading}>
+          <Heading level={3}>{item.heading}</Heading>
+          <Text variant="secondary">
+            <Money variant="secondary" cents={item.spentCents} showCents={showCents} /> spent
+          </Text>
+        </Row>
+      ) : (
+        <ExpenseRow
+          expense={item}
+          documentCount={documentCounts.get(item.id) ?? 0}
+          unsentDocumentId={uploads.get(item.id)}
+          problem={toDo.problems.get(item.id)}
+          selected={selectedIds?.has(item.id)}
+          first={isHeading(items[index - 1])}
+          last={isHeading(items[index + 1])}
+          showCents={showCents}
+          onPress={onPress}
+        />
+      ),
+    [items, documentCounts, uploads, toDo, selectedIds, showCents, onPress],
+  );
+  // Room below a short result keeps the search box from jumping while the user types.
+  const roomBelow = describeFilter(filter) === '' ? FLOATING_BUTTON_CLEARANCE : height / 2;
+  return (
+    <Column fill>
+      <FlashList
+        ref={ref}
+        data={items}
+        renderItem={renderItem}
+        keyExtractor={keyOf}
+        getItemType={typeOf}
+        ListHeaderComponent={header}
+        ListEmptyComponent={empty}
+        ListFooterComponent={<View style={{ height: roomBelow }} />}
+        maintainVisibleContentPosition={FOLLOW_THE_TOP}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+        {...usePullToSync()}
+      />
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: SPACE.md },
+  heading: { paddingTop: SPACE.md, paddingBottom: SPACE.sm, paddingHorizontal: SPACE.xs },
+});

@@ -1,0 +1,111 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import { memo, useState, type ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { SHOWING_LABELS, type ExpenseFilter } from '../../core/dashboard/expense-list';
+import { CATEGORY_LABELS } from '../../core/records/expense';
+import { countOf } from '../../core/text';
+import { Button } from '../../ui/button';
+import { Chip } from '../../ui/chip';
+import { optionsOf } from '../../ui/fields/choice';
+import { OptionDialog } from '../../ui/fields/option-dialog';
+import { SearchField } from '../../ui/fields/search-field';
+import { Column, Row } from '../../ui/layout';
+import { Heading } from '../../ui/text';
+import { SPACE } from '../../ui/theme';
+
+type OnFilter = (change: Partial<ExpenseFilter>) => void;
+
+interface ListControlsProps {
+  filter: ExpenseFilter;
+  years: number[];
+  count: number;
+  selecting: boolean;
+  onFilter: OnFilter;
+  onSelecting(selecting: boolean): void;
+}
+
+export function ListControls({ filter, years, count, selecting, onFilter, onSelecting }: ListControlsProps): ReactNode {
+  return (
+    <Column gap="sm">
+      <Row wrap justify="space-between">
+        <Heading aria-live="polite">{countOf(count, 'expense')}</Heading>
+        {!selecting && <Button kind="text" label="Select" onPress={() => onSelecting(true)} />}
+      </Row>
+      <SearchField label="Search expenses" value={filter.query} onChangeText={(query) => onFilter({ query })} />
+      <Row wrap>
+        <FilterMenu
+          title="Category"
+          all="All categories"
+          labels={CATEGORY_LABELS}
+          value={filter.category}
+          onChange={(category) => onFilter({ category })}
+        />
+        <FilterMenu
+          title="Show"
+          all="All kinds"
+          labels={SHOWING_LABELS}
+          value={filter.showing}
+          onChange={(showing) => onFilter({ showing })}
+        />
+      </Row>
+      <ScrollView
+        horizontal
+        role="radiogroup"
+        aria-label="Year"
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.years}
+      >
+        {[null, ...years].map((year) => (
+          <YearChip key={year} year={year} selected={year === filter.year} onFilter={onFilter} />
+        ))}
+      </ScrollView>
+    </Column>
+  );
+}
+
+const YearChip = memo(function YearChip(props: {
+  year: number | null;
+  selected: boolean;
+  onFilter: OnFilter;
+}): ReactNode {
+  const { year, selected, onFilter } = props;
+  return (
+    <Chip role="radio" label={String(year ?? 'All years')} selected={selected} onPress={() => onFilter({ year })} />
+  );
+});
+
+interface FilterMenuProps<Value extends string> {
+  title: string;
+  all: string;
+  labels: Record<Value, string>;
+  value: Value | null;
+  onChange(value: Value | null): void;
+}
+
+function FilterMenu<Value extends string>({ title, all, labels, value, onChange }: FilterMenuProps<Value>): ReactNode {
+  const [open, setOpen] = useState(false);
+  return (
+    <>
+      <Chip
+        icon={ChevronDown}
+        label={value === null ? all : labels[value]}
+        selected={value !== null}
+        onPress={() => setOpen(true)}
+      />
+      {open && (
+        <OptionDialog<Value | null>
+          title={title}
+          options={[{ value: null, label: all }, ...optionsOf(labels)]}
+          value={value}
+          onPick={onChange}
+          onDismiss={() => setOpen(false)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  years: { gap: SPACE.sm, paddingBottom: SPACE.xs },
+});

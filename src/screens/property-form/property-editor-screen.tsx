@@ -1,0 +1,90 @@
+import { useRouter } from 'expo-router';
+import Trash from 'lucide-react-native/icons/trash';
+import { Fragment, useMemo, useState, type ReactNode } from 'react';
+
+import { propertyFieldsOf, propertyFormOf, propertyFormSchema } from '../../core/property/property-form';
+import { Button } from '../../ui/button';
+import { ConfirmDialog } from '../../ui/dialog';
+import { SaveBar } from '../../ui/form/save-bar';
+import { Divider } from '../../ui/layout';
+import { Heading } from '../../ui/text';
+import { useToast } from '../../ui/toast';
+import { useAccount, usePropertyRecords, useServices, useToday } from '../shared/app-context';
+import { Screen } from '../shared/screen';
+import { useAction } from '../shared/use-action';
+import { useDraftForm } from '../shared/use-draft-form';
+import { useGoBack } from '../shared/use-go-back';
+import { useLeaveGuard } from '../shared/use-leave-guard';
+import { STEPS } from './steps';
+
+export function PropertyEditorScreen(): ReactNode {
+  const router = useRouter();
+  const goBack = useGoBack();
+  const toast = useToast();
+  const services = useServices();
+  const account = useAccount();
+  const today = useToday();
+  const { property } = usePropertyRecords();
+  const [initial] = useState(() => propertyFormOf(property, () => services.newId()));
+  const schema = useMemo(() => propertyFormSchema(today), [today]);
+  const draft = useDraftForm({ draftKey: `property/${property.id}`, schema, initial, changeId: property.changeId });
+  const guard = useLeaveGuard(draft);
+  const saving = useAction();
+  const deleting = useAction();
+  const [askingToDelete, setAskingToDelete] = useState(false);
+  const { control, handleSubmit } = draft.form;
+
+  const save = handleSubmit(async (entered) => {
+    const row = {
+      ...property,
+      ...propertyFieldsOf(entered, property.history.spouseDeath),
+      changeId: draft.openedChangeId,
+    };
+    if (await saving.run(() => account.save([{ table: 'properties', row }]))) guard.leave();
+  });
+
+  async function deleteProperty(): Promise<void> {
+    if (!(await deleting.run(() => account.save([{ table: 'properties', row: { ...property, deleted: true } }]))))
+      return;
+    toast(`${property.nickname} is in Recently deleted.`);
+    guard.leave(() => router.dismissTo('/'));
+  }
+
+  return (
+    <Screen
+      title="Edit property"
+      footer={
+        <SaveBar
+          control={control}
+          schema={schema}
+          busy={saving.busy}
+          failure={saving.failure}
+          onSave={() => void save()}
+          onCancel={goBack}
+        />
+      }
+    >
+      {STEPS.map(({ title, Fields }) => (
+        <Fragment key={title}>
+          <Heading>{title}</Heading>
+          <Fields control={control} />
+          <Divider />
+        </Fragment>
+      ))}
+      <Button destructive icon={Trash} label="Delete property" onPress={() => setAskingToDelete(true)} />
+      {askingToDelete && (
+        <ConfirmDialog
+          title={`Delete ${property.nickname}?`}
+          message="Its expenses and documents go with it. You can restore them from Recently deleted, in Settings."
+          confirmLabel="Delete"
+          destructive
+          busy={deleting.busy}
+          failure={deleting.failure}
+          onConfirm={deleteProperty}
+          onCancel={() => setAskingToDelete(false)}
+        />
+      )}
+      {guard.dialog}
+    </Screen>
+  );
+}

@@ -1,0 +1,108 @@
+import { useFocusEffect, useRouter } from 'expo-router';
+import { useCallback, useMemo, useRef, useState, type ReactNode, type Ref } from 'react';
+import { BackHandler, Platform, type ScrollView } from 'react-native';
+import * as z from 'zod';
+
+import { blankPropertyForm, propertyFieldsOf, propertyFormSchema } from '../../core/property/property-form';
+import { settingsOrDefaults } from '../../core/records/settings';
+import type { Edit } from '../../core/records/tables';
+import { Button } from '../../ui/button';
+import { SaveBar } from '../../ui/form/save-bar';
+import { Column } from '../../ui/layout';
+import { Bar } from '../../ui/progress';
+import { Heading, Text } from '../../ui/text';
+import { useAccount, useAccountRecords, useServices, useToday } from '../shared/app-context';
+import { Screen } from '../shared/screen';
+import { useAction } from '../shared/use-action';
+import { useDraftForm } from '../shared/use-draft-form';
+import { useLeaveGuard } from '../shared/use-leave-guard';
+import { STEPS } from './steps';
+import { WizardReview } from './wizard-review';
+
+export function WizardScreen(): ReactNode {
+  const router = useRouter();
+  const services = useServices();
+  const account = useAccount();
+  const today = useToday();
+  const settings = settingsOrDefaults(
+    useAccountRecords((records) => records.settings),
+    account.userId,
+  );
+  const firstHome = useAccountRecords((records) => records.properties.size === 0);
+  const [initial] = useState(() =>
+    blankPropertyForm(settings.defaultFilingStatus, settings.disclaimerAckAt !== null, () => services.newId()),
+  );
+  const schema = useMemo(() => propertyFormSchema(today), [today]);
+  const draft = useDraftForm({ draftKey: 'property/new', schema, initial });
+  const guard = useLeaveGuard(draft);
+  const saving = useAction();
+  const { control, getValues, handleSubmit } = draft.form;
+  const { index, goTo, scrollRef } = useSteps();
+  const step = STEPS[index];
+
+  const save = handleSubmit(async (entered) => {
+    const now = services.now().toISOString();
+    const id = services.newId();
+    const edits: Edit[] = [{ table: 'properties', row: { id, createdAt: now, ...propertyFieldsOf(entered, null) } }];
+    if (settings.disclaimerAckAt === null)
+      edits.push({ table: 'settings', row: { ...settings, disclaimerAckAt: now } });
+    if (await saving.run(() => account.save(edits))) guard.leave(() => router.replace(`/homes/${id}`));
+  });
+
+  const back = index > 0 ? (): void => goTo(index - 1) : undefined;
+  const forward = step
+    ? { label: 'Next', schema: z.object({ [step.part]: schema.shape[step.part] }), onSave: (): void => goTo(index + 1) }
+    : { label: 'Save property', schema, onSave: (): void => void save() };
+  return (
+    <Screen
+      title="Add a property"
+      onBack={back}
+      scrollRef={scrollRef}
+      footer={<SaveBar control={control} busy={saving.busy} failure={saving.failure} {...forward} />}
+    >
+      <Column gap="sm">
+        <Bar fraction={(index + 1) / (STEPS.length + 1)} />
+        <Text variant="secondary" aria-live="polite">
+          {step ? `Step ${index + 1} of ${STEPS.length}` : 'Last step'}
+        </Text>
+        <Heading variant="title">{step?.title ?? 'Review'}</Heading>
+        {step && <Text>{step.introduction}</Text>}
+      </Column>
+      {step ? (
+        <step.Fields control={control} />
+      ) : (
+        <WizardReview
+          control={control}
+          entered={schema.parse({ ...getValues(), acknowledged: true })}
+          asksAcknowledgment={!initial.acknowledged}
+          onChangeStep={goTo}
+        />
+      )}
+      {index === 0 && firstHome && (
+        <Button kind="text" label="Have an archive? Restore it instead" onPress={() => router.replace('/archive')} />
+      )}
+      {guard.dialog}
+    </Screen>
+  );
+}
+
+/** Android's Back steps through the wizard before it leaves. */
+function useSteps(): { index: number; goTo(index: number): void; scrollRef: Ref<ScrollView> } {
+  const [index, setIndex] = useState(0);
+  const scrollRef = useRef<ScrollView>(null);
+  const goTo = useCallback((next: number): void => {
+    setIndex(next);
+    scrollRef.current?.scrollTo({ y: 0, animated: false });
+  }, []);
+  useFocusEffect(
+    useCallback(() => {
+      if (Platform.OS !== 'android') return undefined;
+      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+        if (index > 0) goTo(index - 1);
+        return index > 0;
+      });
+      return () => subscription.remove();
+    }, [index, goTo]),
+  );
+  return { index, goTo, scrollRef };
+}
