@@ -1,0 +1,49 @@
+import { plainLowerCase } from './words';
+
+export type DecimalMark = '.' | ',';
+
+export interface CellAmount {
+  /** With the sign that the file gives it. */
+  cents: number;
+  /** Written as "about 5,000", "~5000" or "5k". */
+  estimated: boolean;
+  /** Marked "CR", as statements mark money coming in. */
+  credit: boolean;
+}
+
+const BARE_NUMBER = /^-?\d+(?:\.\d\d)?$/;
+const ROUGHLY = /\b(?:about|around|approx(?:imately)?|roughly|maybe|circa|ca|est(?:imated?)?)\b\.?|[~≈?]|-?ish\b/g;
+const DOLLARS = /us ?\$|\$|usd|dollars?|[cd]r\b\.?|^['=]|["*]|\( ?\)/g;
+const SIGNED_NUMBER = /^([-+(]?) ?([\d.,' ]*\d\.?)(?:e([-+]?\d{1,2}))? ?(k?) ?([-)]?)$/;
+const SPELLINGS: Record<DecimalMark, RegExp> = {
+  '.': /^(\d*|[1-9]\d{0,2}(?:[,' ]\d{3})+)(?:\.(\d*))?$/,
+  ',': /^(\d+|[1-9]\d{0,2}(?:[.' ]\d{3})+)(?:,(\d+))?$/,
+};
+
+/** For telling columns apart, before the file's decimal mark is known. */
+export function likelyCents(text: string): number | null {
+  return (amountIn(text, '.') ?? amountIn(text, ','))?.cents ?? null;
+}
+
+export function amountIn(text: string, decimalMark: DecimalMark): CellAmount | null {
+  if (decimalMark === '.' && BARE_NUMBER.test(text)) {
+    return { cents: Number(`${text}e2`), estimated: false, credit: false };
+  }
+  if (text.length > 40 || !/[\d０-９]/.test(text)) return null;
+  const plain = plainLowerCase(text);
+  const exact = plain.replace(ROUGHLY, '');
+  const [, before, digits = '', exponent, thousands, after] =
+    SIGNED_NUMBER.exec(exact.replace(DOLLARS, '').trim()) ?? [];
+  const spelled = SPELLINGS[decimalMark].exec(digits.trim());
+  if (digits === '' || !spelled || (before === '(') !== (after === ')')) return null;
+
+  // Moving the point in the text, not by multiplying, keeps the cents exact.
+  const [, whole = '', fraction = ''] = spelled;
+  const places = 2 + Number(exponent ?? 0) + (thousands ? 3 : 0);
+  const cents = Math.round(Number(`0${whole.replace(/\D/g, '')}.${fraction}0e${places}`));
+  return {
+    cents: before === '-' || after ? 0 - cents : cents,
+    estimated: exact !== plain || Boolean(thousands),
+    credit: /cr\b/.test(exact),
+  };
+}

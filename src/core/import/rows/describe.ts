@@ -1,0 +1,67 @@
+import { suggestForMerchant, suggestForTitle, type Suggestion } from '../../classification/suggest';
+import { categorySchema, MAX_CONTRACTOR_LENGTH, MAX_NOTES_LENGTH, MAX_TITLE_LENGTH } from '../../records/expense';
+import { cleanText } from '../../text';
+import { standingIn } from '../cells/keywords';
+import { wordsOf } from '../cells/words';
+import type { ImportRow } from '../import-row';
+import type { Table } from '../layout/table';
+import type { Entry } from './entry';
+
+type Description = Pick<
+  ImportRow,
+  'title' | 'contractor' | 'notes' | 'category' | 'standing' | 'groups' | 'aboutHouse'
+>;
+
+const UNTITLED = 'Imported expense';
+const LIKE_A_PAYEE = /#\s?\d{3}|\w ?\*|\d{3}-\d{3}|\b(?:inc|llc|ltd|corp|co|company)\b\.?(?:$| [A-Z]{2})|\.com\b/i;
+const HOUSE_CATEGORY =
+  /\b(?:home|house) (?:improvement|repair|maintenance|project|service)|\b(?:remodel|renovation|capital|hardware)/;
+
+/** An entry's words as an expense's fields, with the category and classification that they suggest. */
+export function describe(entry: Entry, table: Table, isAccount: boolean): Description {
+  const describesPayee = isAccount && !table.roles.includes('contractor');
+  const payee = describesPayee ? (entry.titles[0] ?? '') : entry.contractor;
+  const [title = '', ...rest] = new Set([...entry.titles, ...entry.notes]);
+  const shortTitle = shorten(title || payee || entry.category || UNTITLED, MAX_TITLE_LENGTH);
+
+  const ownWords = describesPayee ? rest.join('. ') : title;
+  const fromWords = LIKE_A_PAYEE.test(ownWords) ? suggestForMerchant(ownWords) : suggestForTitle(ownWords);
+  const fromNames = [payee, entry.category, describesPayee ? '' : entry.titles[1]].map((name) =>
+    name ? suggestForMerchant(name) : null,
+  );
+  const suggestions = [fromWords, ...fromNames].filter((suggestion) => suggestion !== null);
+  const categoryWords = wordsOf(entry.category);
+  const statedCategory = categorySchema.options.find((category) => category === categoryWords);
+  return {
+    title: shortTitle,
+    contractor: shorten(payee, MAX_CONTRACTOR_LENGTH) || null,
+    notes: shorten((title.length > MAX_TITLE_LENGTH ? [title, ...rest] : rest).join('\n'), MAX_NOTES_LENGTH) || null,
+    category: statedCategory ?? suggestions.find(({ category }) => category !== 'other')?.category ?? 'other',
+    standing: entry.standing ?? standingIn(categoryWords) ?? suggestions[0]?.classification ?? 'unsure',
+    groups: {
+      fileCategory: entry.category,
+      payee: payeeGroup(table.roles.includes('contractor') ? payee : title),
+      source: entry.source || (table.sheetName ?? ''),
+    },
+    aboutHouse: HOUSE_CATEGORY.test(categoryWords) || isHouseWork(suggestions[0]),
+  };
+}
+
+function isHouseWork(suggestion: Suggestion | undefined): boolean {
+  return suggestion !== undefined && suggestion.ruling !== 'running_cost' && suggestion.ruling !== 'movable';
+}
+
+/** Banks wrap a payee in codes that differ each time: "POS DEBIT 0412 LOWES #1234 ANYTOWN" is "LOWES". */
+function payeeGroup(payee: string): string {
+  const name = payee
+    .replace(
+      /^(?:(?:pos|ach|debit|checkcard|card|purchase|return|authorized on|recurring payment|sq \*|[\d/-]+) +)+/i,
+      '',
+    )
+    .replace(/ ?(?:[#*]| des:| \S*\d{3}).*$/i, '');
+  return name || payee;
+}
+
+function shorten(text: string, maxLength: number): string {
+  return text.length <= maxLength ? text : `${cleanText(text.slice(0, maxLength - 1))}…`;
+}
