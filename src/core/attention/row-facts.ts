@@ -78,7 +78,9 @@ function factsOf(fields: object, group: string, titleOf: TitleOf): Fact[] {
     const name = FIELD_LABELS[key] ?? inWords(key.replace(/(Cents|BasisPoints|Id)$/, ''));
     const label = group === '' ? name : `${group}: ${name.toLowerCase()}`;
     const isGroup = typeof value === 'object' && value !== null && !Array.isArray(value) && key !== 'share';
-    return isGroup ? factsOf(value, label, titleOf) : [{ label, value: describe(key, value, titleOf) }];
+    if (isGroup) return factsOf(value, label, titleOf);
+    // Within a group, "title" is how the home was held, not something typed.
+    return [{ label, value: describe(group !== '' && key === 'title' ? 'kind' : key, value, titleOf) }];
   });
 }
 

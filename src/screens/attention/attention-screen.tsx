@@ -6,7 +6,7 @@ import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
 import { Text } from '../../ui/text';
 import { DeletedActions } from '../deleted/deleted-actions';
-import { useAccountRecords } from '../shared/app-context';
+import { useAccount, useAccountRecords } from '../shared/app-context';
 import { Screen } from '../shared/screen';
 import { useGoBack } from '../shared/use-go-back';
 import { AttentionCard } from './attention-card';
@@ -40,6 +40,7 @@ export function AttentionScreen(): ReactNode {
 }
 
 function ItemCard({ item }: { item: AttentionItem }): ReactNode {
+  const account = useAccount();
   if (item.kind === 'conflict') return <ConflictCard item={item} />;
   if (item.kind === 'refused') return <RefusedCard item={item} />;
   return (
@@ -48,7 +49,10 @@ function ItemCard({ item }: { item: AttentionItem }): ReactNode {
         One device deleted this property while another made {countOf(item.changeCount, 'change')} in it. Restore it to
         get everything back, that work included.
       </Text>
-      <DeletedActions item={{ table: 'properties', row: item.property }} />
+      <DeletedActions
+        item={{ table: 'properties', row: item.property }}
+        onLeave={() => account.settle(item, 'discard')}
+      />
     </AttentionCard>
   );
 }

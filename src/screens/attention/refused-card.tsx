@@ -1,4 +1,3 @@
-import { useRouter } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 
 import { rowFacts } from '../../core/attention/row-facts';
@@ -16,10 +15,9 @@ import { useSubject } from './use-subject';
 
 export function RefusedCard({ item }: { item: Extract<AttentionItem, { kind: 'refused' }> }): ReactNode {
   const account = useAccount();
-  const router = useRouter();
   const settling = useAction();
   const [discarding, setDiscarding] = useState(false);
-  const { title, place, editor, titleOf } = useSubject(item.change);
+  const { title, place, titleOf } = useSubject(item.change);
 
   function settle(choice: 'retry' | 'discard'): void {
     setDiscarding(false);
@@ -28,7 +26,10 @@ export function RefusedCard({ item }: { item: Extract<AttentionItem, { kind: 're
 
   return (
     <AttentionCard reason="Not accepted by the server" title={title} place={place}>
-      <Text>This change is only on this device. Your other changes sync as usual.</Text>
+      <Text>
+        This change is set aside on this device, and is not counted. Try it again, or enter it afresh and discard this
+        one.
+      </Text>
       <Notice title="The server’s reason" message={item.message} />
       <Disclosure title="What you saved">
         {rowFacts(item.change.row, titleOf).map(({ label, value }) => (
@@ -39,7 +40,6 @@ export function RefusedCard({ item }: { item: Extract<AttentionItem, { kind: 're
         ))}
       </Disclosure>
       <Row wrap>
-        {editor && <Button label="Edit" onPress={() => router.push(editor)} />}
         <Button label="Try again" onPress={() => settle('retry')} />
         <Button kind="text" destructive label="Discard" onPress={() => setDiscarding(true)} />
       </Row>

@@ -1,5 +1,3 @@
-import type { Href } from 'expo-router';
-
 import type { TitleOf } from '../../core/attention/row-facts';
 import { ADJUSTMENT_KINDS } from '../../core/basis/adjustment-kinds';
 import type { TableRow } from '../../core/records/tables';
@@ -9,8 +7,6 @@ interface Subject {
   title: string;
   /** Such as "Expense at Maple Street". */
   place: string;
-  /** Null when there is no screen on which to change it. */
-  editor: Href | null;
   titleOf: TitleOf;
 }
 
@@ -19,11 +15,10 @@ export function useSubject(change: TableRow): Subject {
   const { row } = change;
   const propertyId = 'propertyId' in row ? row.propertyId : row.id;
   const home = useAccountRecords((records) => records.properties.get(propertyId));
-  const { title, kind, path } = identify(change);
+  const { title, kind } = identify(change);
   return {
     title,
     place: home && 'propertyId' in row ? `${kind} at ${home.property.nickname}` : kind,
-    editor: home && path && !row.deleted ? `/homes/${propertyId}/${path}` : null,
     titleOf(id) {
       for (const table of ['expenses', 'adjustments', 'projects'] as const) {
         const linked = home?.[table].find((candidate) => candidate.id === id);
@@ -34,20 +29,20 @@ export function useSubject(change: TableRow): Subject {
   };
 }
 
-function identify({ table, row }: TableRow): { title: string; kind: string; path?: string } {
+function identify({ table, row }: TableRow): { title: string; kind: string } {
   switch (table) {
     case 'properties':
-      return { title: row.nickname, kind: 'Property', path: 'edit' };
+      return { title: row.nickname, kind: 'Property' };
     case 'expenses':
-      return { title: row.title, kind: 'Expense', path: `expenses/${row.id}` };
+      return { title: row.title, kind: 'Expense' };
     case 'adjustments':
-      return { title: ADJUSTMENT_KINDS[row.kind].label, kind: 'Adjustment', path: `adjustments/${row.id}` };
+      return { title: ADJUSTMENT_KINDS[row.kind].label, kind: 'Adjustment' };
     case 'projects':
-      return { title: row.name, kind: 'Project', path: `projects/${row.id}` };
+      return { title: row.name, kind: 'Project' };
     case 'documents':
-      return { title: row.name, kind: 'Document', path: `viewer/${row.id}` };
+      return { title: row.name, kind: 'Document' };
     case 'saleEstimates':
-      return { title: 'Sale estimate', kind: 'Estimate', path: 'sale' };
+      return { title: 'Sale estimate', kind: 'Estimate' };
     case 'settings':
       return { title: 'Your settings', kind: 'Account' };
     case 'conflicts':

@@ -2,6 +2,7 @@ import Undo from 'lucide-react-native/icons/undo-2';
 import { useState, type ReactNode } from 'react';
 
 import type { Edit } from '../../core/records/tables';
+import type { Result } from '../../core/result';
 import type { DeletedItem } from '../../data/account';
 import { Button } from '../../ui/button';
 import { ConfirmDialog } from '../../ui/dialog';
@@ -15,7 +16,8 @@ export function deletedTitle({ table, row }: DeletedItem): string {
   return table === 'properties' ? row.nickname : row.title;
 }
 
-export function DeletedActions({ item }: { item: DeletedItem }): ReactNode {
+/** `onLeave` offers a third choice: to keep it deleted, and be asked no more. */
+export function DeletedActions({ item, onLeave }: { item: DeletedItem; onLeave?(): Promise<Result> }): ReactNode {
   const account = useAccount();
   const toast = useToast();
   const action = useAction();
@@ -37,6 +39,7 @@ export function DeletedActions({ item }: { item: DeletedItem }): ReactNode {
     <>
       <Row wrap>
         <Button icon={Undo} label="Restore" aria-label={`Restore ${title}`} onPress={restore} />
+        {onLeave && <Button kind="text" label="Leave it deleted" onPress={() => action.run(onLeave)} />}
         <Button
           kind="text"
           destructive
