@@ -21,7 +21,7 @@ export function ruleOnTitle(phrases: readonly Phrase[]): Finding | null {
   if (says('own_labor')) return found('own_labor');
   if (says('elsewhere') && newWork === null) return null;
   if (nature === 'running_cost') return notCounted(nature);
-  if (nature === 'movable' && !says('fix', 'care')) return notCounted(namesWholeThing(phrases) ? 'mixed' : nature);
+  if (nature === 'movable' && !says('fix', 'care')) return notCounted(phrases.some(namesFixture) ? 'mixed' : nature);
   if (says('portable') && subject !== null) return found(subject.category === 'bath' ? 'unclear' : 'movable');
   if (says('casualty') && (says('damage', 'fix', 'refinish') || newWork !== null)) {
     return found(says('business', 'indirect') ? 'unclear' : 'casualty');
@@ -83,6 +83,10 @@ function isOtherThanNew(cues: ReadonlySet<Cue>): boolean {
   return NOT_NEW_WORK.some((cue) => cues.has(cue));
 }
 
+function namesFixture({ head }: Phrase): boolean {
+  return head?.nature === 'whole' || head?.nature === 'surface' || head?.nature === 'part';
+}
+
 function namesWholeThing(phrases: readonly Phrase[]): boolean {
   return phrases.some(({ head }) => head?.nature === 'whole');
 }
@@ -91,5 +95,7 @@ function namesWholeThing(phrases: readonly Phrase[]): boolean {
 function isPlain(phrases: readonly Phrase[]): boolean {
   const namesWhoDidIt = ({ head, cues, joint }: Phrase): boolean =>
     joint === 'credit' || cues.has('business') || (head !== null && isSetting(head) && head.nature !== 'room');
-  return phrases.every((phrase) => namesWhoDidIt(phrase) || !(phrase.unknownBeforeHead || phrase.unknownAfterHead));
+  const isKnown = ({ head, unknownBeforeHead, unknownAfterHead }: Phrase): boolean =>
+    !unknownAfterHead && (!unknownBeforeHead || head?.branded === true || head?.nature === 'room');
+  return phrases.every((phrase) => namesWhoDidIt(phrase) || isKnown(phrase));
 }

@@ -89,3 +89,13 @@ export const RULINGS = {
 };
 
 export type Ruling = keyof typeof RULINGS;
+
+const VERDICTS: Record<Classification, string> = {
+  improvement: 'Usually counts',
+  repair: 'Usually does not count',
+  unsure: 'Could go either way',
+};
+
+export function verdictOf({ classification }: Guidance): string {
+  return VERDICTS[classification];
+}

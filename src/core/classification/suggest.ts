@@ -4,13 +4,15 @@ import { readTitle, type Phrase } from './read-title';
 import { ruleOnTitle, type Finding } from './rule-on-title';
 import { RULINGS, type Guidance, type Ruling } from './rulings';
 
+/** Money that often comes back for such work, and has to be taken off the basis. */
+export type Offset = 'energy_credit' | 'insurance_payout';
+
 export interface Suggestion extends Guidance {
   category: Category;
   ruling: Ruling;
   /** The places in the home that such work fills, for telling when it replaces earlier work. */
   fills: readonly string[];
-  /** Money that often comes back for such work, and has to be taken off the basis. */
-  offset: 'energy_credit' | 'insurance_payout' | null;
+  offset: Offset | null;
 }
 
 /** What a title's words say of the work. Unsure when in doubt, and null when they say nothing about a home. */
@@ -23,7 +25,7 @@ export function suggestForTitle(title: string): Suggestion | null {
     ...guidanceFor(finding, category),
     category,
     ruling: finding.ruling,
-    fills: finding.subject?.fills ?? [],
+    fills: placesFilled(finding, phrases),
     offset: offsetFor(finding),
   };
 }
@@ -44,7 +46,18 @@ function guidanceFor({ ruling, subject }: Finding, category: Category): Guidance
   return { classification: 'improvement', guidance: `The IRS lists ${name} as adding to a home’s basis.`, source };
 }
 
-function offsetFor({ ruling, subject }: Finding): Suggestion['offset'] {
+/** A remodel fills its room too, so "tile for kitchen remodel" goes when the kitchen does. */
+function placesFilled({ ruling, subject }: Finding, phrases: readonly Phrase[]): readonly string[] {
+  const heads =
+    ruling === 'remodel' || ruling === 'improvement' ? phrases.filter(isWholeJob).map(({ head }) => head) : [];
+  return [...new Set([subject, ...heads].flatMap((each) => each?.fills ?? []))];
+}
+
+function isWholeJob({ joint, cues }: Phrase): boolean {
+  return joint === 'item' || cues.has('remodel');
+}
+
+function offsetFor({ ruling, subject }: Finding): Offset | null {
   if (ruling === 'casualty') return 'insurance_payout';
   return ruling === 'improvement' && subject?.energy ? 'energy_credit' : null;
 }
@@ -58,12 +71,14 @@ function categoryOf({ ruling, subject }: Finding, phrases: readonly Phrase[]): C
       (cues.has('new') && head?.nature === 'room' && own === 'other'),
   );
   if (addsRoom && RULINGS[ruling].classification === 'improvement') return 'additions';
+  const room = named.find(({ nature, category }) => nature === 'room' && category !== 'other');
+  if (ruling === 'remodel' && room) return room.category;
   if (own === 'kitchen' && named.some(({ category }) => category === 'bath')) return 'bath';
   if (subject?.nature === 'movable' || subject?.nature === 'running_cost') return own;
 
   // A part takes after what it is a part of: a pool filter is no furnace filter.
   const isPiece = subject?.nature === 'part' || subject?.nature === 'upkeep';
   const isOwner = ({ nature }: Subject): boolean => nature === 'whole' || nature === 'surface';
-  const owner = isPiece ? named.find(isOwner) : undefined;
+  const owner = isPiece ? phrases.find(({ head }) => head === subject)?.subjects.find(isOwner) : undefined;
   return [owner, subject, ...named].find((each) => each && each.category !== 'other')?.category ?? 'other';
 }

@@ -1,6 +1,9 @@
+import { stepUpOf } from '../basis/step-up';
 import { firstDayOf, formatDate, lastDayOf, precisionOf, type CalendarDate, type PartialDate } from '../dates';
 import { latestSaleEstimate, type PropertyRecords } from '../records/property-records';
 import { failure, success, type Result } from '../result';
+import { parseTypedDate } from '../typed-date';
+import { typedField, type TypedField } from '../typed-fields';
 
 /** The days that an expense's date is held against. */
 export interface ExpenseDateLimits {
@@ -16,7 +19,7 @@ export function expenseDateLimits(records: PropertyRecords, today: CalendarDate)
   return {
     purchaseDate: records.property.purchaseDate,
     today,
-    spouseDeathDate: records.property.history.spouseDeath?.date ?? null,
+    spouseDeathDate: stepUpOf(records.property)?.date ?? null,
     saleDate: latestSaleEstimate(records)?.saleDate ?? null,
   };
 }
@@ -41,6 +44,27 @@ export function checkExpenseDate(date: PartialDate, limits: ExpenseDateLimits): 
     return failure('straddles_sale', whichSideOf(`the sale on ${formatDate(saleDate)}`, date));
   }
   return success();
+}
+
+export function typedExpenseDate(limits: ExpenseDateLimits): TypedField<PartialDate> {
+  return checkedDate(limits.today, (date) => checkExpenseDate(date, limits));
+}
+
+/** When work was replaced or removed. It leaves the basis whichever side of a death that was. */
+export function typedReplacedDate(workDate: PartialDate, limits: ExpenseDateLimits): TypedField<PartialDate> {
+  return checkedDate(limits.today, (date) =>
+    lastDayOf(date) < firstDayOf(workDate)
+      ? failure('before_work', `It cannot have been replaced before the date of the work, ${formatDate(workDate)}.`)
+      : checkExpenseDate(date, { ...limits, spouseDeathDate: null }),
+  );
+}
+
+function checkedDate(today: CalendarDate, check: (date: PartialDate) => Result): TypedField<PartialDate> {
+  return typedField((text) => {
+    const date = parseTypedDate(text, today);
+    const checked = date.ok ? check(date.value) : date;
+    return checked.ok ? date : checked;
+  });
 }
 
 function whichSideOf(event: string, date: PartialDate): string {

@@ -104,11 +104,13 @@ const INTERIOR = subjects('whole', [
     category: 'kitchen',
     listed: ['built-in appliances', PUB_523],
     fills: ['dishwasher'],
+    branded: true,
     words: 'dishwasher, dish washer',
   },
   {
     category: 'kitchen',
     listed: ['built-in appliances', PUB_523],
+    branded: true,
     words: `builtin appliance, builtin oven, builtin microwave, builtin refrigerator, builtin fridge, wall oven,
       double oven, cooktop, range hood, vent hood, over range microwave`,
   },
@@ -118,7 +120,7 @@ const INTERIOR = subjects('whole', [
     listed: ['flooring', PUB_523],
     fills: ['floors'],
     words: `flooring, hardwood floor, wood floor, oak floor, tile floor, laminate floor, vinyl floor, bamboo floor,
-      vinyl plank, lvp, lvt, linoleum, hardwoods`,
+      vinyl plank, lvp, lvt, linoleum, engineered hardwood, hardwoods`,
   },
   {
     category: 'flooring',

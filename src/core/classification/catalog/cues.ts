@@ -3,7 +3,7 @@ export const CUE_WORDS = {
   new: `new, install, installed, installing, installation, instal, add, added, adding, build, built, rebuild, rebuilt,
     put in, upgrade, upgraded, upgrading, replace, replaced, replacing, replacement, repl, swap, swapped, changeout, redo,
     redid, redone, pave, paved, repave, repaved, repaving, pour, poured, plant, planted, planting, drill, drilled, lay,
-    laid, retile, retiled, enclose, enclosed, widen, widened, extend, extended, extending, expand, expanded`,
+    laid, retile, retiled, connect, connected, enclose, enclosed, widen, widened, extend, extended, extending, expand, expanded`,
   remodel: `remodel, remodeled, remodeling, remodelling, remodle, renovation, renovate, renovated, renovating, reno, rehab,
     gut, gutted, modernization, modernize, modernized`,
   addition: 'addition, add on, extension, expansion, bump out, conversion, convert, converted, build out, buildout',
@@ -49,7 +49,7 @@ export const CUE_WORDS = {
     marvin, carrier, trane, lennox, rheem, goodman, bryant, mitsubishi, daikin, navien, rinnai, bosch, kohler, tesla,
     pergo, shaw, ikea, costco, deposit, down payment, payment, pmt, final, balance, draw, progress, installment, invoice,
     paid, cost, fee, charge, total, phase, job, project, work, labor, diy, purchase, purchased, bought, buy, order,
-    standing seam, like, legal, property, delivery, design, refund, return, returned, approx, est, incl, only, done`,
+    standing seam, wraparound, wheelchair, gunite, spa, split rail, pressure treated, like, legal, property, delivery, design, refund, return, returned, approx, est, incl, only, done`,
 };
 
 export type Cue = keyof typeof CUE_WORDS;

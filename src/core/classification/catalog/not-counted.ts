@@ -20,7 +20,7 @@ const MOVABLES = subjectsByCategory('movable', {
   kitchen: 'refrigerator, refridgerator, fridge, freezer, range, stove, microwave, toaster, coffee maker, cookware',
   landscaping: `mower, lawnmower, lawn equipment, lawn tractor, leaf blower, snow blower, snowblower, trimmer, chainsaw,
     garden hose, gas grill, weber grill, patio set, patio heater, umbrella, trampoline, swing set, playset, planter`,
-  other: `furniture, sofa, couch, sectional, recliner, chair, table, desk, bed, mattress, dresser, bookcase, stool, rug,
+  other: `furniture, dining set, bedroom set, sofa, couch, sectional, recliner, chair, table, desk, bed, mattress, dresser, bookcase, stool, rug,
     mat, drapes, drapery, draperies, curtain, lamp, mirror, decor, artwork, towel, tv, television, washer, dryer,
     washing machine, vacuum, tool, ladder, table saw, pressure washer, wayfair`,
 });

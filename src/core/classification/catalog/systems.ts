@@ -7,6 +7,7 @@ const HEATING_AND_COOLING = subjects('whole', [
     listed: ['a furnace', PUB_523],
     fills: ['heating'],
     energy: true,
+    branded: true,
     words: 'furnace, furnance, furnice',
   },
   {
@@ -14,6 +15,7 @@ const HEATING_AND_COOLING = subjects('whole', [
     listed: ['a heating system', PUB_523],
     fills: ['heating'],
     energy: true,
+    branded: true,
     words:
       'heating system, boiler, central heat, central heating, radiant heat, radiant heating, floor heating, baseboard heat',
   },
@@ -30,6 +32,7 @@ const HEATING_AND_COOLING = subjects('whole', [
     listed: ['heating and central air systems', PUB_523],
     fills: ['heating', 'cooling'],
     energy: true,
+    branded: true,
     words: 'heat pump, heatpump, mini split, minisplit, ductless, geothermal, hvac system, hvac unit',
   },
   { category: 'hvac', listed: ['duct work', PUB_523], fills: ['ducts'], words: 'ductwork, duct work, ducting' },
@@ -43,6 +46,7 @@ const HEATING_AND_COOLING = subjects('whole', [
   {
     category: 'hvac',
     energy: true,
+    branded: true,
     words: 'wood stove, woodstove, pellet stove, house fan, house dehumidifier, erv, hrv',
   },
 ]);
@@ -53,12 +57,14 @@ const WATER = subjects('whole', [
     listed: ['a water heater', PUB_523],
     fills: ['water heater'],
     energy: true,
+    branded: true,
     words: 'water heater, waterheater, water htr, hot water tank, tankless, hwh',
   },
   {
     category: 'plumbing',
     listed: ['a water softener', PUB_523],
     fills: ['softener'],
+    branded: true,
     words: 'water softener, water softner, soft water system',
   },
   {
@@ -104,6 +110,7 @@ const POWER = subjects('whole', [
   {
     category: 'electrical',
     fills: ['generator'],
+    branded: true,
     words: 'standby generator, house generator, home generator, backup generator, generac generator',
   },
   {
@@ -114,6 +121,7 @@ const POWER = subjects('whole', [
     category: 'electrical',
     fills: ['car charger'],
     energy: true,
+    branded: true,
     words: 'ev charger, car charger, vehicle charger, charging station, tesla charger, wall connector, evse',
   },
   { category: 'energy', fills: ['solar'], energy: true, words: 'solar, solar panel, solar array, photovoltaic, pv' },

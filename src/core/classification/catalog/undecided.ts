@@ -10,17 +10,16 @@ const PARTS = subjectsByCategory('part', {
     backflow preventer, regulator`,
   electrical: `outlet, gfci, switch, dimmer, breaker, panel, light, fixture, chandelier, sconce, ceiling fan, fan,
     doorbell, security camera, surge protector, smoke detector, smoke alarm, flood light`,
-  kitchen: 'garbage disposal, disposal, disposer, cabinet, counter, cabinet door',
-  bath: 'toilet, shower door, shower head, showerhead, shower pan, grab bar, bidet, medicine cabinet',
+  kitchen: 'appliance, oven, garbage disposal, disposal, disposer, cabinet, counter, cabinet door',
+  bath: 'toilet, shower door, shower head, showerhead, shower pan, grab bar, towel bar, bidet, medicine cabinet',
   exterior: `window, door, gate, railing, handrail, post, board, picket, shutter, awning, trim, opener, mailbox,
     chimney cap, chimney liner`,
-  landscaping: 'liner, pool heater, pool pump',
+  landscaping: 'sprinkler, liner, pool heater, pool pump',
   energy: 'inverter',
   other: 'motor, part, baseboard, molding, ceiling, wall, lock, deadbolt, mantel',
 });
 
 const DOUBTFUL = subjectsByCategory('doubtful', {
-  kitchen: 'appliance, oven',
   exterior: 'tuckpointing, repointing, mudjacking, foundation repair, structural repair',
   landscaping:
     'tree removal, stump, hot tub, jacuzzi, above ground pool, plants, garden bed, raised bed, invisible fence',
