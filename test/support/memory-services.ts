@@ -25,6 +25,7 @@ export function createMemoryServices(serverUrl = '', disk = new MemoryDisk()) {
   let inView = true;
   let clockErrorMs = 0;
   let skippedMs = 0;
+  let timersRun = true;
 
   const wake = () => wakeListeners.forEach((listener) => listener());
 
@@ -33,17 +34,14 @@ export function createMemoryServices(serverUrl = '', disk = new MemoryDisk()) {
     now: () => new Date(Date.now() + clockErrorMs),
     newId: () => randomUUID(),
     sha256: async (bytes) => new Uint8Array(createHash('sha256').update(bytes).digest()).buffer,
-    fetch: (url, init) =>
-      new Promise((resolve, reject) => {
-        if (!online) throw new TypeError('Network request failed');
-        init.signal?.addEventListener('abort', () => reject(new Error('Aborted')));
-        const forward = (changes?: RequestInit) => fetch(url, { ...init, ...changes });
-        const request = { method: init.method ?? 'GET', path: url.slice(serverUrl.length), init, forward };
-        Promise.resolve(network(request)).then(resolve, reject);
-      }),
+    async fetch(url, init) {
+      if (!online) throw new TypeError('Network request failed');
+      const forward = (changes?: RequestInit) => globalThis.fetch(url, { ...init, ...changes });
+      return network({ method: init.method ?? 'GET', path: url.slice(serverUrl.length), init, forward });
+    },
     setTimer(delayMs, callback) {
       const timer = { dueMs: skippedMs + delayMs, delayMs, fire: () => (cancel(), callback()) };
-      const timeout = setTimeout(timer.fire, delayMs);
+      const timeout = setTimeout(() => timersRun && timer.fire(), delayMs);
       const cancel = () => (clearTimeout(timeout), timers.delete(timer));
       // A session that a test leaves open must not keep the process alive.
       timeout.unref?.();
@@ -82,7 +80,11 @@ export function createMemoryServices(serverUrl = '', disk = new MemoryDisk()) {
     setStorageFull(full: boolean) {
       disk.full = full;
     },
-    /** Fires the timers that would be due after that long. Timers also fire by themselves, in real time. */
+    /** From now on, timers fire only through `skipAhead`. */
+    holdTimers() {
+      timersRun = false;
+    },
+    /** Fires the timers that would be due after that long. */
     skipAhead(ms: number) {
       skippedMs += ms;
       for (const timer of [...timers]) if (timers.has(timer) && timer.dueMs <= skippedMs) timer.fire();

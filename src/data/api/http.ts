@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import { failure, success, type Failure, type Result } from '../../core/result';
+import { failure, type Failure, type Result } from '../../core/result';
 import { parseJson } from '../json';
 import type { DataServices } from '../services/data-services';
 
@@ -46,10 +46,9 @@ export function createHttp(services: DataServices): Http {
     const request = new AbortController();
     const abortAfter = (limitMs: number, bytes = 0): (() => void) =>
       services.setTimer(limitMs + bytes / SLOWEST_BYTES_PER_MS, () => request.abort());
-
-    underWay.add(request);
     let cancelLimit = abortAfter(ANSWER_LIMIT_MS, call.body?.content.length);
-    try {
+
+    async function exchange(): Promise<Reply<Value>> {
       const response = await services.fetch(services.serverUrl + call.path, {
         method: call.method,
         headers: {
@@ -59,9 +58,19 @@ export function createHttp(services: DataServices): Http {
         body: call.body?.content as BodyInit | undefined,
         signal: request.signal,
       });
+      if (request.signal.aborted) return OFFLINE;
       cancelLimit();
       cancelLimit = abortAfter(BODY_LIMIT_MS, call.replyBytes);
-      return await (response.status === call.status ? call.read(response) : refusalOf(response));
+      return response.status === call.status ? call.read(response) : refusalOf(response);
+    }
+
+    underWay.add(request);
+    try {
+      // The limit must hold even where an abort leaves the reading of a body unsettled.
+      const aborted = new Promise<Failure>((resolve) =>
+        request.signal.addEventListener('abort', () => resolve(OFFLINE)),
+      );
+      return await Promise.race([exchange(), aborted]);
     } catch {
       return OFFLINE;
     } finally {

@@ -15,6 +15,8 @@ export function createPhoneFolder(directory: Directory): FileFolder {
         const file = new File(directory, partial);
         file.create({ overwrite: true });
         file.write(bytes);
+        // When storage runs out, Android writes what fits and reports nothing.
+        if (file.size !== bytes.length) throw new Error('The file was written only in part.');
         file.moveSync(new File(directory, id), { overwrite: true });
       } finally {
         existing(partial)?.delete();
