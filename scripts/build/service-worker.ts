@@ -1,8 +1,33 @@
 import { readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
-import { generateSW } from 'workbox-build';
+import { generateSW, type RuntimeCaching } from 'workbox-build';
 
 const REGISTRATION = '<script src="/register-service-worker.js" defer></script>';
+
+// Owners come by a few times a year, so a page asks for today's version first and falls back on the kept one.
+// Workbox copies these functions into the worker as text: they can use nothing from this file.
+const pages: RuntimeCaching = {
+  urlPattern: ({ request, url }) => request.mode === 'navigate' && url.pathname !== '/health',
+  handler: 'NetworkOnly',
+  options: {
+    precacheFallback: { fallbackURL: '/index.html' },
+    plugins: [
+      {
+        requestWillFetch: async ({ request }) => new Request(request, { signal: AbortSignal.timeout(1_500) }),
+        fetchDidSucceed: async ({ response }) => {
+          if (!response.ok) throw new Error(`The server answered ${response.status}.`);
+          return response;
+        },
+      },
+    ],
+  },
+};
+
+const pdfViewerFiles: RuntimeCaching = {
+  urlPattern: /\/pdfjs\//,
+  handler: 'StaleWhileRevalidate',
+  options: { cacheName: 'pdfjs' },
+};
 
 /** Lets an exported app open with no network. The worker keeps the app's own files, and never a reply of the API. */
 export async function addServiceWorker(webDir: string): Promise<void> {
@@ -16,10 +41,9 @@ export async function addServiceWorker(webDir: string): Promise<void> {
     globIgnores: ['metadata.json', '**/*.map'],
     dontCacheBustURLsMatching: /^(_expo|assets)\//,
     maximumFileSizeToCacheInBytes: 10 * 1024 * 1024,
-    navigateFallback: '/index.html',
-    navigateFallbackDenylist: [/^\/health/],
-    runtimeCaching: [{ urlPattern: /\/pdfjs\//, handler: 'StaleWhileRevalidate', options: { cacheName: 'pdfjs' } }],
-    // No skipWaiting: an open tab still needs the lazy chunks of its own version, so an update waits for it to close.
+    directoryIndex: null,
+    runtimeCaching: [pages, pdfViewerFiles],
+    // No skipWaiting: an open tab still needs the lazy chunks of its own version, so they stay until it closes.
     clientsClaim: true,
     cleanupOutdatedCaches: true,
     inlineWorkboxRuntime: true,

@@ -1,9 +1,8 @@
 import { rename, rm } from 'node:fs/promises';
 import path from 'node:path';
 
-import { SetupError } from '../shell/command';
 import { ROOT, WEB_DIR } from '../shell/paths';
-import { expoEnvironment, packageProgram, runProgram } from '../shell/programs';
+import { exportBundles } from './expo-export';
 import { copyPdfViewerFiles } from './pdf-viewer-files';
 import { precompress } from './precompress';
 import { addServiceWorker } from './service-worker';
@@ -20,17 +19,8 @@ export const WEB_SOURCES = [
   'package-lock.json',
 ];
 
-/** Exports an Expo project for browsers. With no server address built in, the app calls the server that served it. */
 export async function exportWeb(projectDir: string, webDir: string): Promise<void> {
-  const exported = await runProgram(
-    packageProgram('expo'),
-    ['export', projectDir, '--platform', 'web', '--output-dir', webDir],
-    {
-      env: expoEnvironment({ NODE_ENV: 'production', EXPO_PUBLIC_SERVER_URL: undefined }),
-      stdio: ['ignore', 'ignore', 2],
-    },
-  );
-  if (!exported) throw new SetupError('The web app did not build: see Expo’s message above.');
+  await exportBundles(projectDir, 'web', webDir);
   await copyPdfViewerFiles(webDir);
 }
 
