@@ -1,13 +1,15 @@
 import * as z from 'zod';
 
 import { expenseEffect } from '../basis/expense-effect';
-import { firstDayOf, type PartialDate } from '../dates';
+import { firstDayOf, yearOf, type PartialDate } from '../dates';
 import { sumCents } from '../money';
 import { MAX_NOTES_LENGTH, MAX_TITLE_LENGTH, standingOf, type Expense } from '../records/expense';
 import type { Project } from '../records/project';
 import type { PropertyRecords } from '../records/property-records';
 import type { Edit } from '../records/tables';
+import { countOf } from '../text';
 import { typedLine, typedParagraphs } from '../typed-fields';
+import type { WorksheetLine } from '../worksheet';
 
 export const typedProjectName = typedLine(MAX_TITLE_LENGTH, 'Name the project, like “Kitchen remodel”.');
 
@@ -44,10 +46,37 @@ export function summarizeProjects({ property, projects, expenses }: PropertyReco
   return summaries.sort((a, b) => byDate(b.expenses.at(-1) ?? NOT_BEGUN, a.expenses.at(-1) ?? NOT_BEGUN));
 }
 
-/** Money back goes too, or it would go on lowering the basis alone. What was replaced earlier keeps its own date. */
-export function replaceProjectEdits(expenses: readonly Expense[], replacedDate: PartialDate): Edit[] {
+/** "3 expenses, 2019 to 2020", from expenses that are in order of date. */
+export function projectSpan(expenses: readonly Expense[]): string {
+  const ends = [...expenses.slice(0, 1), ...expenses.slice(-1)];
+  const years = [...new Set(ends.map(({ date }) => yearOf(date)))];
+  return years.length === 0 ? 'No expenses yet' : `${countOf(expenses.length, 'expense')}, ${years.join(' to ')}`;
+}
+
+export function projectLines({ paidCents, moneyBackCents, countedCents }: ProjectSummary): WorksheetLine[] {
+  const line = (
+    role: WorksheetLine['role'],
+    label: string,
+    amountCents: number,
+    explanation: string,
+  ): WorksheetLine => ({ key: label, role, label, amountCents, explanation });
+  const arithmetic = [
+    line('start', 'Paid', paidCents, 'Every payment in this project, whatever its classification.'),
+    line('subtract', 'Money back', moneyBackCents, 'Its returns and refunds.'),
+  ];
+  return [
+    ...(moneyBackCents > 0 ? arithmetic : []),
+    line('note', 'Counted in the basis', countedCents, 'Its improvements that are still part of the home.'),
+  ];
+}
+
+/**
+ * Money back goes too, or it would go on lowering the basis alone. What was replaced earlier keeps its own date.
+ * Null puts the job back.
+ */
+export function replaceProjectEdits(expenses: readonly Expense[], replacedDate: PartialDate | null): Edit[] {
   return expenses
-    .filter((expense) => standingOf(expense) === 'improvement')
+    .filter((expense) => standingOf(expense) === (replacedDate === null ? 'replaced' : 'improvement'))
     .map((expense) => ({ table: 'expenses', row: { ...expense, replacedDate } }));
 }
 

@@ -1,7 +1,9 @@
 import { oldestFirst, unattachedDocuments } from '../documents/document-owners';
-import type { DocumentRow } from '../records/document';
+import { MAX_DOCUMENTS_PER_EXPENSE, type DocumentRow } from '../records/document';
+import type { Expense } from '../records/expense';
 import type { PropertyRecords } from '../records/property-records';
 import type { Edit } from '../records/tables';
+import { failure, success, type Result } from '../result';
 
 /** The documents that wait for an expense, oldest first. */
 export function receiptPile(records: PropertyRecords): DocumentRow[] {
@@ -11,6 +13,15 @@ export function receiptPile(records: PropertyRecords): DocumentRow[] {
 /** Skipped receipts stay in the pile, behind the one in hand. */
 export function receiptsAfter(receipt: DocumentRow, pile: readonly DocumentRow[]): DocumentRow[] {
   return pile.filter((other) => other.id !== receipt.id && oldestFirst(receipt, other) < 0);
+}
+
+export function attachReceipt(receipt: DocumentRow, expense: Expense, documents: readonly DocumentRow[]): Result<Edit> {
+  const hasRoom = documents.filter(({ expenseId }) => expenseId === expense.id).length < MAX_DOCUMENTS_PER_EXPENSE;
+  if (hasRoom) return success(attachEdit(receipt, expense.id));
+  return failure(
+    'full',
+    `“${expense.title}” already has ${MAX_DOCUMENTS_PER_EXPENSE} documents, the most it can hold.`,
+  );
 }
 
 export function attachEdit(receipt: DocumentRow, expenseId: string): Edit {

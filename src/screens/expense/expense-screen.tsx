@@ -6,11 +6,11 @@ import { SaveBar } from '../../ui/form/save-bar';
 import { usePropertyRecords, useToday } from '../shared/app-context';
 import { Screen } from '../shared/screen';
 import { useGoBack } from '../shared/use-go-back';
+import { useOpenedRow } from '../shared/use-opened-row';
 import { NotFoundScreen } from '../shell/not-found-screen';
 import { DeleteExpense } from './delete-expense';
 import { ExpenseFields } from './expense-fields';
 import { useExpenseEditor, type EditorStart } from './use-expense-editor';
-import { useOpenedRow } from './use-opened-row';
 
 type Params = { expenseId: string; title?: string; projectId?: string; documentId?: string };
 

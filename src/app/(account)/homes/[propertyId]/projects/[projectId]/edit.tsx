@@ -1,0 +1,1 @@
+export { ProjectEditorScreen as default } from '../../../../../../screens/projects/project-editor-screen';

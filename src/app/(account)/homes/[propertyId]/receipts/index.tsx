@@ -1,0 +1,1 @@
+export { PileScreen as default } from '../../../../../screens/receipts/pile-screen';

@@ -1,0 +1,84 @@
+import { useRouter } from 'expo-router';
+import Replace from 'lucide-react-native/icons/replace';
+import Trash from 'lucide-react-native/icons/trash';
+import Undo from 'lucide-react-native/icons/undo-2';
+import { useState, type ReactNode } from 'react';
+
+import { deleteProjectEdits, replaceProjectEdits, type ProjectSummary } from '../../core/expenses/projects';
+import { standingOf } from '../../core/records/expense';
+import { ConfirmDialog } from '../../ui/dialog';
+import { ListRow, RowGroup } from '../../ui/list-row';
+import { useToast } from '../../ui/toast';
+import { useAccount, usePropertyRecords } from '../shared/app-context';
+import { useAction } from '../shared/use-action';
+import { ReplaceProjectDialog } from './replace-project-dialog';
+
+export function ProjectActions({ summary: { project, expenses } }: { summary: ProjectSummary }): ReactNode {
+  const router = useRouter();
+  const account = useAccount();
+  const records = usePropertyRecords();
+  const toast = useToast();
+  const { run, ...progress } = useAction();
+  const [asking, setAsking] = useState<'replace' | 'reinstate' | 'delete' | null>(null);
+  const close = (): void => setAsking(null);
+  const lastInPlace = expenses.filter((expense) => standingOf(expense) === 'improvement').at(-1);
+  const wasReplaced = !lastInPlace && expenses.some((expense) => standingOf(expense) === 'replaced');
+
+  async function reinstate(): Promise<void> {
+    if (await run(() => account.save(replaceProjectEdits(expenses, null)))) close();
+  }
+
+  async function remove(): Promise<void> {
+    if (!(await run(() => account.save(deleteProjectEdits(project, records))))) return;
+    toast('Project deleted. Its expenses and documents are kept.');
+    router.dismissTo(`/homes/${project.propertyId}/projects`);
+  }
+
+  return (
+    <>
+      <RowGroup>
+        {lastInPlace && (
+          <ListRow
+            icon={Replace}
+            title="Mark the whole job replaced"
+            detail="It was torn out or done again."
+            onPress={() => setAsking('replace')}
+          />
+        )}
+        {wasReplaced && (
+          <ListRow
+            icon={Undo}
+            title="Mark the job as still in place"
+            detail="It was marked replaced by mistake."
+            onPress={() => setAsking('reinstate')}
+          />
+        )}
+        <ListRow icon={Trash} title="Delete project" destructive onPress={() => setAsking('delete')} />
+      </RowGroup>
+      {asking === 'replace' && lastInPlace && (
+        <ReplaceProjectDialog expenses={expenses} finishedDate={lastInPlace.date} onClose={close} />
+      )}
+      {asking === 'reinstate' && (
+        <ConfirmDialog
+          title="Is this work still part of the home?"
+          message="All of its improvements will count toward your basis again."
+          confirmLabel="Count it again"
+          {...progress}
+          onConfirm={reinstate}
+          onCancel={close}
+        />
+      )}
+      {asking === 'delete' && (
+        <ConfirmDialog
+          title={`Delete “${project.name}”?`}
+          message="Only its name and notes go. Its expenses and documents stay with the home, and your basis does not change."
+          confirmLabel="Delete"
+          destructive
+          {...progress}
+          onConfirm={remove}
+          onCancel={close}
+        />
+      )}
+    </>
+  );
+}
