@@ -13,6 +13,7 @@ import { Screen } from '../shared/screen';
 import { SettingsButton } from '../shared/settings-button';
 import { SyncLine } from '../shared/sync-line';
 import { usePullToSync } from '../shared/use-pull-to-sync';
+import { DeviceNotices } from './device-notices';
 import { PropertyCard } from './property-card';
 
 export function PropertiesScreen(): ReactNode {
@@ -20,6 +21,7 @@ export function PropertiesScreen(): ReactNode {
   return (
     <Screen title="Properties" onBack={null} actions={<SettingsButton />} refresh={usePullToSync()}>
       <AttentionBanner />
+      <DeviceNotices />
       <PropertyList />
     </Screen>
   );

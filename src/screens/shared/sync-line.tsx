@@ -27,10 +27,13 @@ export function SyncLine(): ReactNode {
   );
 }
 
-function describe({ phase, problem, pendingChangeCount, uploads }: SyncStatus, refused: boolean): [Glyph, string] {
+function describe(
+  { phase, problem, pendingChangeCount, unsentFileCount }: SyncStatus,
+  refused: boolean,
+): [Glyph, string] {
   const unsent = [
     pendingChangeCount > 0 && countOf(pendingChangeCount, 'change'),
-    uploads.size > 0 && countOf(uploads.size, 'file'),
+    unsentFileCount > 0 && countOf(unsentFileCount, 'file'),
   ]
     .filter(Boolean)
     .join(' and ');
@@ -41,8 +44,8 @@ function describe({ phase, problem, pendingChangeCount, uploads }: SyncStatus, r
     ];
   if (phase === 'failing') return [CloudAlert, `Saved on this device, but not synced. ${problem ?? ''}`];
   if (pendingChangeCount > 0) return [RefreshCw, `Saved on this device. Syncing ${unsent}.`];
-  if (unsent) return [RefreshCw, `${unsent} not uploaded yet`];
-  return refused ? [CloudAlert, 'Synced, but for what needs your attention'] : [CloudCheck, 'All changes synced'];
+  if (unsent) return [RefreshCw, `${unsent} not uploaded yet. ${problem ?? ''}`];
+  return refused ? [CloudAlert, 'Synced, except for what needs your attention'] : [CloudCheck, 'All changes synced'];
 }
 
 const styles = StyleSheet.create({

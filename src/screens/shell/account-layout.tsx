@@ -20,7 +20,9 @@ export function AccountLayout(): ReactNode {
 /** Offers the wizard once, and only when the server has said that there is no property, so that it can be left. */
 function WizardForFirstHome({ atList }: { atList: boolean }): ReactNode {
   const router = useRouter();
-  const count = useAccountRecords((records) => (records.known ? records.properties.size : null));
+  const count = useAccountRecords((records) =>
+    records.known ? records.properties.size + records.unreadablePropertyCount : null,
+  );
   const decided = useRef(false);
   useEffect(() => {
     if (count === null || decided.current) return;
