@@ -20,32 +20,40 @@ export interface AdjustmentEffect extends BasisEffect {
   beforeStepUpCents: number;
 }
 
+type AdjustmentFacts = Pick<Adjustment, 'kind' | 'date' | 'amountCents' | 'expenseId'>;
+
 export function adjustmentEffects(records: BasisRecords, saleDate?: CalendarDate): AdjustmentEffect[] {
-  const stepUp = stepUpOf(records.property, saleDate);
   const tiedIds = new Set(records.adjustments.map((adjustment) => adjustment.expenseId));
   const tied = new Map<string | null, Expense>(
     records.expenses.filter((expense) => tiedIds.has(expense.id)).map((expense) => [expense.id, expense]),
   );
-
   return records.adjustments.map((adjustment) => {
-    const { sign, tie } = ADJUSTMENT_KINDS[adjustment.kind];
     const expense = tied.get(adjustment.expenseId) ?? null;
-    const followsExpense = tie === 'credit' && adjustment.expenseId !== null;
-    const effectiveDate = followsExpense && expense ? expense.date : adjustment.date;
-    const leftOut = followsExpense
-      ? whyCreditIsLeftOut(expense, saleDate)
-      : whyAdjustmentIsLeftOut(adjustment, records.property, saleDate);
-    const beforeStepUpCents = leftOut === null ? sign * adjustment.amountCents : 0;
-    const direction = sign > 0 ? 'It adds to the basis.' : 'It lowers the basis.';
-    return {
-      adjustment,
-      expense,
-      effectiveDate,
-      beforeStepUpCents,
-      countedCents: survivingCents(beforeStepUpCents, effectiveDate, stepUp),
-      reason: leftOut ?? (precedes(effectiveDate, stepUp) ? stepUpReason(stepUp) : direction),
-    };
+    return { adjustment, expense, ...adjustmentEffect(records.property, adjustment, expense, saleDate) };
   });
+}
+
+export function adjustmentEffect(
+  property: Property,
+  adjustment: AdjustmentFacts,
+  expense: Expense | null,
+  saleDate?: CalendarDate,
+): Omit<AdjustmentEffect, 'adjustment' | 'expense'> {
+  const { sign, tie } = ADJUSTMENT_KINDS[adjustment.kind];
+  const stepUp = stepUpOf(property, saleDate);
+  const followsExpense = tie === 'credit' && adjustment.expenseId !== null;
+  const effectiveDate = followsExpense && expense ? expense.date : adjustment.date;
+  const leftOut = followsExpense
+    ? whyCreditIsLeftOut(expense, saleDate)
+    : whyAdjustmentIsLeftOut(adjustment, property, saleDate);
+  const beforeStepUpCents = leftOut === null ? sign * adjustment.amountCents : 0;
+  const direction = sign > 0 ? 'It adds to the basis.' : 'It lowers the basis.';
+  return {
+    effectiveDate,
+    beforeStepUpCents,
+    countedCents: survivingCents(beforeStepUpCents, effectiveDate, stepUp),
+    reason: leftOut ?? (precedes(effectiveDate, stepUp) ? stepUpReason(stepUp) : direction),
+  };
 }
 
 // Lines 5e and 5f of Pub. 523's Worksheet 2 subtract only credits on work that is itself in the basis.
@@ -55,7 +63,7 @@ function whyCreditIsLeftOut(expense: Expense | null, saleDate?: CalendarDate): s
 }
 
 function whyAdjustmentIsLeftOut(
-  { kind, date }: Adjustment,
+  { kind, date }: AdjustmentFacts,
   property: Property,
   saleDate?: CalendarDate,
 ): string | null {

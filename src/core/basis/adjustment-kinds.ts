@@ -119,6 +119,8 @@ export const ADJUSTMENT_KINDS: Record<AdjustmentKind, AdjustmentKindInfo> = {
   },
 };
 
+export const LAST_DAY_OF_EXCLUDABLE_DEPRECIATION = '1997-05-06';
+
 export function isDepreciation(kind: AdjustmentKind): boolean {
   return kind === 'depreciation' || kind === 'unit_depreciation' || kind === 'unclaimed_depreciation';
 }

@@ -1,8 +1,6 @@
 import type { AdjustmentEffect } from '../basis/adjustment-effects';
-import { isDepreciation } from '../basis/adjustment-kinds';
+import { isDepreciation, LAST_DAY_OF_EXCLUDABLE_DEPRECIATION } from '../basis/adjustment-kinds';
 import { lastDayOf } from '../dates';
-
-export const LAST_DAY_OF_EXCLUDABLE_DEPRECIATION = '1997-05-06';
 
 /** What is still in the basis: the share that stepped up at a death has shed its own. */
 export interface Depreciation {

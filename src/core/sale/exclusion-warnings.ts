@@ -18,6 +18,13 @@ export function exclusionWarnings(property: Property, sale: SaleTiming, exclusio
       text: 'You can file as married only for the year in which your spouse died, and as a qualifying surviving spouse for two years more.',
     });
   }
+  if (exclusion.barredBy === 'unconfirmed') {
+    warnings.push({
+      key: 'unconfirmed',
+      title: 'No exclusion is applied',
+      text: 'You have not confirmed that you owned it and lived there for two of the five years before the sale.',
+    });
+  }
   if (exclusion.barredBy !== null) return warnings;
 
   if (sale.circumstances.movingReason === 'other_hardship') {

@@ -30,6 +30,13 @@ export function gainWarnings(records: BasisRecords, sale: Sale, gain: Gain, hold
       text: 'A rental or a home office usually brings depreciation, which lowers the basis even if you never claimed it. Without it the taxable gain may be too low.',
     });
   }
+  if (gain.sellingExpensesCents > sale.salePriceCents / 5) {
+    warnings.push({
+      key: 'large-expenses',
+      title: 'Your selling expenses are unusually large',
+      text: 'They are over a fifth of the price. Check that they leave out any mortgage payoff, which never counts.',
+    });
+  }
   const laterCount = records.expenses.filter(
     ({ classification, date }) => classification === 'improvement' && firstDayOf(date) > sale.saleDate,
   ).length;

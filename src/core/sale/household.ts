@@ -46,8 +46,12 @@ export function householdAt(property: Property, circumstances: SaleCircumstances
   const exSpouseSinceDate = history.acquisition.kind === 'divorce' ? history.acquisition.earlierOwnerSinceDate : null;
 
   const owner = timeline(circumstances.residence, purchaseDate, saleDate);
+  // While tenants had the whole home, neither spouse lived there.
+  const rentals = circumstances.residence.absences.filter(({ reason }) => reason === 'rented');
   const spouse = timeline(
-    spouseResidence ?? circumstances.residence,
+    spouseResidence
+      ? { ...spouseResidence, absences: [...spouseResidence.absences, ...rentals] }
+      : circumstances.residence,
     spouseSinceDate,
     widowedSince(property, saleDate) ?? saleDate,
   );

@@ -1,0 +1,1 @@
+export { AdjustmentEditorScreen as default } from '../../../../../screens/adjustments/adjustment-editor-screen';

@@ -1,0 +1,1 @@
+export { SpouseDeathScreen as default } from '../../../../screens/spouse-death/spouse-death-screen';

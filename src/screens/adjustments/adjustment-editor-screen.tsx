@@ -1,0 +1,106 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useMemo, useState, type ReactNode } from 'react';
+import { useController } from 'react-hook-form';
+
+import { expenseDateLimits } from '../../core/expenses/expense-date';
+import { adjustmentKindSchema, type Adjustment } from '../../core/records/adjustment';
+import { SaveBar } from '../../ui/form/save-bar';
+import { AttachArea } from '../attachments/attach-area';
+import { attachmentEdits, discardAttachments } from '../attachments/attachments';
+import { useAccount, usePropertyRecords, useServices, useToday } from '../shared/app-context';
+import { DeleteButton } from '../shared/delete-button';
+import { Screen } from '../shared/screen';
+import { useAction } from '../shared/use-action';
+import { useDraftForm } from '../shared/use-draft-form';
+import { useGoBack } from '../shared/use-go-back';
+import { useLeaveGuard } from '../shared/use-leave-guard';
+import { NotFoundScreen } from '../shell/not-found-screen';
+import { AdjustmentFields } from './adjustment-fields';
+import { adjustmentFormSchema, typedAdjustmentOf, type TypedAdjustment } from './adjustment-form';
+import { AdjustmentPreview } from './adjustment-preview';
+
+export function AdjustmentEditorScreen(): ReactNode {
+  const params = useLocalSearchParams<{ adjustmentId: string; kind?: string; expenseId?: string }>();
+  const { property, adjustments, expenses } = usePropertyRecords();
+  // Held, so that the form and what is typed in it outlast a deletion on another device.
+  const [opened] = useState(() => adjustments.find(({ id }) => id === params.adjustmentId));
+  const saved = adjustments.find(({ id }) => id === params.adjustmentId) ?? opened;
+  if (saved) return <Editor draftKey={`adjustment/${saved.id}`} saved={saved} initial={typedAdjustmentOf(saved)} />;
+  if (params.adjustmentId !== 'new') return <NotFoundScreen />;
+
+  const kind = adjustmentKindSchema.safeParse(params.kind).data;
+  const expense = expenses.find(({ id }) => id === params.expenseId);
+  return (
+    <Editor
+      draftKey={`adjustment/new/${expense?.id ?? property.id}/${kind ?? ''}`}
+      initial={typedAdjustmentOf({ kind, expenseId: expense?.id, date: expense?.date })}
+    />
+  );
+}
+
+interface EditorProps {
+  draftKey: string;
+  saved?: Adjustment;
+  initial: TypedAdjustment;
+}
+
+function Editor({ draftKey, saved, initial }: EditorProps): ReactNode {
+  const account = useAccount();
+  const services = useServices();
+  const goBack = useGoBack();
+  const today = useToday();
+  const records = usePropertyRecords();
+  const schema = useMemo(() => adjustmentFormSchema(expenseDateLimits(records, today)), [records, today]);
+  const draft = useDraftForm({ draftKey, schema, initial, changeId: saved?.changeId });
+  const { control, handleSubmit } = draft.form;
+  const attachments = useController({ control, name: 'attachments' }).field;
+  const discardFiles = (): void => void discardAttachments(account.files, attachments.value);
+  const guard = useLeaveGuard(draft, discardFiles);
+  const saving = useAction();
+  const [preparingFile, setPreparingFile] = useState(false);
+  const documents = records.documents.filter(({ adjustmentId }) => adjustmentId === saved?.id);
+
+  const save = handleSubmit(async (entered) => {
+    const id = saved?.id ?? services.newId();
+    const propertyId = records.property.id;
+    const row = { ...entered.fields, id, propertyId, changeId: draft.openedChangeId };
+    const documentEdits = attachmentEdits(entered.attachments, documents, { propertyId, adjustmentId: id });
+    if (await saving.run(() => account.save([{ table: 'adjustments', row: { ...saved, ...row } }, ...documentEdits])))
+      guard.leave();
+  });
+
+  const footer = (
+    <SaveBar
+      control={control}
+      schema={schema}
+      busy={saving.busy || preparingFile}
+      failure={saving.failure}
+      onSave={() => void save()}
+      onCancel={goBack}
+    />
+  );
+  return (
+    <Screen title={saved ? 'Edit adjustment' : 'New adjustment'} footer={footer}>
+      <AdjustmentFields control={control} />
+      <AdjustmentPreview control={control} schema={schema} />
+      <AttachArea
+        saved={documents}
+        value={attachments.value}
+        onChange={attachments.onChange}
+        onBusyChange={setPreparingFile}
+      />
+      {saved && (
+        <DeleteButton
+          label="Delete this adjustment"
+          consequence="It cannot be restored. Its documents stay with the property."
+          edit={{ table: 'adjustments', row: { ...saved, deleted: true } }}
+          onDeleted={() => {
+            discardFiles();
+            guard.leave();
+          }}
+        />
+      )}
+      {guard.dialog}
+    </Screen>
+  );
+}
