@@ -18,7 +18,7 @@ export interface ImportRow {
   category: Category;
   standing: Standing;
   /** The file's own words, by which a long history is narrowed. '' where it has none. */
-  groups: { fileCategory: string; payee: string; source: string };
+  groups: { fileCategory: string; job: string; payee: string; source: string };
   /** Its words name work on a home, a trade or a building supplier. */
   aboutHouse: boolean;
   /** Why it will not be imported. */
@@ -31,4 +31,9 @@ export type CompleteRow = ImportRow & { date: PartialDate; amountCents: number }
 
 export function isIncluded(row: ImportRow): row is CompleteRow {
   return row.leftOut === null && row.date !== null && row.amountCents !== null;
+}
+
+/** "Row 12", or "Kitchen, row 12" in a workbook. */
+export function placeOf({ sheetName, line }: ImportRow): string {
+  return sheetName === null ? `Row ${line.number}` : `${sheetName}, row ${line.number}`;
 }

@@ -48,16 +48,15 @@ export function highestFirst(columns: readonly Column[], score: (column: Column)
 
 /** A balance or running total: from line to line it moves by another column's amount, in either order of dates. */
 export function isRunning(column: Column, others: readonly Column[]): boolean {
-  let steps = 0;
-  let explained = 0;
-  column.cents.forEach((cents, line) => {
-    const previous = column.cents[line - 1] ?? null;
-    if (!cents || !previous || cents === previous) return;
-    const step = Math.abs(cents - previous);
-    const movesIt = (other: Column): boolean =>
-      other !== column && [other.cents[line], other.cents[line - 1]].some((by) => Math.abs(by ?? 0) === step);
-    steps += 1;
-    if (others.some(movesIt)) explained += 1;
+  const steps = column.cents.flatMap((cents, line) => {
+    const previous = column.cents[line - 1];
+    return cents && previous && cents !== previous ? [{ line, size: Math.abs(cents - previous) }] : [];
   });
-  return explained > steps * 0.6;
+  const isAmountOn = (line: number, size: number): boolean =>
+    others.some((other) => other !== column && Math.abs(other.cents[line] ?? 0) === size);
+  // One step could be chance, unless the column also starts from the first amount.
+  if (steps.length < 2 && !isAmountOn(0, column.cents[0] || NaN)) return false;
+  return [0, 1].some(
+    (back) => steps.filter(({ line, size }) => isAmountOn(line - back, size)).length > steps.length * 0.6,
+  );
 }

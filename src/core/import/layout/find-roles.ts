@@ -49,7 +49,7 @@ function isYear(value: string): boolean {
 }
 
 function isSurelyDate(value: string): boolean {
-  return !isAmount(value) && couldBeDate(value);
+  return (/^\d{8}$/.test(value) || !isAmount(value)) && couldBeDate(value);
 }
 
 function chooseMoney(ways: readonly MoneyColumns[], block: Block, ask: Ask): MoneyColumns | undefined {

@@ -12,6 +12,7 @@ export const ROLE_LABELS = {
   category: 'Category',
   classification: 'Improvement or repair',
   notes: 'Notes',
+  job: 'Job or project, kept in the notes',
   kind: 'Type or status, such as debit or return',
   source: 'Account or property',
   estimated: 'Whether the amount is an estimate',

@@ -20,11 +20,15 @@ export const TEXT_FINDERS: readonly [Role, Finder][] = [
   ['kind', (free) => free.filter(isKind)],
   ['source', (free) => named(worded(free), 'source').slice(0, 1)],
   ['contractor', findContractor],
-  ['notes', (free) => named(worded(free), 'notes').filter((column) => nameRank(column.name, 'title') === 0)],
+  ['title', (free) => titled(free).slice(0, 1)],
   [
-    'title',
-    (free) => named(worded(free), 'title').filter((column) => !/^(?:original|extended|full)\b/.test(column.name)),
+    'job',
+    (free) =>
+      titled(free)
+        .filter((column) => /\b(?:job|project|po)\b/.test(column.name))
+        .slice(0, 1),
   ],
+  ['notes', (free) => [...named(worded(free), 'notes'), ...titled(free)]],
   ['category', (free) => named(worded(free), 'category').filter(isBestCategory)],
   ['title', (free, assigned) => (assigned.includes('title') ? [] : unexplained(free, assigned).slice(0, 1))],
   ['contractor', (free, assigned) => (assigned.includes('contractor') ? [] : unnamed(free).slice(0, 1))],
@@ -50,7 +54,7 @@ function isKind(column: Column): boolean {
   if (nameRank(column.name, 'paymentMethod') > 0 || shareSaying(column, [WAYS_TO_PAY]) > 0) return false;
   if (/\b(?:status|(?:transaction|order|fulfillment) type)\b/.test(column.name)) return true;
   if (nameRank(column.name, 'kind') > 0) return shareSaying(column, KINDS) > 0 && new Set(column.values).size <= 15;
-  return shareSaying(column, [/^(?:debit|credit|dr|cr|withdrawal|deposit|sale|purchase|return|refund)$/]) >= 0.7;
+  return shareSaying(column, [/^(?:debit|credit|dr|cr|withdrawal|deposit|check|sale|purchase|return|refund)$/]) >= 0.7;
 }
 
 function findContractor(free: readonly Column[]): Column[] {
@@ -58,6 +62,14 @@ function findContractor(free: readonly Column[]): Column[] {
   // Beside a description, "Name" is whose name.
   const name = columns.filter((column) => column.name === 'name' && named(columns, 'title')[0] !== column);
   return [...named(columns, 'contractor'), ...name].slice(0, 1);
+}
+
+/** A bank's raw wording beside its tidied one adds nothing. */
+function titled(free: readonly Column[]): Column[] {
+  const columns = named(worded(free), 'title');
+  return columns
+    .filter(({ name }) => nameRank(name, 'notes') === 0 || /^desc/.test(name))
+    .filter(({ name }) => !/^(?:original|extended|full)\b/.test(name));
 }
 
 function isBestCategory(column: Column, place: number): boolean {

@@ -1,4 +1,5 @@
 import { suggestForMerchant, suggestForTitle, type Suggestion } from '../../classification/suggest';
+import { describeWork } from '../../expenses/projects';
 import { categorySchema, MAX_CONTRACTOR_LENGTH, MAX_NOTES_LENGTH, MAX_TITLE_LENGTH } from '../../records/expense';
 import { cleanText } from '../../text';
 import { standingIn } from '../cells/keywords';
@@ -20,16 +21,15 @@ const HOUSE_CATEGORY =
 /** An entry's words as an expense's fields, with the category and classification that they suggest. */
 export function describe(entry: Entry, table: Table, isAccount: boolean): Description {
   const describesPayee = isAccount && !table.roles.includes('contractor');
-  const payee = describesPayee ? (entry.titles[0] ?? '') : entry.contractor;
-  const [title = '', ...rest] = new Set([...entry.titles, ...entry.notes]);
+  const payee = describesPayee ? entry.title : entry.contractor;
+  const [title = '', ...rest] = new Set([entry.title, entry.job, ...entry.notes].filter(Boolean));
   const shortTitle = shorten(title || payee || entry.category || UNTITLED, MAX_TITLE_LENGTH);
 
-  const ownWords = describesPayee ? rest.join('. ') : title;
-  const fromWords = LIKE_A_PAYEE.test(ownWords) ? suggestForMerchant(ownWords) : suggestForTitle(ownWords);
-  const fromNames = [payee, entry.category, describesPayee ? '' : entry.titles[1]].map((name) =>
-    name ? suggestForMerchant(name) : null,
-  );
-  const suggestions = [fromWords, ...fromNames].filter((suggestion) => suggestion !== null);
+  const ownWords = describesPayee ? rest.join('. ') : describeWork(title, (entry.title && entry.job) || undefined);
+  const suggestions = [
+    ownWords && (LIKE_A_PAYEE.test(ownWords) ? suggestForMerchant(ownWords) : suggestForTitle(ownWords)),
+    ...[payee, entry.category].map((name) => name && suggestForMerchant(name)),
+  ].filter((suggestion) => suggestion !== null && suggestion !== '');
   const categoryWords = wordsOf(entry.category);
   const statedCategory = categorySchema.options.find((category) => category === categoryWords);
   return {
@@ -40,6 +40,7 @@ export function describe(entry: Entry, table: Table, isAccount: boolean): Descri
     standing: entry.standing ?? standingIn(categoryWords) ?? suggestions[0]?.classification ?? 'unsure',
     groups: {
       fileCategory: entry.category,
+      job: entry.job,
       payee: payeeGroup(table.roles.includes('contractor') ? payee : title),
       source: entry.source || (table.sheetName ?? ''),
     },

@@ -27,21 +27,16 @@ export function createDater(table: Table, context: DateContext, ask: Ask): (entr
     const text = entry.date || entry.year;
     if (DITTO.test(text)) return { entry, date: above?.date ?? NO_DATE };
     if (text !== '') {
-      year = onlyYearIn(entry.year) ?? year;
+      year = onlyYearIn(entry.year || text) ?? year;
       return { entry, date: readEitherWay(text, { ...context, year }) };
     }
     if (above && entry.contractor === '' && (hasSplits || continuesSplit(entry, above.entry))) {
-      return {
-        entry: {
-          ...entry,
-          contractor: above.entry.contractor,
-          titles: [...entry.titles, ...above.entry.titles].slice(0, 1),
-        },
-        date: above.date,
-      };
+      const { title, contractor } = above.entry;
+      return { entry: { ...entry, contractor, title: entry.title || title }, date: above.date };
     }
     if (headedYear !== null) return { entry, date: success(String(headedYear)) };
-    return { entry, date: above?.date.ok && takesDateFromAbove(entry, table, ask) ? above.date : NO_DATE };
+    if (!above?.date.ok || !takesDateFromAbove(entry, table, ask)) return { entry, date: NO_DATE };
+    return { entry, date: table.roles.includes('year') ? success(above.date.value.slice(0, 4)) : above.date };
   }
 
   return (entry) => {
@@ -63,7 +58,7 @@ function readEitherWay(text: string, context: DateContext): Result<PartialDate> 
 
 /** With only a category and an amount of its own, it is a further part of the transaction above. */
 function continuesSplit(entry: Entry, above: Entry): boolean {
-  return entry.titles.length === 0 && entry.category !== '' && above.contractor + above.titles.join() !== '';
+  return entry.title === '' && entry.category !== '' && above.contractor + above.title !== '';
 }
 
 function takesDateFromAbove(entry: Entry, table: Table, ask: Ask): boolean {

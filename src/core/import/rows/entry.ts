@@ -15,7 +15,8 @@ export interface Entry {
   quantity: string;
   currency: string;
   estimated: boolean;
-  titles: readonly string[];
+  title: string;
+  job: string;
   contractor: string;
   notes: readonly string[];
   category: string;
@@ -49,7 +50,8 @@ export function entriesOf(table: Table): Entry[] {
       quantity: first('quantity'),
       currency: first('currency'),
       estimated: allEstimated || YES.test(wordsOf(first('estimated'))),
-      titles: all('title'),
+      title: first('title'),
+      job: first('job'),
       contractor: first('contractor'),
       notes: all('notes'),
       category: all('category').join(': '),

@@ -5,8 +5,8 @@ import type { Entry } from './entry';
 export const SAYS_REFUND =
   /\b(?:refund(?:ed)?|rebate|reimburse\w+|return(?:ed|s)?\b(?! (?:air|duct|vent|grille?|line|visit)))/;
 export const CARD_THANKS = /\b(?:payment|pymt|autopay|directpay)\b.*\bthank|\bpayment received\b/;
-export const INCOME =
-  /\b(?:payroll|paycheck|salary|direct dep\w*|dir dep|social security|soc sec|pension|dividends?|interest|tax ref\w*|income|cash ?back|rewards?)\b/;
+const INCOME =
+  /\b(?:payroll|paychecks?|salary|ready to assign|to be budgeted|direct dep\w*|dir dep|social security|soc sec|pension|dividends?|interest|tax ref\w*|income|cash ?back|rewards?)\b/;
 
 const CARD_PAYMENT = /\b(?:payment|pymt|pmt|autopay|directpay|e ?pay\w*)\b/;
 const PAYS_A_CARD =
@@ -17,7 +17,7 @@ const DEPOSIT = /^(?:(?:atm|mobile|remote|online|check|cash|branch|counter) )*e?
 
 /** What an entry says of itself, as words. */
 export function entryWords(entry: Entry): string {
-  return wordsOf(`${entry.titles[0] ?? ''} ${entry.contractor}`);
+  return wordsOf(`${entry.title} ${entry.contractor}`);
 }
 
 /** Why a line of an account's history is neither a cost nor a refund, or null when it is one of those. */

@@ -1,6 +1,7 @@
 import type { CalendarDate } from '../../dates';
 import type { Result } from '../../result';
 import { NEVER_PAID, UNSETTLED } from '../cells/keywords';
+import { couldBeDate } from '../cells/value';
 import { filledCells } from '../files/sheet';
 import type { ImportRow } from '../import-row';
 import type { Table } from '../layout/table';
@@ -36,7 +37,10 @@ export function readTable(table: Table, entries: readonly Entry[], reading: Read
   const dateOf = createDater(table, reading, reading.ask);
 
   return lines.map(({ entry: written, amount }) => {
-    const { entry, date } = isTotal(written) ? { entry: written, date: null } : dateOf(written);
+    // A total borrows no date from above, but the sum at the head of a split lends its own.
+    const dated = isTotal(written) && !couldBeDate(written.date) ? null : dateOf(written);
+    const entry = dated?.entry ?? written;
+    const date = dated && !isTotal(written) ? dated.date : null;
     const cents = amount.ok ? direction.spentCents({ entry, amount: amount.value }) + 0 : null;
     const description = describe(entry, table, direction.isAccount);
     const partOfPrice = date && cents && !isClassified(entry) ? homePriceWording(description.title) : null;

@@ -1,7 +1,7 @@
 import { formatMoney } from '../../money';
 import { ACCOUNT_CREDIT, ACCOUNT_DEBIT, CARD_CHARGE, CARD_CREDIT, RETURN } from '../cells/keywords';
 import { wordsOf } from '../cells/words';
-import { nameWords } from '../layout/column-names';
+import { nameRank, nameWords } from '../layout/column-names';
 import type { Table } from '../layout/table';
 import type { Ask } from '../questions';
 import type { Entry } from './entry';
@@ -22,7 +22,8 @@ export interface Direction {
 
 const ACCOUNT_COLUMN =
   /^(?:post(?:ed|ing)? date|running bal\w*|card (?:no|number|member)|account (?:name|number)|original \w+|debits?|withdrawals?|outflow)\b/;
-const PAYCHECK = /\b(?:payroll|paycheck|salary|direct dep\w*)\b/;
+const SAYS_MONEY_IN =
+  /\b(?:payroll|paychecks?|salary|direct dep\w*|cash ?back|payments and credits)\b|\bincome\b(?! tax)/;
 
 export function findDirection(table: Table, entries: readonly PricedEntry[], ask: Ask): Direction {
   const names = table.names.map(nameWords);
@@ -51,7 +52,7 @@ export function findDirection(table: Table, entries: readonly PricedEntry[], ask
       sign < 0 ||
       credits.length > 0 ||
       names.some((name) => ACCOUNT_COLUMN.test(name)) ||
-      (table.header === null && table.roles.includes('moneyIn')) ||
+      table.roles.some((role, index) => role === 'moneyIn' && nameRank(names[index] ?? '', 'refund') === 0) ||
       entries.some(({ entry }) => CARD_THANKS.test(entryWords(entry))),
     spentCents: (priced) => {
       const { cents, moneyInCents } = priced.amount;
@@ -68,18 +69,20 @@ function spendingSign(entries: readonly PricedEntry[], table: Table, names: read
   if (isOwnExport || !negative[0]) return 1;
   if (!positive[0]) return -1;
 
-  const commoner = negative.length > positive.length ? -1 : 1;
-  const hints = countMoneyIn(negative, positive) - countMoneyIn(positive, negative);
+  const commoner = (positive.length - negative.length || sizeOf(positive) - sizeOf(negative)) < 0 ? -1 : 1;
+  const [more, fewer] = commoner === 1 ? [positive, negative] : [negative, positive];
   const amountName = names[table.roles.indexOf('amount')] ?? '';
-  const isCostColumn = /\b(?:cost|price|paid|spent|total|debit|extended)\b/.test(amountName);
-  const hinted =
-    Math.sign(hints) || (isCostColumn ? 1 : 0) || (names.some((name) => /\bbal(?:ance)?$/.test(name)) ? -1 : 0);
-  const isLopsided = Math.min(negative.length, positive.length) * 4 <= entries.length;
-  const guess = hinted === 1 || hinted === -1 ? hinted : commoner;
-  if (hinted === 0 ? isLopsided : guess === commoner || !isLopsided) return guess;
+  if (commoner === 1 && /\b(?:cost|price|paid|spent|total|debit|extended)\b/.test(amountName)) return 1;
+
+  const [moreIn, fewerIn] = [moneyInShare(more, fewer), moneyInShare(fewer, more)];
+  const hasBalance = names.some((name) => /\bbal(?:ance)?$/.test(name));
+  const isClear = moreIn === 0 && (fewer.length * 5 <= entries.length || (hasBalance && commoner === -1));
+  if (fewerIn > moreIn || isClear) return commoner;
+  const guess = moreIn >= 0.5 || (hasBalance && commoner === 1) ? -commoner : commoner;
+  if (moreIn > 0.6 && fewerIn === 0) return guess < 0 ? -1 : 1;
 
   const example = ({ entry, amount }: PricedEntry): string =>
-    `${formatMoney(amount.cents, true)} (${entry.titles[0] ?? (entry.contractor || entry.date)})`;
+    `${formatMoney(amount.cents, true)} (${entry.title || entry.contractor || entry.date})`;
   const answer = ask({
     id: `sign:${names.join()}`,
     text: 'Some amounts are negative and some are positive. Which sign is money that you spent?',
@@ -87,26 +90,32 @@ function spendingSign(entries: readonly PricedEntry[], table: Table, names: read
       { value: 'negative', label: `Negative, like ${example(negative[0])}` },
       { value: 'positive', label: `Positive, like ${example(positive[0])}` },
     ],
-    guess: (isLopsided ? commoner : guess) < 0 ? 'negative' : 'positive',
+    guess: guess < 0 ? 'negative' : 'positive',
   });
   return answer === 'negative' ? -1 : 1;
 }
 
-/** How many of one sign's entries read as pay, as a card payment, or as a refund of an entry of the other sign. */
-function countMoneyIn(entries: readonly PricedEntry[], opposite: readonly PricedEntry[]): number {
-  const payeeOf = (entry: Entry): string => entry.contractor || (entry.titles[0] ?? '');
-  const totals = (side: readonly PricedEntry[]): Map<string, number> => {
-    const byPayee = new Map<string, number>();
-    for (const { entry, amount } of side) {
-      byPayee.set(payeeOf(entry), (byPayee.get(payeeOf(entry)) ?? 0) + Math.abs(amount.cents));
-    }
-    return byPayee;
-  };
-  const paid = totals(opposite);
-  const partRefunds = [...totals(entries)].filter(([payee, cents]) => payee !== '' && cents < (paid.get(payee) ?? 0));
-  const worded = entries.filter(({ entry }) => {
+function sizeOf(entries: readonly PricedEntry[]): number {
+  return entries.reduce((total, { amount }) => total + Math.abs(amount.cents), 0);
+}
+
+/** The share of one sign's entries that read as pay, as a card payment, or as a refund from a payee of the other sign. */
+function moneyInShare(entries: readonly PricedEntry[], opposite: readonly PricedEntry[]): number {
+  const [back, paid] = [sizeByPayee(entries), sizeByPayee(opposite)];
+  const moneyIn = entries.filter(({ entry }) => {
+    const payee = entry.contractor || entry.title;
+    if (payee !== '' && (back.get(payee) ?? 0) < (paid.get(payee) ?? 0)) return true;
     const words = `${entryWords(entry)} ${wordsOf(entry.category)}`;
-    return [SAYS_REFUND, CARD_THANKS, PAYCHECK].some((pattern) => pattern.test(words));
+    return [SAYS_REFUND, CARD_THANKS, SAYS_MONEY_IN].some((pattern) => pattern.test(words));
   });
-  return partRefunds.length + worded.length;
+  return moneyIn.length / entries.length;
+}
+
+function sizeByPayee(entries: readonly PricedEntry[]): Map<string, number> {
+  const sizes = new Map<string, number>();
+  for (const { entry, amount } of entries) {
+    const payee = entry.contractor || entry.title;
+    sizes.set(payee, (sizes.get(payee) ?? 0) + Math.abs(amount.cents));
+  }
+  return sizes;
 }

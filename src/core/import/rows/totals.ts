@@ -1,4 +1,4 @@
-import { isValue } from '../cells/value';
+import { couldBeDate } from '../cells/value';
 import { wordsOf } from '../cells/words';
 import type { Entry } from './entry';
 
@@ -6,6 +6,8 @@ const ONLY_A_TOTAL =
   /^(?:(?:grand|net|running|year|yearly|annual|overall|project|\d{4}) )*(?:(?:sub ?)?totals?|sum)(?: (?:for|of|to date|so far|all|years?|costs?|spent|paid|amount|expenses|improvements|repairs|(?:in|out)flows|debits|credits|\d{4}))*$/;
 const ONLY_A_BALANCE =
   /^(?:(?:beginning|starting|opening|ending|closing|previous|new|available|daily) balance\b|balance (?:as of|forward|brought|carried|\d))/;
+
+const WHOLE_JOB = /^total (?!for|of|cost).*\b(?:remodel|renovation|replacement|rebuild|rewire|repipe|rehab|gut)/;
 
 /**
  * The entries that only add up others. The word "total" is not enough, since a "Total kitchen remodel" is a cost:
@@ -33,41 +35,38 @@ export function findTotals(entries: readonly Entry[], cents: readonly number[]):
 }
 
 function saysTotal(entry: Entry, costsAddedUp: number): boolean {
-  const when = entry.date || entry.year;
-  const labels = entry.line.cells.filter((cell) => /total|sum|balance/i.test(cell) && !entry.notes.includes(cell));
-  if (labels.length === 0) return when === '' && entry.contractor === '' && costsAddedUp >= 2 && isBare(entry);
-  const words = labels.map(wordsOf);
-  const isDated = isValue(when);
-  const isSubject = (label: string): boolean =>
-    !isDated || label === wordsOf(entry.titles[0] ?? entry.contractor) || isBare(entry);
-  if (words.some((label) => (ONLY_A_TOTAL.test(label) || ONLY_A_BALANCE.test(label)) && isSubject(label))) return true;
-  if (words.some((label) => /\bsub ?total\b/.test(label))) return true;
-  if (!words.some((label) => /^totals?\b|\btotals?$/.test(label))) return false;
-  return costsAddedUp >= 2 || (!isDated && (costsAddedUp === 1 || when !== '' || entry.contractor === ''));
+  const labels = entry.line.cells
+    .filter((cell) => /total|sum|balance/i.test(cell) && (isBare(entry) || !entry.notes.includes(cell)))
+    .map(wordsOf);
+  if (labels.length === 0)
+    return costsAddedUp >= 2 && isBare(entry) && (entry.date + entry.year === '' || / - /.test(entry.date));
+
+  const isDated = couldBeDate(entry.date || entry.year);
+  const subjects = isDated && !isBare(entry) ? [wordsOf(entry.title || entry.contractor || entry.category)] : labels;
+  if (subjects.some((label) => ONLY_A_TOTAL.test(label) || ONLY_A_BALANCE.test(label) || /\bsub ?total\b/.test(label)))
+    return true;
+  const isLabeled = labels.some((label) => /^(?:grand )?totals?\b|\btotals?$/.test(label) && !WHOLE_JOB.test(label));
+  return isLabeled && (costsAddedUp >= 2 || !isDated);
 }
 
-function isBare(entry: Entry): boolean {
-  return entry.titles.length === 0 && entry.contractor === '' && entry.category === '' && entry.notes.length === 0;
+function isBare({ title, job, contractor, category }: Entry): boolean {
+  return title + job + contractor + category === '';
 }
 
 /** A year, a job or a split transaction with its sum, followed by the lines that make it up. */
 function headsItsParts(entries: readonly Entry[], cents: readonly number[], index: number): boolean {
-  const head = entries[index];
-  if (!head) return false;
-  const isHeading =
-    head.contractor === '' && (head.date === '' ? head.year === '' : /^\d{4}$/.test(head.date) && isBare(head));
-  const isPart = (entry: Entry): boolean =>
-    isHeading && head.date === ''
-      ? entry.date !== ''
-      : isHeading
-        ? !isBare(entry)
-        : entry.date + entry.year + entry.contractor === '';
-  if (isPart(head)) return false;
+  const parts = entries[index] && partsUnder(entries[index]);
   let sum = 0;
-  let end = index + 1;
-  for (let part = entries[end]; part && isPart(part); part = entries[++end]) {
+  for (let end = index + 1, part = entries[end]; part && parts?.include(part); part = entries[++end]) {
     sum += cents[end] ?? 0;
-    if (sum === cents[index] && (end > index + 1 || (isHeading && head.date !== ''))) return true;
+    if (sum === cents[index] && end - index >= parts.fewest) return true;
   }
   return false;
+}
+
+function partsUnder(head: Entry): { fewest: number; include(entry: Entry): boolean } | null {
+  const isUndated = ({ date, year, contractor }: Entry): boolean => date + year + contractor === '';
+  if (isUndated(head)) return { fewest: 2, include: (entry) => entry.date + entry.year !== '' };
+  if (isBare(head)) return { fewest: 1, include: (entry) => !isBare(entry) };
+  return /^$|split/i.test(head.category) ? { fewest: 2, include: isUndated } : null;
 }

@@ -1,0 +1,19 @@
+import { useState, type ReactNode } from 'react';
+
+import { DoneStep } from './done-step';
+import { FileSteps } from './file-steps';
+import { SourceStep, type ChosenFile } from './source-step';
+
+export function ImportScreen(): ReactNode {
+  const [file, setFile] = useState<ChosenFile | null>(null);
+  const [importId, setImportId] = useState<string | null>(null);
+
+  function startOver(): void {
+    setFile(null);
+    setImportId(null);
+  }
+
+  if (importId !== null) return <DoneStep importId={importId} onStartOver={startOver} />;
+  if (file !== null) return <FileSteps file={file} onImported={setImportId} onStartOver={startOver} />;
+  return <SourceStep onOpened={setFile} />;
+}
