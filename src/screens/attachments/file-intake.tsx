@@ -50,7 +50,12 @@ export function FileIntake(target: IntakeTarget): ReactNode {
     <Column gap="sm">
       <Row wrap>
         {sources.map(({ pick, ...look }) => (
-          <Button key={look.label} {...look} onPress={() => withBookmark(pick).then(receive)} style={styles.source} />
+          <Button
+            key={look.label}
+            {...look}
+            onPress={() => void withBookmark(pick).then(receive)}
+            style={styles.source}
+          />
         ))}
       </Row>
       {pickers.watchDrops && <DropHint dragging={dragging} />}

@@ -1,5 +1,5 @@
 // Android may close the app while the camera is in front. A bookmark leads back to the screen that asked for the photo.
-import { useLocalSearchParams, usePathname, useRouter } from 'expo-router';
+import { useLocalSearchParams, useRouter, useSegments } from 'expo-router';
 import { useEffect } from 'react';
 import { Platform } from 'react-native';
 import * as z from 'zod';
@@ -11,7 +11,7 @@ const bookmarkSchema = z.object({ pathname: z.string(), params: z.record(z.strin
 
 export function usePickerBookmark(): <Picked>(pick: () => Promise<Picked>) => Promise<Picked> {
   const { drafts } = useAccount();
-  const bookmark = { pathname: usePathname(), params: useLocalSearchParams() };
+  const bookmark = { pathname: `/${useSegments().join('/')}`, params: useLocalSearchParams() };
   return async (pick) => {
     if (Platform.OS !== 'android') return pick();
     await drafts.write(DRAFT_KEY, bookmark);

@@ -53,7 +53,7 @@ export function DeletedActions({ item, onLeave }: { item: DeletedItem; onLeave?(
         <ConfirmDialog
           title="Delete forever?"
           message={`${erased} will be erased from the server and from all your devices. This cannot be undone.`}
-          confirmLabel="Delete forever"
+          confirmLabel="Yes, delete forever"
           destructive
           onCancel={() => setConfirming(false)}
           onConfirm={deleteForever}

@@ -3,11 +3,9 @@ import { useMemo, useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import * as z from 'zod';
 
-import { formatDate } from '../../core/dates';
 import { documentCountsByExpense, ownerTitle, type DocumentOwner } from '../../core/documents/document-owners';
-import { formatMoney } from '../../core/money';
 import { MAX_DOCUMENT_NAME_LENGTH, MAX_DOCUMENTS_PER_EXPENSE, type DocumentRow } from '../../core/records/document';
-import { signedAmountCents, type Expense } from '../../core/records/expense';
+import type { Expense } from '../../core/records/expense';
 import { typedLine } from '../../core/typed-fields';
 import { Button } from '../../ui/button';
 import { Dialog } from '../../ui/dialog';
@@ -16,6 +14,7 @@ import { FormCheckbox, FormSelect, FormText } from '../../ui/form/form-fields';
 import { FailureNotice } from '../../ui/notice';
 import { THE_HOME_ITSELF } from '../attachments/placement-label';
 import { useAccount, usePropertyRecords } from '../shared/app-context';
+import { expenseOption } from '../shared/expense-option';
 import { useAction } from '../shared/use-action';
 
 interface DetailsDialogProps {
@@ -78,10 +77,6 @@ function ownerOptions(propertyId: string, expenses: readonly Expense[], owner: D
   return [
     { value: propertyId, label: THE_HOME_ITSELF },
     ...(owner && owner.kind !== 'expense' ? [{ value: owner.row.id, label: ownerTitle(owner) }] : []),
-    ...latestFirst.map((expense) => ({
-      value: expense.id,
-      label: expense.title,
-      hint: `${formatDate(expense.date)} · ${formatMoney(signedAmountCents(expense))}`,
-    })),
+    ...latestFirst.map(expenseOption),
   ];
 }
