@@ -1,6 +1,6 @@
 import type { DataServices } from '../data/services/data-services';
 import { runtimeServices } from './runtime-services';
-import { openAccountStorage, openSessionJournal } from './storage/browser-storage';
+import { openAccountStorage, openSessionJournal } from './storage/idb-storage.web';
 
 function isInView(): boolean {
   return document.visibilityState === 'visible';

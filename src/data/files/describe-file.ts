@@ -2,6 +2,7 @@ import { MAX_DOCUMENT_BYTES, type DocumentMime } from '../../core/records/docume
 import { failure, success, type Result } from '../../core/result';
 import type { KeptFile } from '../account';
 import type { DataServices } from '../services/data-services';
+import { sha256Of } from './sha256';
 
 const SIGNATURES: [DocumentMime, number[]][] = [
   ['image/jpeg', [0xff, 0xd8, 0xff]],
@@ -15,7 +16,5 @@ export async function describeFile(services: DataServices, bytes: Uint8Array): P
   if (bytes.length > MAX_DOCUMENT_BYTES) return failure('too_large', 'This file is larger than the limit of 20 MB.');
   const mime = SIGNATURES.find(([, signature]) => signature.every((byte, index) => bytes[index] === byte))?.[0];
   if (!mime) return failure('unsupported_type', 'This file is not a JPEG, a PNG or a PDF.');
-  const digest = new Uint8Array(await services.sha256(bytes));
-  const sha256 = Array.from(digest, (byte) => byte.toString(16).padStart(2, '0')).join('');
-  return success({ mime, sizeBytes: bytes.length, sha256 });
+  return success({ mime, sizeBytes: bytes.length, sha256: await sha256Of(services, bytes) });
 }

@@ -30,7 +30,7 @@ export function createFileReader(
     const bytes = reply.value;
     const described = await describeFile(services, bytes);
     if (!described.ok || bytes.length !== file.sizeBytes || described.value.sha256 !== file.sha256) return DAMAGED;
-    return success({ bytes, kept: await keptFiles.put(file.id, bytes) });
+    return success({ bytes, kept: await keptFiles.keepDownload(file.id, bytes) });
   }
 
   function download(file: KeptFile): Promise<Download> {

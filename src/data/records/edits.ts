@@ -16,6 +16,7 @@ export interface Editing {
 
 const ERASED = failure('erased', 'This was deleted forever, so it can no longer be changed.');
 const NO_PROPERTY = failure('unknown_property', 'The home that this belongs to is no longer in your account.');
+const NO_FILE = failure('no_file', 'An attached file is no longer on this device. Remove it and attach it again.');
 const MOVED = failure('moved', 'A record can’t move to another home. Add it there as a new one.');
 
 /** The server's time as best known, yet later than each version that the user may have seen. */
@@ -48,6 +49,7 @@ function saveEdit(editing: Editing, { table, row: opened }: Edit): Failure | voi
   if (shown && !editing.readRow(table, shown.row).ok) {
     return failure('newer', 'A newer version of the app changed this. Update the app to edit it.');
   }
+  if (table === 'documents' && !shown && !opened.changeId && !editing.transaction.files.has(opened.id)) return NO_FILE;
   const version: Version = {
     format: FORMAT_VERSION,
     changeId: editing.services.newId(),

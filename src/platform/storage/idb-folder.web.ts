@@ -1,5 +1,5 @@
 import type { FileFolder } from '../../data/services/data-services';
-import { DURABLE, type BrowserDatabase } from './browser-database';
+import { DURABLE, type BrowserDatabase } from './idb-database.web';
 
 /** Files are stored as bytes, since Safari's private windows refuse a Blob. */
 export function createBrowserFolder({ connection }: BrowserDatabase, storeName: string): FileFolder {

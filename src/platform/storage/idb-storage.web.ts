@@ -1,9 +1,9 @@
 import { deleteDB } from 'idb';
 
 import { UnusableDeviceError, type AccountStorage, type Journal } from '../../data/services/data-services';
-import { openBrowserDatabase } from './browser-database';
-import { createBrowserFolder } from './browser-folder';
-import { createBrowserJournal } from './browser-journal';
+import { openBrowserDatabase } from './idb-database.web';
+import { createBrowserFolder } from './idb-folder.web';
+import { createBrowserJournal } from './idb-journal.web';
 
 export async function openSessionJournal(): Promise<Journal> {
   if (!isSecureContext) throw new UnusableDeviceError('This app needs a secure connection. Open its https:// address.');

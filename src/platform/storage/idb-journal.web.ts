@@ -1,5 +1,5 @@
 import type { Journal } from '../../data/services/data-services';
-import { DURABLE, type BrowserDatabase } from './browser-database';
+import { DURABLE, type BrowserDatabase } from './idb-database.web';
 
 /** Each entry is one record, keyed by its position. IndexedDB runs the tabs' transactions one after another. */
 export function createBrowserJournal({ name, connection }: BrowserDatabase, storeName: string): Journal {
