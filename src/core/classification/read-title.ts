@@ -73,6 +73,7 @@ function wordsOf(title: string): string[] {
   const plain = title
     .normalize('NFKD')
     .toLowerCase()
+    .replace(/\s+/g, ' ')
     .replace(/[\u0300-\u036f'’]/g, '')
     .replace(/\ba[/.]c\b/g, 'ac')
     .replace(/\bre[- ](?=[a-z]{2})/g, 're')

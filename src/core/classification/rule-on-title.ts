@@ -20,6 +20,7 @@ export function ruleOnTitle(phrases: readonly Phrase[]): Finding | null {
 
   if (says('own_labor')) return found('own_labor');
   if (says('elsewhere') && newWork === null) return null;
+  if (newWork === null && main?.unknownAfterHead && main.cues.has('new')) return found('unclear');
   if (nature === 'running_cost') return notCounted(nature);
   if (nature === 'movable' && !says('fix', 'care')) return notCounted(phrases.some(namesFixture) ? 'mixed' : nature);
   if (says('portable') && subject !== null) return found(subject.category === 'bath' ? 'unclear' : 'movable');
@@ -39,7 +40,7 @@ export function ruleOnTitle(phrases: readonly Phrase[]): Finding | null {
   if (says('care') || nature === 'upkeep') return notCounted(says('casualty') ? 'unclear' : 'upkeep');
   if (says('partial')) return found('part');
   if (newWork !== null) return found('improvement');
-  if (says('worn')) return found(says('new') && nature === 'part' ? 'part' : 'repair');
+  if (says('worn')) return found(says('new') ? 'part' : 'repair');
   if (says('indirect')) return found('unclear');
   if (nature === 'part' || nature === 'store') return found(nature);
   if (!isPlain(phrases)) return found('unclear');
@@ -65,7 +66,9 @@ function isNewWork({ head, cues, unknownBeforeHead, unknownAfterHead }: Phrase):
   if (head === null || unknownAfterHead || !cues.has('new') || isOtherThanNew(cues)) return false;
   if (head.nature === 'part') return cues.has('all');
   if (head.nature === 'trade' || head.nature === 'room') return !unknownBeforeHead;
-  return head.nature === 'whole' || head.nature === 'surface';
+  // "Replace cracked tile" means the cracked pieces, but a leaking roof is replaced whole.
+  if (head.nature === 'surface') return !cues.has('worn') || cues.has('all') || head.category === 'roofing';
+  return head.nature === 'whole';
 }
 
 function isRemodel({ head, cues, unknownAfterHead }: Phrase): boolean {

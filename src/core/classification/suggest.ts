@@ -20,7 +20,7 @@ export function suggestForTitle(title: string): Suggestion | null {
   const phrases = readTitle(title);
   const finding = ruleOnTitle(phrases);
   if (finding === null) return null;
-  const category = categoryOf(finding, phrases);
+  const category = categoryOf(finding, phrases) ?? (/leak/i.test(title) ? 'plumbing' : 'other');
   return {
     ...guidanceFor(finding, category),
     category,
@@ -48,6 +48,7 @@ function guidanceFor({ ruling, subject }: Finding, category: Category): Guidance
 
 /** A remodel fills its room too, so "tile for kitchen remodel" goes when the kitchen does. */
 function placesFilled({ ruling, subject }: Finding, phrases: readonly Phrase[]): readonly string[] {
+  if (ruling !== 'remodel' && phrases.some(({ cues }) => cues.has('fix'))) return [];
   const heads =
     ruling === 'remodel' || ruling === 'improvement' ? phrases.filter(isWholeJob).map(({ head }) => head) : [];
   return [...new Set([subject, ...heads].flatMap((each) => each?.fills ?? []))];
@@ -62,13 +63,13 @@ function offsetFor({ ruling, subject }: Finding): Offset | null {
   return ruling === 'improvement' && subject?.energy ? 'energy_credit' : null;
 }
 
-function categoryOf({ ruling, subject }: Finding, phrases: readonly Phrase[]): Category {
+function categoryOf({ ruling, subject }: Finding, phrases: readonly Phrase[]): Category | undefined {
   const named = phrases.flatMap((phrase) => phrase.subjects);
   const own = subject?.category ?? 'other';
   const addsRoom = phrases.some(
     ({ cues, head }) =>
-      (cues.has('addition') && (head === null || head.nature === 'room')) ||
-      (cues.has('new') && head?.nature === 'room' && own === 'other'),
+      (cues.has('addition') && (own === 'other' || head?.nature === 'room')) ||
+      (cues.has('new') && own === 'other' && head?.nature === 'room'),
   );
   if (addsRoom && RULINGS[ruling].classification === 'improvement') return 'additions';
   const room = named.find(({ nature, category }) => nature === 'room' && category !== 'other');
@@ -80,5 +81,5 @@ function categoryOf({ ruling, subject }: Finding, phrases: readonly Phrase[]): C
   const isPiece = subject?.nature === 'part' || subject?.nature === 'upkeep';
   const isOwner = ({ nature }: Subject): boolean => nature === 'whole' || nature === 'surface';
   const owner = isPiece ? phrases.find(({ head }) => head === subject)?.subjects.find(isOwner) : undefined;
-  return [owner, subject, ...named].find((each) => each && each.category !== 'other')?.category ?? 'other';
+  return [owner, subject, ...named].find((each) => each && each.category !== 'other')?.category;
 }

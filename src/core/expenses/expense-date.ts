@@ -47,21 +47,26 @@ export function checkExpenseDate(date: PartialDate, limits: ExpenseDateLimits): 
 }
 
 export function typedExpenseDate(limits: ExpenseDateLimits): TypedField<PartialDate> {
-  return checkedDate(limits.today, (date) => checkExpenseDate(date, limits));
+  return checkedDate(limits.today, 'Enter a date.', (date) => checkExpenseDate(date, limits));
 }
 
 /** When work was replaced or removed. It leaves the basis whichever side of a death that was. */
 export function typedReplacedDate(workDate: PartialDate, limits: ExpenseDateLimits): TypedField<PartialDate> {
-  return checkedDate(limits.today, (date) =>
+  return checkedDate(limits.today, 'Enter the date on which it was replaced.', (date) =>
     lastDayOf(date) < firstDayOf(workDate)
       ? failure('before_work', `It cannot have been replaced before the date of the work, ${formatDate(workDate)}.`)
       : checkExpenseDate(date, { ...limits, spouseDeathDate: null }),
   );
 }
 
-function checkedDate(today: CalendarDate, check: (date: PartialDate) => Result): TypedField<PartialDate> {
+function checkedDate(
+  today: CalendarDate,
+  whenEmpty: string,
+  check: (date: PartialDate) => Result,
+): TypedField<PartialDate> {
   return typedField((text) => {
     const date = parseTypedDate(text, today);
+    if (!date.ok && date.code === 'empty') return failure(date.code, whenEmpty);
     const checked = date.ok ? check(date.value) : date;
     return checked.ok ? date : checked;
   });

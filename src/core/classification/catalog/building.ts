@@ -20,8 +20,8 @@ const SHELL = subjects('surface', [
   {
     category: 'exterior',
     fills: ['outside doors'],
-    words:
-      'front door, entry door, exterior door, back door, patio door, french door, sliding door, sliding glass door, slider',
+    words: `front door, entry door, exterior door, back door, patio door, french door, sliding door, sliding glass door,
+      slider`,
   },
   { category: 'exterior', fills: ['garage door'], words: 'garage door, overhead door' },
   { category: 'exterior', words: 'chimney, foundation, steps, stoop, seawall, bulkhead' },
@@ -41,10 +41,10 @@ const ADDITIONS = subjects('whole', [
     category: 'roofing',
     listed: ['a new roof', PUB_523],
     fills: ['roof'],
-    words:
-      'reroof, reroofed, reroofing, reshingle, reshingled, reshingling, metal roof, roof tear off, whole roof, entire roof',
+    words: `reroof, reroofed, reroofing, reshingle, reshingled, reshingling, metal roof, roof tear off, whole roof,
+      entire roof`,
   },
-  { category: 'roofing', words: 'skylight, solar tube, sun tunnel, gutter guard, seamless gutters' },
+  { category: 'roofing', branded: true, words: 'skylight, solar tube, sun tunnel, gutter guard, seamless gutters' },
   { category: 'additions', listed: ['a deck', PUB_523], fills: ['deck'], words: 'deck, decking' },
   {
     category: 'additions',
@@ -58,12 +58,13 @@ const ADDITIONS = subjects('whole', [
     category: 'additions',
     listed: ['a room built in an unfinished basement', PUB_530],
     fills: ['basement'],
-    words: `finish basement, finished basement, finishing basement, basement finish, basement finished, basement finishing, recreation room, rec room`,
+    words: `finish basement, finished basement, finishing basement, basement finish, basement finished,
+      basement finishing, recreation room, rec room`,
   },
   {
     category: 'additions',
-    words: `sunroom, sun room, season room, carport, dormer, adu, accessory dwelling unit, in law suite,
-      guest house, casita, second story, balcony, patio cover`,
+    words: `sunroom, sun room, season room, carport, dormer, adu, accessory dwelling unit, in law suite, guest house,
+      casita, second story, balcony, patio cover`,
   },
   {
     category: 'exterior',
@@ -75,7 +76,8 @@ const ADDITIONS = subjects('whole', [
   {
     category: 'exterior',
     words: `hurricane shutter, storm shutter, hurricane windows, impact windows, egress window, bay window,
-      storm shelter, tornado shelter, safe room, ramp, seismic retrofit, earthquake retrofit, foundation piers, underpinning`,
+      storm shelter, tornado shelter, safe room, ramp, seismic retrofit, earthquake retrofit, foundation piers,
+      underpinning`,
   },
 ]);
 
@@ -84,8 +86,8 @@ const INTERIOR = subjects('whole', [
     category: 'energy',
     listed: ['insulation', PUB_523],
     energy: true,
-    words:
-      'insulation, pipe and duct insulation, insulate, insulating, spray foam, air sealing, radiant barrier, weatherization',
+    words: `insulation, pipe and duct insulation, insulate, insulating, spray foam, air sealing, radiant barrier,
+      weatherization`,
   },
   {
     category: 'kitchen',
@@ -99,7 +101,12 @@ const INTERIOR = subjects('whole', [
     fills: ['counters'],
     words: 'countertop, counter top, counters',
   },
-  { category: 'kitchen', listed: ['modernizing a kitchen', PUB_523], words: 'backsplash, kitchen island' },
+  {
+    category: 'kitchen',
+    listed: ['modernizing a kitchen', PUB_523],
+    branded: true,
+    words: 'backsplash, kitchen island',
+  },
   {
     category: 'kitchen',
     listed: ['built-in appliances', PUB_523],

@@ -24,7 +24,7 @@ export const FEES: readonly Subject[] = [
     {
       category: 'other',
       listed: ['legal fees to defend or perfect your title', PUB_551],
-      words: 'quiet title, defend title, perfect title, title dispute, boundary dispute',
+      words: 'quiet title, defend title, defend or perfect title, title dispute, boundary dispute',
     },
   ]),
   ...subjectsByCategory('assessment', { other: 'assessment, special assessment, hoa assessment, condo assessment' }),

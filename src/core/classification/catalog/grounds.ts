@@ -12,6 +12,7 @@ export const GROUNDS: readonly Subject[] = [
       category: 'landscaping',
       listed: ['a retaining wall', PUB_523],
       fills: ['retaining wall'],
+      branded: true,
       words: 'retaining wall',
     },
     { category: 'landscaping', listed: ['a swimming pool', PUB_523], fills: ['pool'], words: 'pool' },

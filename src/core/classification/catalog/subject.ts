@@ -34,7 +34,7 @@ export interface Subject {
   fills?: readonly string[];
   /** Such work often earned a tax credit or a rebate. */
   energy?: boolean;
-  /** An unknown word before it is a make, as in "Amana furnace", and not a business, as in "Acme Fence". */
+  /** An unknown word before it is a make or a kind, as in "Amana furnace", and not a business, as in "Acme Fence". */
   branded?: boolean;
 }
 

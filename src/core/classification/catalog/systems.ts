@@ -16,16 +16,16 @@ const HEATING_AND_COOLING = subjects('whole', [
     fills: ['heating'],
     energy: true,
     branded: true,
-    words:
-      'heating system, boiler, central heat, central heating, radiant heat, radiant heating, floor heating, baseboard heat',
+    words: `heating system, boiler, central heat, central heating, radiant heat, radiant heating, floor heating,
+      baseboard heat`,
   },
   {
     category: 'hvac',
     listed: ['central air conditioning', PUB_523],
     fills: ['cooling'],
     energy: true,
-    words:
-      'ac, central air, central air conditioning, central air conditioner, air conditioner, air conditioning, aircon, cooling system, swamp cooler, evaporative cooler, chiller',
+    words: `ac, central air, central air conditioning, central air conditioner, air conditioner, air conditioning,
+      aircon, cooling system, swamp cooler, evaporative cooler, chiller`,
   },
   {
     category: 'hvac',
@@ -40,6 +40,7 @@ const HEATING_AND_COOLING = subjects('whole', [
     category: 'hvac',
     listed: ['a central humidifier', PUB_523],
     fills: ['humidifier'],
+    branded: true,
     words: 'central humidifier, house humidifier, home humidifier, furnace humidifier',
   },
   { category: 'hvac', listed: ['an air filtration system', PUB_523], words: 'air filtration' },
@@ -99,7 +100,7 @@ const POWER = subjects('whole', [
     category: 'electrical',
     fills: ['panel'],
     words: `electrical panel, electric panel, breaker panel, service panel, amp panel, main panel, new panel,
-      panel upgrade, breaker box, amp service, service upgrade, electrical service upgrade`,
+      panel upgrade, breaker box, fuse box, amp service, service upgrade, electrical service upgrade`,
   },
   {
     category: 'electrical',

@@ -21,11 +21,11 @@ const PARTS = subjectsByCategory('part', {
 
 const DOUBTFUL = subjectsByCategory('doubtful', {
   exterior: 'tuckpointing, repointing, mudjacking, foundation repair, structural repair',
-  landscaping:
-    'tree removal, stump, hot tub, jacuzzi, above ground pool, plants, garden bed, raised bed, invisible fence',
-  other: `mold, asbestos, asbestos insulation, lead paint, radon, remediation, abatement, waterproofing, water damage, termite damage, dry rot,
-    oil tank, demolition, demo, dumpster, blinds, shades, window treatment, shelving, survey, engineer, energy audit,
-    home inspection, appraisal, handyman, popcorn ceiling`,
+  landscaping: `tree removal, stump, hot tub, jacuzzi, above ground pool, plants, garden bed, raised bed,
+    invisible fence`,
+  other: `mold, asbestos, asbestos insulation, lead paint, radon, remediation, abatement, waterproofing, water damage,
+    termite damage, dry rot, oil tank, demolition, demo, dumpster, blinds, shades, window treatment, shelving, survey,
+    engineer, energy audit, home inspection, appraisal, handyman, popcorn ceiling`,
 });
 
 const TRADES = subjects('trade', [
@@ -75,7 +75,8 @@ const STORES = subjectsByCategory('store', {
   plumbing: 'ferguson',
   flooring: 'floor and decor, lumber liquidators',
   other: `home depot, homedepot, lowes, menards, ace hardware, true value, hardware, lumber, building supply,
-    home improvement, sherwin williams, benjamin moore, material, drywall, sheetrock, plywood, concrete, gravel, framing`,
+    home improvement, sherwin williams, benjamin moore, material, drywall, sheetrock, plywood, concrete, gravel,
+    framing`,
 });
 
 export const UNDECIDED: readonly Subject[] = [...PARTS, ...DOUBTFUL, ...TRADES, ...ROOMS, ...STORES];
