@@ -1,6 +1,8 @@
 module.exports = {
   presets: ['babel-preset-expo'],
   env: {
+    // Leaves out the components of Paper that the app does not use.
+    production: { plugins: ['react-native-paper/babel'] },
     // Metro handles import() itself. Jest runs CommonJS, where it has to become require().
     test: { plugins: ['@babel/plugin-transform-dynamic-import'] },
   },

@@ -10,8 +10,9 @@ export async function exportBundles(
 ): Promise<void> {
   const exported = await runProgram(
     packageProgram('expo'),
-    ['export', projectDir, '--platform', platform, ...flags, '--output-dir', outputDir],
+    ['export', '--platform', platform, ...flags, '--output-dir', outputDir],
     {
+      cwd: projectDir,
       env: expoEnvironment({ NODE_ENV: 'production', EXPO_PUBLIC_SERVER_URL: undefined }),
       stdio: ['ignore', 'ignore', 'inherit'],
     },
