@@ -29,7 +29,9 @@ for (let number = 1; number <= pdf.numPages; number++) {
   const page = await pdf.getPage(number);
   const { width, height } = page.getViewport({ scale: 1 });
   const { items } = await page.getTextContent();
-  const text = items.map((item) => item.str + (item.hasEOL ? ' ' : '')).join('');
+  const text = items
+    .map((item, at) => item.str + (item.transform[5] === items[at + 1]?.transform[5] ? '' : ' '))
+    .join('');
   const runs = items
     .filter((item) => item.str.trim() !== '')
     .map(({ str, width, transform: [a, b, , , x, y] }) => {

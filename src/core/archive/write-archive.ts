@@ -1,5 +1,5 @@
 import { calendarDateOf } from '../dates';
-import type { DocumentMime } from '../records/document';
+import { FILE_EXTENSIONS } from '../documents/document-name';
 import { listExhibits, withFiles, type Exhibit, type Omission } from '../report/exhibits';
 import { safeName } from '../report/file-names';
 import type { FileSink, Job } from '../report/job';
@@ -13,7 +13,6 @@ export interface Everything extends Omit<ArchivedRecords, 'createdAt' | 'files'>
   now: Date;
 }
 
-const EXTENSIONS: Record<DocumentMime, string> = { 'image/jpeg': 'jpg', 'image/png': 'png', 'application/pdf': 'pdf' };
 const BESIDE_REPORT = 'Each exhibit is a file in the Documents folder beside this report, named by its number.';
 
 /** Holds only a few files at a time. Gives the documents whose files could not be fetched. */
@@ -76,5 +75,5 @@ function fileNameOf({ number, subject, document }: Exhibit, count: number): stri
   const padded = String(number).padStart(Math.max(3, String(count).length), '0');
   const names = new Set([subject.title, document.name].map(safeName));
   const stem = [padded, subject.date, [...names].join(' - ')].filter(Boolean).join(' ');
-  return `${stem}.${EXTENSIONS[document.mime]}`;
+  return `${stem}.${FILE_EXTENSIONS[document.mime]}`;
 }

@@ -2,6 +2,7 @@ import { deflateSync, Zip, ZipPassThrough } from 'fflate';
 
 const SLICE_BYTES = 1024 * 1024;
 const DEFLATE = 8;
+const UNIX = 3;
 
 export interface ZipWriter {
   /** Photos and PDFs are compressed already, so only text is worth the time. */
@@ -15,6 +16,9 @@ export interface ZipWriter {
  */
 class DeflatedEntry extends ZipPassThrough {
   override compression = DEFLATE;
+  // Unless an entry says that it comes from Unix, Info-ZIP garbles the accents in its name.
+  override os = UNIX;
+  override attrs = 0o100644 * 2 ** 16;
   deflated: Uint8Array<ArrayBuffer> | null = null;
 
   protected override process(_slice: Uint8Array, final: boolean): void {

@@ -16,7 +16,7 @@ const BYTE_ORDER_MARK = '\ufeff';
 const FORMULA = /^(?!-\d+\.\d\d$)'*[=+\-@＝＋－＠\t\r]/;
 
 export async function expensesCsv(property: Property, expenses: readonly Expense[]): Promise<string> {
-  const { unparse } = await import('papaparse');
+  const { default: Papa } = await import('papaparse');
   const rows = expenses.map((expense) => [
     property.nickname,
     expense.date,
@@ -28,5 +28,5 @@ export async function expensesCsv(property: Property, expenses: readonly Expense
     formatDecimalDollars(signedAmountCents(expense)),
   ]);
   const data = rows.length > 0 ? rows : [[property.nickname, '', '', '', NO_IMPROVEMENTS, '', '', '']];
-  return `${BYTE_ORDER_MARK}${unparse({ fields: COLUMNS, data }, { escapeFormulae: FORMULA })}\r\n`;
+  return `${BYTE_ORDER_MARK}${Papa.unparse({ fields: COLUMNS, data }, { escapeFormulae: FORMULA })}\r\n`;
 }

@@ -1,5 +1,6 @@
 import { ADJUSTMENT_KINDS } from '../basis/adjustment-kinds';
 import { formatDate, type PartialDate } from '../dates';
+import { oldestFirst, ownerFinder } from '../documents/document-owners';
 import type { DocumentRow } from '../records/document';
 import type { Expense } from '../records/expense';
 import type { PropertyRecords } from '../records/property-records';
@@ -51,11 +52,13 @@ export function listExhibits(records: PropertyRecords, listed: readonly Expense[
 
 /** By the id of the expense, adjustment, project or home that each belongs to, in the order they were added. */
 export function documentsByOwner(records: PropertyRecords): Map<string, DocumentRow[]> {
-  const live = new Set([...records.expenses, ...records.adjustments, ...records.projects].map((row) => row.id));
-  const order = (row: DocumentRow): string => `${row.closingStatement ? 0 : 1}${row.createdAt}${row.id}`;
+  const ownerOf = ownerFinder(records);
+  const inOrder = [...records.documents].sort(
+    (one, other) => Number(other.closingStatement) - Number(one.closingStatement) || oldestFirst(one, other),
+  );
   const byOwner = new Map<string, DocumentRow[]>();
-  for (const row of [...records.documents].sort((one, other) => (order(one) < order(other) ? -1 : 1))) {
-    const ownerId = [row.expenseId, row.adjustmentId, row.projectId].find((id) => id && live.has(id)) ?? row.propertyId;
+  for (const row of inOrder) {
+    const ownerId = ownerOf(row)?.row.id ?? row.propertyId;
     const owned = byOwner.get(ownerId) ?? [];
     owned.push(row);
     byOwner.set(ownerId, owned);

@@ -76,10 +76,12 @@ async function openVolume(): Promise<Volume> {
 
 async function print(report: Report, enclosures: Enclosures | null, volume: Volume, job: Job): Promise<void> {
   const parts = reportHtml(report.records, report.selection, report.today, enclosures);
+  const progress = { label: 'Laying out the report', total: parts.length };
   for (const [done, html] of parts.entries()) {
-    await job.progress({ label: 'Laying out the report', done, total: parts.length });
+    await job.progress({ ...progress, done });
     await volume.addPrinted(await job.renderPdf(html));
   }
+  await job.progress({ ...progress, done: parts.length });
 }
 
 async function pdfFile(report: Report, volume: Volume, number: number | null): Promise<MadeFile> {

@@ -6,14 +6,13 @@ import type { ScrollView } from 'react-native';
 
 import { yearOf } from '../../core/dates';
 import { listExhibits } from '../../core/report/exhibits';
-import { incompleteWarning } from '../../core/report/incomplete';
 import { isSelected, NO_IMPROVEMENTS, type Selection } from '../../core/report/selection';
 import { countOf } from '../../core/text';
 import { Checkbox } from '../../ui/fields/checkbox';
 import { Choice, type Option } from '../../ui/fields/choice';
 import { Column } from '../../ui/layout';
 import { ListRow, RowGroup } from '../../ui/list-row';
-import { Disclaimer, Notice } from '../../ui/notice';
+import { Disclaimer } from '../../ui/notice';
 import { PageBody } from '../../ui/page';
 import { Heading, Text } from '../../ui/text';
 import type { HandedOver } from '../jobs/hand-over';
@@ -21,6 +20,7 @@ import { HandedOverNotice } from '../jobs/handed-over-notice';
 import { JobButton } from '../jobs/job-button';
 import { useJob } from '../jobs/use-job';
 import { useAccount, usePropertyRecords, useServices, useToday } from '../shared/app-context';
+import { IncompleteNotice } from '../shared/incomplete-notice';
 import { exportReport, type Format } from './export-report';
 import { YearRange } from './year-range';
 
@@ -54,7 +54,7 @@ export function ExportScreen(): ReactNode {
   return (
     <PageBody scrollRef={scroll}>
       <Heading>For your tax professional</Heading>
-      {records.unreadableCount > 0 && <Notice tone="caution" message={incompleteWarning(records.unreadableCount)} />}
+      <IncompleteNotice />
       <Column gap="sm">
         <Choice label="Format" layout="chips" options={FORMATS} value={format} onChange={setFormat} />
         <Text variant="secondary">{FORMATS.find(({ value }) => value === format)?.hint}</Text>

@@ -9,6 +9,7 @@ import {
   PDFStream,
   popGraphicsState,
   pushGraphicsState,
+  type PDFDocument,
   type PDFPage,
 } from '@cantoo/pdf-lib';
 
@@ -19,6 +20,15 @@ export interface Box {
   bottom: number;
   right: number;
   top: number;
+}
+
+/** Some programs store a form's answers and leave it to the viewer to draw them. */
+export function drawUndrawnAnswers(pdf: PDFDocument): void {
+  if (!pdf.catalog.AcroForm()) return;
+  const form = pdf.getForm();
+  for (const field of form.getFields()) {
+    if (field.acroField.V() && field.needsAppearancesUpdate()) field.defaultUpdateAppearances(form.getDefaultFont());
+  }
 }
 
 /**

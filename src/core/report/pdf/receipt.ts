@@ -2,7 +2,7 @@ import { ParseSpeeds, PDFDocument, type PDFEmbeddedPage, type PDFImage, type PDF
 
 import type { DocumentMime } from '../../records/document';
 import { failure, success, type Result } from '../../result';
-import { boxAround, drawAnnotationsInto, type Box } from './annotations';
+import { boxAround, drawAnnotationsInto, drawUndrawnAnswers, type Box } from './annotations';
 
 /** A photo, or one page of a PDF, ready to be drawn. */
 export interface Sheet {
@@ -29,7 +29,9 @@ async function embedPages(pdf: PDFDocument, bytes: Uint8Array): Promise<Sheet[]>
   // Banks and title companies often encrypt with an empty password, which any viewer opens unasked.
   const source = await PDFDocument.load(bytes, { password: '', parseSpeed: ParseSpeeds.Fast });
   const pages = source.getPages();
-  if (pages.length === 0) throw new Error('The PDF has no pages.');
+  // The parser passes over what it cannot read, which would drop pages in silence.
+  if (pages.length < Math.max(1, source.catalog.Pages().Count().asNumber())) throw new Error('Pages are missing.');
+  drawUndrawnAnswers(source);
   for (const page of pages) {
     // A blank page may have no content stream, and cannot be embedded without one.
     page.pushOperators();

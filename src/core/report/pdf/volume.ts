@@ -99,4 +99,6 @@ function drawInFrame(page: PDFPage, { content, rotation }: Sheet): void {
   };
   if (content instanceof PDFImage) page.drawImage(content, placement);
   else page.drawPage(content, placement);
+  const edge = { x: left, y: top - down * scale, width: across * scale, height: down * scale };
+  page.drawRectangle({ ...edge, borderWidth: 0.5, borderColor: colorString(INK.rule).rgb });
 }

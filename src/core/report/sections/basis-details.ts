@@ -45,8 +45,8 @@ function adjustmentTable(basis: Basis, proof: Proof): Html {
   const effects = inDateOrder(basis.adjustments.map((effect) => ({ ...effect.adjustment, ...effect })));
   return table(
     [
-      { heading: 'Date', percent: 13 },
-      { heading: 'Adjustment', percent: 40 },
+      { heading: 'Date', percent: 14 },
+      { heading: 'Adjustment', percent: 39 },
       { heading: 'Proof', percent: 14 },
       { heading: 'Amount', percent: 16, numeric: true },
       { heading: 'Effect on basis', percent: 17, numeric: true },

@@ -30,11 +30,11 @@ export function itemized(records: PropertyRecords, selection: Selection, proof: 
       listed.length > 0 ? totals(listed, proof) : paragraph(`${NO_IMPROVEMENTS}${years ? ' in these years' : ''}.`),
     ],
     columns: [
-      { heading: 'Date', percent: 12.5 },
-      { heading: 'Description', percent: 31.5 },
-      { heading: 'Category', percent: 12 },
+      { heading: 'Date', percent: 13.5 },
+      { heading: 'Description', percent: 30 },
+      { heading: 'Category', percent: 13 },
       { heading: 'Classification', percent: 14 },
-      { heading: 'Proof', percent: 14 },
+      { heading: 'Proof', percent: 13.5 },
       { heading: 'Amount', percent: 16, numeric: true },
     ],
     rows: listed.map((expense): Row => {

@@ -25,7 +25,8 @@ export function proofOf(records: PropertyRecords, enclosures: Enclosures | null)
       const own = documents.flatMap(({ id }) => numbers.get(id) ?? []).sort((one, other) => one - other);
       const missing = own.filter((number) => omitted.has(number));
       const exhibits = `${own.length === 1 ? 'Exhibit' : 'Exhibits'} ${asRanges(own)}`;
-      return [exhibits, missing.length > 0 ? `${asRanges(missing)} not included` : null];
+      if (missing.length === 0) return exhibits;
+      return [exhibits, missing.length < own.length ? `not included: ${asRanges(missing)}` : 'not included'];
     },
   };
 }
