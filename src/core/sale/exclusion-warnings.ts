@@ -1,4 +1,4 @@
-import { daysBetween } from '../dates';
+import { addYears, daysBetween } from '../dates';
 import { formatMoney } from '../money';
 import type { Property } from '../records/property';
 import { exclusionFor, type Exclusion, type SaleTiming } from './exclusion';
@@ -37,6 +37,14 @@ export function exclusionWarnings(property: Property, sale: SaleTiming, exclusio
         text: `It is left out here, because the facts decide. If your reason qualifies, your limit is ${formatMoney(limitCents)}. Ask a tax professional.`,
       });
     }
+  }
+  const deathDate = widowedSince(property, sale.saleDate);
+  if (deathDate !== null && sale.saleDate <= addYears(deathDate, 2) && !exclusion.survivingSpouse) {
+    warnings.push({
+      key: 'no-joint-limit',
+      title: 'The surviving spouse’s $500,000 limit is not applied',
+      text: 'It needs you both to have lived there for two of the five years before the death, with no other recent sale. If you did, give the dates that you each moved in and that your spouse got the home.',
+    });
   }
   if (isCloseCall(property, sale, exclusion)) {
     warnings.push({

@@ -14,6 +14,7 @@ import { useAction } from '../shared/use-action';
 import { useDraftForm } from '../shared/use-draft-form';
 import { useGoBack } from '../shared/use-go-back';
 import { useLeaveGuard } from '../shared/use-leave-guard';
+import { useOpenedRow } from '../shared/use-opened-row';
 import { NotFoundScreen } from '../shell/not-found-screen';
 import { AdjustmentFields } from './adjustment-fields';
 import { adjustmentFormSchema, typedAdjustmentOf, type TypedAdjustment } from './adjustment-form';
@@ -22,9 +23,7 @@ import { AdjustmentPreview } from './adjustment-preview';
 export function AdjustmentEditorScreen(): ReactNode {
   const params = useLocalSearchParams<{ adjustmentId: string; kind?: string; expenseId?: string }>();
   const { property, adjustments, expenses } = usePropertyRecords();
-  // Held, so that the form and what is typed in it outlast a deletion on another device.
-  const [opened] = useState(() => adjustments.find(({ id }) => id === params.adjustmentId));
-  const saved = adjustments.find(({ id }) => id === params.adjustmentId) ?? opened;
+  const saved = useOpenedRow(adjustments, params.adjustmentId);
   if (saved) return <Editor draftKey={`adjustment/${saved.id}`} saved={saved} initial={typedAdjustmentOf(saved)} />;
   if (params.adjustmentId !== 'new') return <NotFoundScreen />;
 

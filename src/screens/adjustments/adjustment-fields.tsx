@@ -8,8 +8,6 @@ import {
 } from '../../core/basis/adjustment-kinds';
 import { isWhole } from '../../core/basis/share';
 import { stepUpOf } from '../../core/basis/step-up';
-import { yearOf } from '../../core/dates';
-import { formatMoney } from '../../core/money';
 import { adjustmentKindSchema, type AdjustmentKind } from '../../core/records/adjustment';
 import type { Expense } from '../../core/records/expense';
 import type { Property } from '../../core/records/property';
@@ -18,6 +16,7 @@ import { FormDate, FormMoney, FormSelect, FormText } from '../../ui/form/form-fi
 import { Column } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { usePropertyRecords, useToday } from '../shared/app-context';
+import { expenseOption } from '../shared/expense-option';
 import type { AdjustmentForm, TypedAdjustment } from './adjustment-form';
 
 const KINDS = adjustmentKindSchema.options.map((value) => ({ value, ...ADJUSTMENT_KINDS[value] }));
@@ -75,12 +74,5 @@ function amountHint(kind: AdjustmentKind | null, property: Property): string | u
 
 function expenseOptions(expenses: readonly Expense[]): Option<string | null>[] {
   const largestFirst = expenses.filter(({ moneyBack }) => !moneyBack).sort((a, b) => b.amountCents - a.amountCents);
-  return [
-    { value: null, label: 'None in particular' },
-    ...largestFirst.map(({ id, title, date, amountCents }) => ({
-      value: id,
-      label: title,
-      hint: `${yearOf(date)} · ${formatMoney(amountCents)}`,
-    })),
-  ];
+  return [{ value: null, label: 'None in particular' }, ...largestFirst.map(expenseOption)];
 }

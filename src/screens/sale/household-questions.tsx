@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import { firstDayOf } from '../../core/dates';
+import { asksWhoSold } from '../../core/sale/form/read-circumstances';
 import { spouseMatters } from '../../core/sale/household';
 import { parseTypedDate } from '../../core/typed-date';
 import { Choice, NO_OR_YES, optionsOf } from '../../ui/fields/choice';
@@ -42,7 +43,9 @@ export function HouseholdQuestions({ control }: SalePartProps): ReactNode {
         hint="It matters only if it was your main home and its gain went untaxed."
       >
         <FormDate {...date} name="priorSaleDate" label="Date of that sale" />
-        {hasSpouse && <FormChoice control={control} name="soldBy" label="Who sold it?" options={SELLERS} />}
+        {asksWhoSold(hasSpouse, soldBy) && (
+          <FormChoice control={control} name="soldBy" label="Who sold it?" options={SELLERS} />
+        )}
         {hasSpouse && soldBy === 'each' && (
           <FormDate {...date} name="spousePriorSaleDate" label="Date of your spouse’s sale" />
         )}
@@ -63,8 +66,8 @@ export function HouseholdQuestions({ control }: SalePartProps): ReactNode {
         <Question
           control={control}
           name="spouseDiffers"
-          label="Did your spouse move in or out at a different time?"
-          hint="For example, one of you lived there before you married."
+          label="Are your spouse’s dates different from yours?"
+          hint="For example, one of you lived there or owned it before the other."
         >
           <FormCheckbox control={control} name="spouse.neverLivedThere" label="My spouse never lived there" />
           {!neverLivedThere && (

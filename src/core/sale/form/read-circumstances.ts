@@ -34,7 +34,7 @@ export function readCircumstances(typed: TypedSale, reading: Reading): SaleCircu
         : null,
     },
     spouseResidence: hasSpouse && typed.spouseDiffers ? readSpouseResidence(typed, reading) : null,
-    ...readPriorSales(typed, hasSpouse ? typed.soldBy : 'owner', reading),
+    ...readPriorSales(typed, asksWhoSold(hasSpouse, typed.soldBy) ? typed.soldBy : 'owner', reading),
     movingReason: typed.movingReason,
     homeOffice: typed.homeOffice,
     separateUnit: typed.hasUnit ? readUnit(typed, reading) : null,
@@ -43,6 +43,11 @@ export function readCircumstances(typed: TypedSale, reading: Reading): SaleCircu
     incomeCents: read('income', typed.income, typedMoney),
     stateRateBasisPoints: read('stateRate', typed.stateRate, typedPercent),
   };
+}
+
+/** A sale that was the spouse's stays theirs when the filing status changes. */
+export function asksWhoSold(hasSpouse: boolean, soldBy: TypedSale['soldBy']): boolean {
+  return hasSpouse || soldBy === 'spouse';
 }
 
 function beforeSale(field: TypedField<CalendarDate>, saleDate: CalendarDate): TypedField<CalendarDate> {

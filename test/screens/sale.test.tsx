@@ -1,0 +1,113 @@
+import { act, screen } from 'expo-router/testing-library';
+
+import { aHome, aHomeWithRoof, anExpense, aSaleEstimate, dollars } from '../support/records';
+import { press, renderApp, type } from '../support/render-app';
+import { answer, choose, enterPrice, enterTimeAway, expectTaxable, result, TWO_OF_FIVE } from './sale-steps';
+
+const openSale = (home = aHomeWithRoof()) => renderApp(`/homes/${home.property.id}/sale`, { homes: [home] });
+const homeWithEstimate = () => aHome({ expenses: [anExpense()], saleEstimates: [aSaleEstimate()] });
+const twoOfFive = () => screen.getByRole('checkbox', { name: TWO_OF_FIVE });
+const saveButton = () => screen.getByRole('button', { name: 'Save estimate' });
+
+test('the short path goes from dashes to a saved estimate', async () => {
+  const { device } = await openSale();
+  expect(result()).toHaveTextContent(/Sale price—.*\$428,000Gain—/);
+  expect(screen.getByText(/does not give tax advice/)).toBeOnTheScreen();
+  expect(saveButton()).toBeDisabled();
+
+  await type('Sale price', '$800,000');
+  await press('Percent', 'radio');
+  await type('Agent commission', '5');
+  expectTaxable('$332,000');
+  await press(TWO_OF_FIVE, 'checkbox');
+  expectTaxable('$82,000');
+
+  await press('Save estimate');
+  await press('Save estimate');
+  expect(device.home().saleEstimates).toMatchObject([
+    { ownershipUseMet: true, sellingExpenses: [{ amountCents: dollars(40_000), rateBasisPoints: 500 }] },
+  ]);
+  expect(device.account.unsentWork().draftCount).toBe(0);
+});
+
+test('a saved estimate follows the filing status, the records, and an edit from elsewhere', async () => {
+  const { device } = await openSale(homeWithEstimate());
+  const { property, saleEstimates } = device.home();
+  await act(() => device.save({ table: 'expenses', row: anExpense({ propertyId: property.id }) }));
+  expectTaxable('$62,000');
+  await act(() =>
+    device.save({ table: 'saleEstimates', row: { ...saleEstimates[0]!, salePriceCents: dollars(820_000) } }),
+  );
+  expectTaxable('$82,000');
+
+  await choose('Filing status', /^Married filing jointly/);
+  expect(result()).toHaveTextContent(/Exclusion limit\$500,000Exclusion applied−\$332,000/);
+  expect(twoOfFive()).toHaveTextContent(/One of us owned it, and we both lived there/);
+  expect(device.home().property.filingStatus).toBe('married_joint');
+});
+
+test('estimates can be saved side by side, reopened and deleted', async () => {
+  const { device } = await openSale(homeWithEstimate());
+  await type('Sale price', '900,000');
+  await press('Save as new');
+  await type('Sale price', '1');
+  await press(/^\$800,000 on/, 'radio');
+  await press('Open it');
+  expectTaxable('$82,000');
+  await press('Delete this estimate');
+  await press('Delete');
+  expectTaxable('$182,000');
+  expect(device.home().saleEstimates).toHaveLength(1);
+});
+
+test('the 2-of-5 box cannot be ticked against the dates, and what may apply is offered', async () => {
+  await openSale(homeWithEstimate());
+  await enterTimeAway(/^Rented out/, '1/2020');
+  expect(twoOfFive()).toBeDisabled();
+  expect(twoOfFive()).not.toBeChecked();
+  expect(screen.getByRole('radio', { name: /^A job move/ })).toBeOnTheScreen();
+  expectTaxable('$332,000');
+
+  await answer(/ever rented out/, 'No');
+  expectTaxable('$82,000');
+});
+
+test('a wrong date is named beside its field, also when another field made it wrong', async () => {
+  await openSale(homeWithEstimate());
+  await type('Sale date', '6/15/10');
+  expect(screen.getByText('The sale date must be after the purchase date, Jun 15, 2010.')).toBeOnTheScreen();
+  expect(saveButton()).toBeDisabled();
+  expectTaxable('—');
+
+  await type('Sale date', '06/30/2025');
+  await enterTimeAway(/^Rented out/, '1/2012', '1/2013');
+  await type('From', '1/2014');
+  expect(screen.getByText('The end must come after the start.')).toBeOnTheScreen();
+  await type('From', '1/2011');
+  expect(screen.queryByText('The end must come after the start.')).toBeNull();
+});
+
+test('an installment sale gets a referral in place of a figure', async () => {
+  await openSale(homeWithEstimate());
+  await answer(/unusual/);
+  await press(/over several years/, 'checkbox');
+  expect(screen.getByText('This sale needs a tax professional')).toBeOnTheScreen();
+  expect(screen.queryByLabelText('Estimated taxable gain')).toBeNull();
+});
+
+test('what was typed survives the app being killed, and a save that fails', async () => {
+  const first = await openSale();
+  await enterPrice();
+  await enterTimeAway(/^Military/, '1/2019');
+  await press('Add another period');
+  await press('Remove: Time away 2');
+  const url = first.pathname();
+  await first.kill();
+
+  const { device } = await renderApp(url, { services: first.device.services });
+  expectTaxable('$82,000');
+  device.services.setStorageFull(true);
+  await press('Save estimate');
+  expect(screen.getByText(/storage/i)).toBeOnTheScreen();
+  expectTaxable('$82,000');
+});
