@@ -1,4 +1,5 @@
 import '@expo/metro-runtime';
+import './configure-zod';
 
 import { registerRootComponent } from 'expo';
 import { ExpoRoot } from 'expo-router';
