@@ -1,0 +1,18 @@
+package homebasis.http
+
+import homebasis.database.Database
+import homebasis.database.finds
+import io.micronaut.http.annotation.Controller
+import io.micronaut.http.annotation.Get
+import io.micronaut.scheduling.TaskExecutors
+import io.micronaut.scheduling.annotation.ExecuteOn
+
+@Controller("/health")
+@ExecuteOn(TaskExecutors.BLOCKING)
+class HealthController(private val database: Database) {
+    @Get
+    fun check(): Map<String, String> {
+        database.connect { it.finds("SELECT 1") }
+        return mapOf("status" to "ok")
+    }
+}
