@@ -1,0 +1,83 @@
+// Locators and user actions that several specs share. Controls are located by role and accessible name.
+import { expect, type Page } from '@playwright/test';
+
+export const getButton = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
+export const getField = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
+export const openTab = (page: Page, name: string) => page.getByRole('tab', { name }).click();
+
+/** A screen's one large figure. */
+export function getFigure(page: Page, label: 'Adjusted basis' | 'Estimated taxable gain') {
+  return page
+    .getByRole('group', { name: label })
+    .getByText(/^(\$|—)/)
+    .first();
+}
+
+/** The amount on a line of a worksheet. */
+export function getWorksheetAmount(page: Page, label: string) {
+  const line = page.getByRole('button').filter({ has: page.getByText(label, { exact: true }) });
+  return line.getByText(/^(\$|—)/);
+}
+
+/** Enters the home of the acceptance checks: $400,000 in June 2010, with $8,000 of closing costs. */
+export async function completeWizard(page: Page) {
+  await getField(page, 'Nickname').fill('Maple Street');
+  await getButton(page, 'Next').click();
+  await getField(page, 'Purchase date').fill('6/15/2010');
+  await getField(page, 'Purchase price').fill('400,000');
+  await getButton(page, 'Next').click();
+  await getField(page, 'Title fees').fill('2,500');
+  await getField(page, 'Recording').fill('300');
+  await getField(page, 'Transfer tax').fill('$4,000');
+  await getField(page, 'Legal').fill('1200');
+  await getButton(page, 'Next').click();
+  await page.getByRole('radio', { name: /^Single/ }).click();
+  await getButton(page, 'Next').click();
+  await page.getByRole('checkbox', { name: /not tax advice/ }).click();
+  await getButton(page, 'Save property').click();
+}
+
+interface ExpenseInput {
+  title: string;
+  amount: string;
+  date: string;
+  classification?: 'Improvement' | 'Repair' | 'Unsure';
+}
+
+export const ROOF: ExpenseInput = {
+  title: 'New roof',
+  amount: '20,000',
+  date: '5/10/2018',
+  classification: 'Improvement',
+};
+
+/** Opens the expense editor from the dashboard and fills it in, without saving. */
+export async function startExpense(page: Page, { title, amount, date, classification }: ExpenseInput) {
+  await getButton(page, 'Add expense').click();
+  await getField(page, 'Title').fill(title);
+  await getField(page, 'Amount').fill(amount);
+  await getField(page, 'Date').fill(date);
+  if (classification) await page.getByRole('radio', { name: new RegExp(`^${classification}`) }).click();
+}
+
+export async function addExpense(page: Page, expense: ExpenseInput) {
+  await startExpense(page, expense);
+  await getButton(page, 'Save').click();
+  await expect(getButton(page, 'Add expense')).toBeVisible();
+}
+
+export const getOwnershipAndUseCheckbox = (page: Page) => page.getByRole('checkbox', { name: /2 of the last 5 years/ });
+
+/** Enters the sale of the acceptance checks: $800,000, with $40,000 of selling expenses and the 2-of-5 test met. */
+export async function enterSale(page: Page) {
+  await openTab(page, 'Sale estimate');
+  await getField(page, 'Sale price').fill('800,000');
+  await getField(page, 'Agent commission').fill('40,000');
+  await getOwnershipAndUseCheckbox(page).click();
+}
+
+/** Resolves once the service worker has cached the app and controls the page. */
+export async function waitForServiceWorker(page: Page) {
+  await page.evaluate(() => navigator.serviceWorker.ready);
+  await expect.poll(() => page.evaluate(() => navigator.serviceWorker.controller?.state)).toBe('activated');
+}
