@@ -81,3 +81,11 @@ export async function waitForServiceWorker(page: Page) {
   await page.evaluate(() => navigator.serviceWorker.ready);
   await expect.poll(() => page.evaluate(() => navigator.serviceWorker.controller?.state)).toBe('activated');
 }
+
+/** Like `waitForServiceWorker`, and also waits for the lazy scripts, which are cached after sign-in. */
+export async function waitForOfflineCache(page: Page) {
+  await waitForServiceWorker(page);
+  const urls = (await page.locator('meta[name="lazy-scripts"]').getAttribute('content'))!.split(' ');
+  const isCached = (url: string) => page.evaluate(async (request) => Boolean(await caches.match(request)), url);
+  for (const url of urls) await expect.poll(() => isCached(url), { message: `${url} is cached` }).toBe(true);
+}
