@@ -6,7 +6,7 @@ import { createHttp, type Call } from './api/http';
 import { SIGNED_OUT } from './auth/connection';
 import { createSessionKeeper, type ActiveSession, type SessionKeeper } from './auth/session-keeper';
 import { openSignInStore } from './auth/sign-in-store';
-import { workAtRisk } from './auth/work-at-risk';
+import { findWorkAtRisk } from './auth/work-at-risk';
 import type { DataServices } from './services/data-services';
 import type { Session, SessionState } from './session';
 
@@ -68,7 +68,7 @@ export function createSession(services: DataServices): Session {
 
     signOut: (options) =>
       whileSignedIn(async (session, keeper) => {
-        const unsent = options?.discardUnsent ? null : await workAtRisk(services, session);
+        const unsent = options?.discardUnsent ? null : await findWorkAtRisk(services, session);
         if (unsent) return success(unsent);
         const cleared = await keeper.clear(session, null);
         if (!cleared.ok) return cleared;

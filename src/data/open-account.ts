@@ -9,6 +9,7 @@ import { createUploader } from './files/uploader';
 import { adoptRows, erase, saveEdits, type Editing } from './records/edits';
 import { recordSchemas, shownVersion, type RecordStore } from './records/record-store';
 import { createRecordView } from './records/record-view';
+import { repairStore } from './records/repair-store';
 import { createRowReader } from './records/row-reader';
 import { settle } from './records/settle';
 import { rowKey } from './records/synced-row';
@@ -27,13 +28,16 @@ export interface OpenAccount {
   destroy(): Promise<Result>;
 }
 
-interface Parts {
+interface LocalData {
   storage: AccountStorage;
   store: RecordStore;
   drafts: DraftStore;
+  /** `store` had a missing or corrupt journal entry when it was opened. */
+  wasDamaged: boolean;
 }
 
-function startAccount(services: DataServices, connection: Connection, { storage, store, drafts }: Parts): OpenAccount {
+function startAccount(services: DataServices, connection: Connection, localData: LocalData): OpenAccount {
+  const { storage, store, drafts, wasDamaged } = localData;
   const { userId, send } = connection;
   const context: AccountContext = { services, userId, store, send };
   const readRow = createRowReader();
@@ -41,9 +45,9 @@ function startAccount(services: DataServices, connection: Connection, { storage,
   const engine = createSyncEngine(context, connection.noteEmail);
   const uploader = createUploader(context, storage.files, engine);
   const keptFiles = createKeptFiles(context, storage.files);
-  const status = createSyncStatus(store, engine, uploader);
+  const status = createSyncStatus(store, engine, uploader, wasDamaged);
 
-  async function edit(plan: (editing: Editing) => Failure | void): Promise<Result> {
+  async function commitEdit(plan: (editing: Editing) => Failure | void): Promise<Result> {
     const result = await store.update((transaction) => plan({ transaction, services, readRow }));
     if (result.ok) engine.push();
     return result;
@@ -66,14 +70,10 @@ function startAccount(services: DataServices, connection: Connection, { storage,
       discard: keptFiles.discard,
       retryUpload: uploader.retry,
     },
-    save: (edits) => edit((editing) => saveEdits(editing, edits)),
-    adopt: (rows) => edit((editing) => adoptRows(editing, rows)),
-    settle: (item, choice) => edit((editing) => settle(editing, item, choice)),
-    async deleteForever(item) {
-      const result = await edit((editing) => erase(editing, item));
-      if (result.ok) void store.compact();
-      return result;
-    },
+    save: (edits) => commitEdit((editing) => saveEdits(editing, edits)),
+    adopt: (rows) => commitEdit((editing) => adoptRows(editing, rows)),
+    settle: (item, choice) => commitEdit((editing) => settle(editing, item, choice)),
+    deleteForever: (item) => commitEdit((editing) => erase(editing, item)),
     versionOf: (table, id) => shownVersion(store.contents, rowKey(table, id))?.row ?? null,
     sync,
     unsentWork: () => ({
@@ -83,10 +83,9 @@ function startAccount(services: DataServices, connection: Connection, { storage,
     }),
   };
 
-  const stopWaking = services.onWake(() => void sync());
-  // In a damaged store, a file may only seem to have no row.
-  if (store.damaged) void store.compact();
-  else void keptFiles.sweep(drafts.mentions);
+  const removeWakeListener = services.onWake(() => void sync());
+  // A repaired store lacks rows until the next sync, so their files would look orphaned.
+  if (!wasDamaged) void keptFiles.sweep(drafts.mentions);
   void engine.sync();
 
   return {
@@ -97,7 +96,7 @@ function startAccount(services: DataServices, connection: Connection, { storage,
       await uploader.run();
     },
     async close() {
-      stopWaking();
+      removeWakeListener();
       connection.close();
       await Promise.all([uploader.stop(), engine.stop(), keptFiles.stop()]);
       await Promise.all([store.close(), drafts.close()]);
@@ -106,23 +105,18 @@ function startAccount(services: DataServices, connection: Connection, { storage,
   };
 }
 
-/** Without its cursors the device is sent everything, which fills whatever a damaged entry held. */
-function forgetCursors(store: RecordStore): Promise<Result> {
-  return store.update(({ cursors }) => store.contents.cursors.forEach((_, propertyId) => cursors.delete(propertyId)));
-}
-
 export async function openAccount(services: DataServices, connection: Connection): Promise<Result<OpenAccount>> {
   const storage = await attemptStorage(() => services.openAccountStorage(connection.userId));
   if (!storage.ok) return storage;
   const store = await JournalStore.open(storage.value.records, recordSchemas);
   if (!store.ok) return store;
-  const repaired = store.value.damaged ? await forgetCursors(store.value) : success();
+  const wasDamaged = store.value.damaged;
+  const repaired = wasDamaged ? await repairStore(store.value, storage.value.files, services.now()) : success();
   const drafts = repaired.ok ? await openDrafts(storage.value.drafts) : repaired;
   if (!drafts.ok) {
     await store.value.close();
     return drafts;
   }
-  return success(
-    startAccount(services, connection, { storage: storage.value, store: store.value, drafts: drafts.value }),
-  );
+  const localData = { storage: storage.value, store: store.value, drafts: drafts.value, wasDamaged };
+  return success(startAccount(services, connection, localData));
 }

@@ -24,7 +24,7 @@ jest.mock('react-native-mmkv', () => ({
 }));
 jest.mock('expo-secure-store', () => ({
   AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 1,
-  getItemAsync: async (name: string) => mockKeychain.get(name) ?? null,
+  getItemAsync: jest.fn(async (name: string) => mockKeychain.get(name) ?? null),
   setItemAsync: jest.fn(async (name: string, value: string) => mockKeychain.set(name, value)),
 }));
 jest.mock('expo-crypto', () => {
@@ -100,6 +100,20 @@ describe('journals', () => {
     expect(await (await services.openSessionJournal()).readAfter(0)).toEqual([]);
     expect(await (await services.openAccountStorage('ann')).records.readAfter(0)).toEqual([entry(1)]);
   });
+
+  test('a key that Android’s keystore cannot decrypt is replaced', async () => {
+    await (await services.openSessionJournal()).append(entry(1), KEEP);
+    jest.mocked(SecureStore.getItemAsync).mockRejectedValueOnce({ code: 'ERR_DECRYPT' });
+    expect(await (await services.openSessionJournal()).readAfter(0)).toEqual([]);
+    expect(SecureStore.setItemAsync).toHaveBeenCalledTimes(2);
+  });
+
+  test('the session survives a launch at which the iOS keychain is locked', async () => {
+    await (await services.openSessionJournal()).append(entry(1), KEEP);
+    jest.mocked(SecureStore.getItemAsync).mockRejectedValueOnce({ code: 'ERR_KEY_CHAIN' });
+    await expect(services.openSessionJournal()).rejects.toEqual({ code: 'ERR_KEY_CHAIN' });
+    expect(await (await services.openSessionJournal()).readAfter(0)).toEqual([entry(1)]);
+  });
 });
 
 describe('files', () => {
@@ -168,6 +182,15 @@ test('the app wakes on a network change and on coming to the foreground, until t
   expect(listener).toHaveBeenCalledTimes(2);
   stop();
   expect(remove).toHaveBeenCalledTimes(2);
+});
+
+test.each([
+  ['active', true],
+  ['inactive', true],
+  ['background', false],
+] as const)('with AppState %s, isInView is %s', (currentState, expected) => {
+  AppState.currentState = currentState;
+  expect(services.isInView()).toBe(expected);
 });
 
 test('the hash is SHA-256', async () => {

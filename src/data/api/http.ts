@@ -4,9 +4,9 @@ import { failure, type Failure, type Result } from '../../core/result';
 import { parseJson } from '../json';
 import type { DataServices } from '../services/data-services';
 
-const ANSWER_LIMIT_MS = 20_000;
-const BODY_LIMIT_MS = 120_000;
-const SLOWEST_BYTES_PER_MS = 20;
+const HEADERS_TIMEOUT_MS = 20_000;
+const BODY_TIMEOUT_MS = 120_000;
+const MIN_BYTES_PER_MS = 20;
 
 export interface Call<Value> {
   method: 'GET' | 'PUT' | 'POST' | 'DELETE';
@@ -31,24 +31,28 @@ export const OFFLINE = failure('offline', 'Can’t reach the server. Check your 
 
 const errorSchema = z.object({ code: z.string(), message: z.string() });
 
-async function refusalOf(response: Response): Promise<Reply<never>> {
+/** A response without the API's error body comes from a proxy or, with a 2xx status, from a captive portal. */
+async function readErrorResponse(response: Response): Promise<Reply<never>> {
+  const { ok, status } = response;
   const error = errorSchema.safeParse(parseJson(await response.text())).data;
-  // Any other answer is not our server's, but that of a proxy in front of it or of a network's sign-in page.
-  return error && !response.ok ? { ...failure(error.code, error.message), status: response.status } : OFFLINE;
+  if (ok) return OFFLINE;
+  if (error) return { ...failure(error.code, error.message), status };
+  const message = `The request did not get through to the server (error ${status}). Try again later.`;
+  return { ...failure('proxy_error', message), status };
 }
 
 export function createHttp(services: DataServices): Http {
-  const underWay = new Set<AbortController>();
+  const inFlightRequests = new Set<AbortController>();
   let closed = false;
 
   async function send<Value>(call: Call<Value>, accessToken?: string): Promise<Reply<Value>> {
     if (closed) return OFFLINE;
     const request = new AbortController();
-    const abortAfter = (limitMs: number, bytes = 0): (() => void) =>
-      services.setTimer(limitMs + bytes / SLOWEST_BYTES_PER_MS, () => request.abort());
-    let cancelLimit = abortAfter(ANSWER_LIMIT_MS, call.body?.content.length);
+    const startTimeout = (timeoutMs: number, bytes = 0): (() => void) =>
+      services.setTimer(timeoutMs + bytes / MIN_BYTES_PER_MS, () => request.abort());
+    let cancelTimeout = startTimeout(HEADERS_TIMEOUT_MS, call.body?.content.length);
 
-    async function exchange(): Promise<Reply<Value>> {
+    async function fetchReply(): Promise<Reply<Value>> {
       const response = await services.fetch(services.serverUrl + call.path, {
         method: call.method,
         headers: {
@@ -59,29 +63,29 @@ export function createHttp(services: DataServices): Http {
         signal: request.signal,
       });
       if (request.signal.aborted) return OFFLINE;
-      cancelLimit();
-      cancelLimit = abortAfter(BODY_LIMIT_MS, call.replyBytes);
-      return response.status === call.status ? call.read(response) : refusalOf(response);
+      cancelTimeout();
+      cancelTimeout = startTimeout(BODY_TIMEOUT_MS, call.replyBytes);
+      return response.status === call.status ? call.read(response) : readErrorResponse(response);
     }
 
-    underWay.add(request);
+    inFlightRequests.add(request);
     try {
-      // The limit must hold even where an abort leaves the reading of a body unsettled.
+      // The timeout must apply even if aborting does not reject a pending read of the body.
       const aborted = new Promise<Failure>((resolve) =>
         request.signal.addEventListener('abort', () => resolve(OFFLINE)),
       );
-      return await Promise.race([exchange(), aborted]);
+      return await Promise.race([fetchReply(), aborted]);
     } catch {
       return OFFLINE;
     } finally {
-      cancelLimit();
-      underWay.delete(request);
+      cancelTimeout();
+      inFlightRequests.delete(request);
     }
   }
 
   function close(): void {
     closed = true;
-    underWay.forEach((request) => request.abort());
+    inFlightRequests.forEach((request) => request.abort());
   }
 
   return { send, close };

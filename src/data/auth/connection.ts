@@ -4,13 +4,15 @@ import { createHttp, type Call, type Reply, type Send } from '../api/http';
 import type { DataServices } from '../services/data-services';
 import { amendSignIn, currentSignIn, refusalSchema, type SignIn, type SignInStore } from './sign-in-store';
 
-export const SIGNED_OUT = failure('signed_out', 'Sign in again to continue.');
+export const SIGNED_OUT = { ...failure('signed_out', 'Sign in again to continue.'), status: 401 };
 
 /** Requests on behalf of one sign-in. They never carry the token of a later one. */
 export interface Connection {
   userId: string;
   send: Send;
   noteEmail(email: string): Promise<Result>;
+  /** True once the server has refused a refresh. */
+  isRefused(): boolean;
   close(): void;
 }
 
@@ -18,7 +20,7 @@ export function createConnection(services: DataServices, store: SignInStore, { i
   const http = createHttp(services);
   let refreshing: Promise<Result<string>> | null = null;
 
-  function ownSignIn(): SignIn | null {
+  function getActiveSignIn(): SignIn | null {
     const stored = currentSignIn(store);
     return stored?.id === id && stored.refusal === null ? stored : null;
   }
@@ -27,7 +29,7 @@ export function createConnection(services: DataServices, store: SignInStore, { i
     // Another tab may have rotated the tokens, and presenting an old one ends the session.
     const caughtUp = await store.catchUp();
     if (!caughtUp.ok) return caughtUp;
-    const signIn = ownSignIn();
+    const signIn = getActiveSignIn();
     if (!signIn) return SIGNED_OUT;
     if (signIn.accessToken !== rejectedToken) return success(signIn.accessToken);
 
@@ -43,7 +45,7 @@ export function createConnection(services: DataServices, store: SignInStore, { i
   }
 
   async function send<Value>(call: Call<Value>): Promise<Reply<Value>> {
-    const signIn = ownSignIn();
+    const signIn = getActiveSignIn();
     if (!signIn) return SIGNED_OUT;
     const reply = await http.send(call, signIn.accessToken);
     if (reply.ok || reply.status !== 401) return reply;
@@ -54,8 +56,10 @@ export function createConnection(services: DataServices, store: SignInStore, { i
   }
 
   async function noteEmail(email: string): Promise<Result> {
-    return ownSignIn()?.email === email ? success() : amendSignIn(store, { id }, { email });
+    return getActiveSignIn()?.email === email ? success() : amendSignIn(store, { id }, { email });
   }
 
-  return { userId, send, noteEmail, close: http.close };
+  const isRefused = (): boolean => Boolean(currentSignIn(store)?.refusal);
+
+  return { userId, send, noteEmail, isRefused, close: http.close };
 }

@@ -28,8 +28,9 @@ export function currentSignIn(store: SignInStore): SignIn | undefined {
   return store.contents.signIn.get(KEY);
 }
 
-export function startSignIn(store: SignInStore, started: SignIn): Promise<Result> {
-  return store.update(({ signIn }) => signIn.set(KEY, started));
+export async function startSignIn(store: SignInStore, started: SignIn): Promise<Result> {
+  const stored = await store.update(({ signIn }) => signIn.set(KEY, started));
+  return stored.ok ? store.compact() : stored;
 }
 
 /** Changes nothing unless what is stored still matches `expected`. */

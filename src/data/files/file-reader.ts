@@ -24,12 +24,16 @@ export function createFileReader(
   // Browsers open six connections to a server, and a grid of thumbnails must leave some for sync.
   let lanes = [createSerialQueue(), createSerialQueue(), createSerialQueue()] as const;
 
-  async function fetchAndKeep(file: KeptFile): Promise<Download> {
+  async function isIntact(bytes: Uint8Array, { sizeBytes, sha256 }: KeptFile): Promise<boolean> {
+    const actual = await describeFile(services, bytes);
+    return actual.ok && actual.value.sizeBytes === sizeBytes && actual.value.sha256 === sha256;
+  }
+
+  async function downloadAndStore(file: KeptFile): Promise<Download> {
     const reply = await send(getFile(file));
     if (!reply.ok) return reply;
     const bytes = reply.value;
-    const described = await describeFile(services, bytes);
-    if (!described.ok || bytes.length !== file.sizeBytes || described.value.sha256 !== file.sha256) return DAMAGED;
+    if (!(await isIntact(bytes, file))) return DAMAGED;
     return success({ bytes, kept: await keptFiles.keepDownload(file.id, bytes) });
   }
 
@@ -38,14 +42,14 @@ export function createFileReader(
     if (shared) return shared;
     const [inTurn, ...others] = lanes;
     lanes = [...others, inTurn];
-    const started = inTurn(() => fetchAndKeep(file)).finally(() => underWay.delete(file.id));
+    const started = inTurn(() => downloadAndStore(file)).finally(() => underWay.delete(file.id));
     underWay.set(file.id, started);
     return started;
   }
 
   async function read(file: KeptFile): Promise<Result<Uint8Array>> {
     const local = await attemptStorage(() => folder.read(file.id));
-    if (local.ok && local.value?.length === file.sizeBytes) return success(local.value);
+    if (local.ok && local.value && (await isIntact(local.value, file))) return success(local.value);
     const downloaded = await download(file);
     return downloaded.ok ? success(downloaded.value.bytes) : downloaded;
   }

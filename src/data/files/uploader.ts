@@ -4,6 +4,7 @@ import { failure, success, type Result } from '../../core/result';
 import type { Watchable } from '../account';
 import type { AccountContext } from '../account-context';
 import { putFile } from '../api/calls';
+import type { Reply } from '../api/http';
 import { rowKey } from '../records/synced-row';
 import type { FileFolder } from '../services/data-services';
 import { attemptStorage } from '../store/storage-failure';
@@ -13,6 +14,14 @@ import { MAX_UPLOAD_ATTEMPTS, uploadProgress, type UploadActivity, type UploadPr
 
 const GONE = failure('file_gone', 'A file is no longer on this device. Delete its document and attach it again.');
 const NOT_KEPT = failure('file_not_kept', 'The server did not keep a file. It will be sent again.');
+
+/** An ended session, a rate limit, and an unavailable server or database. */
+const TRANSIENT_STATUSES = [401, 429, 502, 503, 504];
+
+/** A failure that is unrelated to the file, and so does not count towards `MAX_UPLOAD_ATTEMPTS`. */
+function isTransientFailure(reply: Reply<void>): boolean {
+  return !reply.ok && (reply.code === 'offline' || TRANSIENT_STATUSES.some((status) => status === reply.status));
+}
 
 export interface Uploader extends Pick<RetryingTask, 'run' | 'stop'> {
   progress: Watchable<UploadProgress>;
@@ -43,19 +52,19 @@ export function createUploader(
     });
   }
 
-  async function sendFile(id: string): Promise<Result> {
+  async function sendFile(id: string): Promise<Reply<void>> {
     const bytes = await attemptStorage(() => folder.read(id));
     if (!bytes.ok) return bytes;
     return bytes.value ? send(putFile(id, bytes.value)) : GONE;
   }
 
-  async function upload(id: string): Promise<Result> {
+  async function attemptUpload(id: string): Promise<Reply<void>> {
     activity.uploadingId = id;
     publish();
     const result = await sendFile(id);
     activity.problems.delete(id);
     if (result.ok) activity.sentIds.add(id);
-    else if (result.code === 'offline') interruptedId = id;
+    else if (isTransientFailure(result)) interruptedId = id;
     else {
       activity.problems.set(id, result.message);
       await setAttempts(id, (attempts) => attempts + 1);
@@ -83,9 +92,9 @@ export function createUploader(
     let outcome: Result = success();
     for (const id of ids.slice(start).concat(ids.slice(0, start))) {
       if (!isDue(id)) continue;
-      const result = await upload(id);
+      const result = await attemptUpload(id);
       if (result.ok) continue;
-      if (result.code === 'offline') return result;
+      if (isTransientFailure(result)) return result;
       outcome = result;
     }
     const confirmation = activity.sentIds.size > 0 ? await confirmSent() : success();

@@ -53,7 +53,8 @@ function saveEdit(editing: Editing, { table, row: opened }: Edit): Failure | voi
   const version: Version = {
     format: FORMAT_VERSION,
     changeId: editing.services.newId(),
-    replaces: opened.changeId ?? shown?.row.changeId ?? null,
+    // Never `shown`: replacing a version that the editor did not open would discard it without a conflict.
+    replaces: opened.changeId ?? null,
     updatedAt: stampAfter(editing, opened.updatedAt, shown?.row.updatedAt),
     deleted: opened.deleted ?? false,
   };

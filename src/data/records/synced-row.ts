@@ -24,16 +24,20 @@ export interface PlacedRow extends Place {
   row: SyncedRow;
 }
 
-const envelopeSchema = z.object({
-  id: z.string(),
-  changeId: z.string(),
-  replaces: z.string().nullable(),
-  updatedAt: z.string(),
-  deleted: z.boolean(),
-});
+// Runs for every row at launch, where `z.object` would allocate a copy of each.
+function isSyncedRow(value: unknown): value is SyncedRow {
+  const row = value as Partial<SyncedRow> | null | undefined;
+  return (
+    typeof row?.id === 'string' &&
+    typeof row.changeId === 'string' &&
+    (row.replaces === null || typeof row.replaces === 'string') &&
+    typeof row.updatedAt === 'string' &&
+    typeof row.deleted === 'boolean'
+  );
+}
 
-/** Passes the row through whole, with whatever else it holds. */
-export const syncedRowSchema = z.custom<SyncedRow>((row) => envelopeSchema.safeParse(row).success);
+/** Validates the sync fields and preserves all others. */
+export const syncedRowSchema = z.custom<SyncedRow>(isSyncedRow);
 
 export function placed(change: TableRow): PlacedRow {
   if (change.table === 'settings') return { ...change, propertyId: null };

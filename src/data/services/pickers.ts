@@ -1,8 +1,5 @@
 import type { Result } from '../../core/result';
 
-export const PHOTO_LONG_EDGE_PIXELS = 2000;
-export const PHOTO_JPEG_QUALITY = 0.8;
-
 /** A file that the user chose. It may sit in a cache that the system empties, so read it promptly. */
 export interface PickedFile {
   name: string;

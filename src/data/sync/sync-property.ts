@@ -14,7 +14,16 @@ function emptyPull(refusedChanges: readonly PlacedRow[], message: string): Excha
   return { cursor: null, everything: true, rows: {}, missingFiles: [], accepted: [], refused };
 }
 
-async function exchange(context: AccountContext, propertyId: string, sent: readonly PlacedRow[]): Promise<Result> {
+function hasOutcomeForEveryChange({ accepted, refused }: Exchange['pull'], sent: readonly PlacedRow[]): boolean {
+  const changeIds = new Set(accepted.concat(refused.map(({ changeId }) => changeId)));
+  return sent.every(({ row }) => changeIds.has(row.changeId));
+}
+
+async function exchangeRecords(
+  context: AccountContext,
+  propertyId: string,
+  sent: readonly PlacedRow[],
+): Promise<Result> {
   const { services, store, send } = context;
   const cursor = store.contents.cursors.get(propertyId) ?? null;
   const reply = await send(sent.length > 0 ? putRecords(propertyId, cursor, sent) : getRecords(propertyId, cursor));
@@ -30,8 +39,10 @@ async function exchange(context: AccountContext, propertyId: string, sent: reado
     applyPull(transaction, { propertyId, sent, pull });
   });
   if (!applied.ok) return applied;
-  if (reply.ok && pull.accepted.length + pull.refused.length < sent.length) return UNANSWERED;
-  const erasesRows = cursor !== null && Object.values(pull.rows).some((rows) => rows.some((row) => row.erased));
+  if (reply.ok && !hasOutcomeForEveryChange(pull, sent)) return UNANSWERED;
+  // Earlier journal entries still contain the content of an erased row, unless this is the first download.
+  const hadLocalRows = cursor !== null || sent.length > 0;
+  const erasesRows = hadLocalRows && Object.values(pull.rows).some((rows) => rows.some((row) => row.erased));
   return erasesRows ? store.compact() : success();
 }
 
@@ -39,7 +50,7 @@ async function exchange(context: AccountContext, propertyId: string, sent: reado
 export async function syncProperty(context: AccountContext, propertyId: string): Promise<Result> {
   let batch = nextBatch(context.store.contents, propertyId);
   do {
-    const result = await exchange(context, propertyId, batch);
+    const result = await exchangeRecords(context, propertyId, batch);
     if (!result.ok) return result;
     batch = nextBatch(context.store.contents, propertyId);
   } while (batch.length > 0);

@@ -34,7 +34,7 @@ export async function fetchOverview({ services, store, send }: AccountContext): 
 async function sendVersion({ store, send }: AccountContext, row: SyncedRow): Promise<Result> {
   const reply = await send(putSettings(row));
   if (!reply.ok) {
-    const isRefused = reply.status === 400;
+    const isRefused = reply.code === 'invalid';
     return isRefused ? store.update((transaction) => setAside(transaction, asSettings(row), reply.message)) : reply;
   }
   if (!reply.value.accepted.includes(row.changeId)) {

@@ -6,10 +6,13 @@ import type { Uploader } from '../files/uploader';
 import type { RecordStore } from '../records/record-store';
 import type { SyncEngine } from './sync-engine';
 
-export function createSyncStatus(store: RecordStore, engine: SyncEngine, uploader: Uploader): Watchable<SyncStatus> {
-  const storageWasDamaged = store.damaged;
-
-  function gather(): SyncStatus {
+export function createSyncStatus(
+  store: RecordStore,
+  engine: SyncEngine,
+  uploader: Uploader,
+  storageWasDamaged: boolean,
+): Watchable<SyncStatus> {
+  function computeStatus(): SyncStatus {
     const outcome = engine.outcome.getState();
     const { states, unsentCount, waitingCount, problem } = uploader.progress.getState();
     const pendingChangeCount = store.contents.pending.size;
@@ -21,13 +24,13 @@ export function createSyncStatus(store: RecordStore, engine: SyncEngine, uploade
     return { ...counts, phase: isBusy ? 'syncing' : 'synced', problem };
   }
 
-  const status = createStore(gather);
-  function refresh(): void {
-    const next = gather();
+  const status = createStore(computeStatus);
+  function updateStatus(): void {
+    const next = computeStatus();
     if (!shallow(status.getState(), next)) status.setState(next, true);
   }
-  store.subscribe(refresh);
-  engine.outcome.subscribe(refresh);
-  uploader.progress.subscribe(refresh);
+  store.subscribe(updateStatus);
+  engine.outcome.subscribe(updateStatus);
+  uploader.progress.subscribe(updateStatus);
   return status;
 }

@@ -1,6 +1,7 @@
 import { deleteDB } from 'idb';
 
 import { UnusableDeviceError, type AccountStorage, type Journal } from '../../data/services/data-services';
+import { cacheLazyScripts } from '../offline-cache.web';
 import { openBrowserDatabase } from './idb-database.web';
 import { createBrowserFolder } from './idb-folder.web';
 import { createBrowserJournal } from './idb-journal.web';
@@ -13,6 +14,7 @@ export async function openSessionJournal(): Promise<Journal> {
 export async function openAccountStorage(userId: string): Promise<AccountStorage> {
   // Asks the browser not to evict the records when space runs low. Firefox asks the user, so nothing waits for it.
   void navigator.storage.persist();
+  void cacheLazyScripts();
   const database = await openBrowserDatabase(`account-${userId}`, ['records', 'drafts', 'files']);
   return {
     records: createBrowserJournal(database, 'records'),

@@ -25,9 +25,19 @@ async function createSessionKey(): Promise<string> {
   return key;
 }
 
+/** Null if there is no key, or if Android's keystore can no longer decrypt it, which would otherwise block every launch. */
+async function readSessionKey(): Promise<string | null> {
+  try {
+    return await getItemAsync(SESSION_KEY_NAME);
+  } catch (error) {
+    if ((error as { code?: string }).code === 'ERR_DECRYPT') return null;
+    throw error;
+  }
+}
+
 /** Only the session is encrypted, so that a lost key costs a sign-in and no records. */
 export async function openSessionJournal(): Promise<Journal> {
-  const encryptionKey = (await getItemAsync(SESSION_KEY_NAME)) ?? (await createSessionKey());
+  const encryptionKey = (await readSessionKey()) ?? (await createSessionKey());
   return createMmkvJournal(openMmkv({ id: SESSION_ID, encryptionKey, encryptionType: 'AES-256' }));
 }
 
