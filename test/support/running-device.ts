@@ -12,11 +12,16 @@ export function valueOf<Value>(result: Result<Value>): Value {
   return result.value;
 }
 
-export function until<State>(watched: Watchable<State>, isReached: (state: State) => unknown) {
+/** Resolves with the first state of `store`, the current one included, that satisfies `predicate`. */
+export function waitForState<State>(store: Watchable<State>, predicate: (state: State) => unknown) {
   return new Promise<State>((resolve) => {
-    const check = (state: State) => isReached(state) && (unsubscribe(), resolve(state));
-    const unsubscribe = watched.subscribe(check);
-    check(watched.getState());
+    function checkState(state: State) {
+      if (!predicate(state)) return;
+      unsubscribe();
+      resolve(state);
+    }
+    const unsubscribe = store.subscribe(checkState);
+    checkState(store.getState());
   });
 }
 
@@ -29,7 +34,7 @@ export function rowsOf({ property, unreadableCount: _, ...children }: PropertyRe
 export async function launch(services: MemoryServices) {
   async function open() {
     const session = createSession(services);
-    await until(session.state, ({ phase }) => phase !== 'opening');
+    await waitForState(session.state, ({ phase }) => phase !== 'opening');
     return session;
   }
 
@@ -62,7 +67,7 @@ export async function launch(services: MemoryServices) {
     /** Syncs, and waits for the uploads too. */
     async syncFiles() {
       await device.sync();
-      await until(device.account.status, ({ unsentFileCount }) => unsentFileCount === 0);
+      await waitForState(device.account.status, ({ unsentFileCount }) => unsentFileCount === 0);
       await device.sync();
     },
     /** Closes the app and opens it again. */
