@@ -10,7 +10,10 @@ export function cleanLine(text: string): string {
   return cleanText(text).replace(/\s+/g, ' ');
 }
 
+// Hermes creates a native formatter on every toLocaleString() call, so one instance is reused.
+const COUNT_FORMAT = new Intl.NumberFormat('en-US');
+
 /** "1 receipt", "1,200 receipts". */
 export function countOf(count: number, singular: string, plural: string = `${singular}s`): string {
-  return `${count.toLocaleString('en-US')} ${count === 1 ? singular : plural}`;
+  return `${COUNT_FORMAT.format(count)} ${count === 1 ? singular : plural}`;
 }

@@ -1,7 +1,8 @@
-import type { ReactNode } from 'react';
+import { createContext, use, type ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
 import { Icon, type Glyph } from './icon';
+import { Row } from './layout';
 import { Text } from './text';
 import { RADIUS, SPACE, TARGET_SIZE, useColors } from './theme';
 import { Touchable } from './touchable';
@@ -21,6 +22,17 @@ export interface ButtonProps {
   style?: StyleProp<ViewStyle>;
 }
 
+const IsInButtonRowContext = createContext(false);
+
+/** Buttons that fill each line of the row, also when they wrap. */
+export function ButtonRow({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <IsInButtonRowContext value>
+      <Row wrap>{children}</Row>
+    </IsInButtonRowContext>
+  );
+}
+
 export function Button({
   label,
   kind = 'outlined',
@@ -32,6 +44,7 @@ export function Button({
   ...rest
 }: ButtonProps): ReactNode {
   const colors = useColors();
+  const isInButtonRow = use(IsInButtonRowContext);
   const accent = destructive ? colors.error : colors.primary;
   const filled = disabled ? colors.neutral : { fill: accent, ink: destructive ? colors.onError : colors.onPrimary };
   const plain = { fill: undefined, ink: disabled ? colors.outline : accent };
@@ -47,6 +60,7 @@ export function Button({
         kind === 'text' && styles.text,
         fill !== undefined && { backgroundColor: fill },
         border,
+        isInButtonRow && styles.grow,
         style,
       ]}
     >
@@ -92,6 +106,7 @@ const styles = StyleSheet.create({
     paddingVertical: SPACE.sm,
     borderRadius: RADIUS.control,
   },
+  grow: { flexGrow: 1 },
   text: { paddingHorizontal: SPACE.sm },
   round: { alignItems: 'center', justifyContent: 'center', borderRadius: TARGET_SIZE / 2 },
   floating: {

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { Icon, type Glyph } from './icon';
 import { Text } from './text';
-import { RADIUS, SPACE, useColors } from './theme';
+import { SPACE, TARGET_SIZE, useColors } from './theme';
 import { Touchable } from './touchable';
 
 interface ChipProps {
@@ -22,7 +22,7 @@ export function Chip({ label, role = 'button', selected = false, icon, ...rest }
   const glyph = icon ?? (selected ? Check : undefined);
   const paint = {
     backgroundColor: selected ? colors.positive.fill : colors.surface,
-    borderColor: selected ? colors.primary : colors.outline,
+    borderColor: selected ? colors.primary : colors.chipBorder,
   };
   return (
     <Touchable
@@ -45,9 +45,10 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACE.xs,
-    paddingHorizontal: SPACE.md,
+    minWidth: 64,
+    paddingHorizontal: 12,
     paddingVertical: SPACE.xs,
     borderWidth: 1,
-    borderRadius: RADIUS.control,
+    borderRadius: TARGET_SIZE / 2,
   },
 });

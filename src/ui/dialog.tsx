@@ -1,9 +1,8 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { Dialog as PaperDialog } from 'react-native-paper';
 
-import { Button } from './button';
-import { Row } from './layout';
+import { Button, ButtonRow } from './button';
 import { FailureNotice } from './notice';
 import { Heading, Text } from './text';
 import { MAX_WIDTH, RADIUS, SPACE } from './theme';
@@ -13,17 +12,29 @@ interface DialogProps {
   onDismiss(): void;
   /** Buttons, the main one last. */
   actions: ReactNode;
+  scrollRef?: Ref<ScrollView>;
   children?: ReactNode;
 }
 
-/** Shown for as long as it is rendered. The Modal around Paper's dialog holds the focus and answers Escape. */
-export function Dialog({ title, onDismiss, actions, children }: DialogProps): ReactNode {
+/**
+ * Visible while mounted. The Modal around Paper's dialog traps focus and handles Escape. iOS presents or dismisses one
+ * modal at a time, so do not swap two dialogs, or unmount nested ones, in a single render.
+ */
+export function Dialog({ title, onDismiss, actions, scrollRef, children }: DialogProps): ReactNode {
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onDismiss}>
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
+      aria-label={title}
+      onRequestClose={onDismiss}
+    >
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         <View style={styles.fill}>
           <PaperDialog visible onDismiss={onDismiss} style={styles.dialog}>
             <ScrollView
+              ref={scrollRef}
               style={styles.scroll}
               contentContainerStyle={styles.content}
               keyboardShouldPersistTaps="handled"
@@ -32,9 +43,9 @@ export function Dialog({ title, onDismiss, actions, children }: DialogProps): Re
               <Heading>{title}</Heading>
               {children}
             </ScrollView>
-            <Row wrap justify="flex-end" style={styles.actions}>
-              {actions}
-            </Row>
+            <View style={styles.actions}>
+              <ButtonRow>{actions}</ButtonRow>
+            </View>
           </PaperDialog>
         </View>
       </KeyboardAvoidingView>
@@ -93,5 +104,5 @@ const styles = StyleSheet.create({
   },
   scroll: { marginTop: 0, flexGrow: 0 },
   content: { padding: SPACE.lg, paddingBottom: SPACE.sm, gap: SPACE.md },
-  actions: { padding: SPACE.md },
+  actions: { padding: SPACE.lg, paddingTop: SPACE.md },
 });

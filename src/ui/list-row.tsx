@@ -3,7 +3,7 @@ import { Children, Fragment, isValidElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Icon, type Glyph } from './icon';
-import { Card, Column, Divider } from './layout';
+import { Card, Column, Divider, Row } from './layout';
 import { Text } from './text';
 import { SPACE, useColors } from './theme';
 import { Touchable } from './touchable';
@@ -24,11 +24,13 @@ export function ListRow({ title, detail, icon, trailing, destructive, onPress }:
   return (
     <Touchable onPress={onPress} style={styles.row}>
       {icon && <Icon glyph={icon} color={destructive ? colors.error : colors.primary} />}
-      <Column gap="none" fill>
-        <Text color={destructive ? colors.error : undefined}>{title}</Text>
-        {detail !== undefined && <Text variant="secondary">{detail}</Text>}
-      </Column>
-      {trailing}
+      <Row wrap fill>
+        <Column gap="none" style={styles.labels}>
+          <Text color={destructive ? colors.error : undefined}>{title}</Text>
+          {detail !== undefined && <Text variant="secondary">{detail}</Text>}
+        </Column>
+        {trailing}
+      </Row>
       <Icon glyph={ChevronRight} size={20} />
     </Touchable>
   );
@@ -51,5 +53,6 @@ export function RowGroup({ children }: { children: ReactNode }): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  labels: { flexGrow: 1, flexBasis: '50%' },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md, paddingHorizontal: SPACE.md, paddingVertical: 12 },
 });

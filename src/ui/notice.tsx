@@ -10,6 +10,7 @@ import { Icon, type Glyph } from './icon';
 import { Column, Row } from './layout';
 import { Text } from './text';
 import { RADIUS, SPACE, useColors, type Tone } from './theme';
+import { useAnnouncement } from './use-announcement';
 
 const GLYPHS: Record<Tone, Glyph> = {
   positive: CircleCheck,
@@ -29,6 +30,7 @@ interface NoticeProps {
 /** A message that stays on the page. A failure (`danger`) is read out when it appears. */
 export function Notice({ tone = 'neutral', title, message, children }: NoticeProps): ReactNode {
   const { fill, ink } = useColors()[tone];
+  useAnnouncement(tone === 'danger' ? message : undefined);
   return (
     <Row
       align="flex-start"

@@ -1,5 +1,5 @@
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
-import type { ReactNode, Ref } from 'react';
+import { useState, type ReactNode, type Ref } from 'react';
 import { KeyboardAvoidingView, RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -36,7 +36,7 @@ export function Page({ title, onBack, backLabel = 'Back', actions, width = 'form
       >
         <Row gap="xs" style={[styles[width], styles.bar]}>
           {onBack && <IconButton icon={ArrowLeft} label={backLabel} onPress={onBack} />}
-          <Heading level={1} numberOfLines={2} style={[styles.fill, !onBack && styles.indented]}>
+          <Heading level={1} numberOfLines={2} maxFontSize={28} style={[styles.fill, !onBack && styles.indented]}>
             {title}
           </Heading>
           {actions}
@@ -72,13 +72,17 @@ export function PageBody({
   children,
 }: PageBodyProps): ReactNode {
   const colors = useColors();
+  const [isScrolled, setIsScrolled] = useState(false);
   return (
-    <View style={styles.fill}>
+    <View style={[styles.body, { borderColor: isScrolled ? colors.hairline : 'transparent' }]}>
       {scroll ? (
         <ScrollView
           ref={scrollRef}
           refreshControl={refresh && <RefreshControl {...refresh} />}
           keyboardShouldPersistTaps="handled"
+          keyboardDismissMode="interactive"
+          scrollEventThrottle={16}
+          onScroll={(event) => setIsScrolled(event.nativeEvent.contentOffset.y > 0)}
           contentContainerStyle={[styles[width], styles.content]}
         >
           {children}
@@ -99,6 +103,7 @@ export function PageBody({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  body: { flex: 1, borderTopWidth: 1, marginTop: -1 },
   form: { width: '100%', maxWidth: MAX_WIDTH.form, alignSelf: 'center' },
   wide: { width: '100%', maxWidth: MAX_WIDTH.wide, alignSelf: 'center' },
   bar: { minHeight: 60, paddingHorizontal: SPACE.xs },

@@ -1,24 +1,40 @@
 import type { ReactNode } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 
-import { TYPE, useColors } from './theme';
+import { limitFontSize, TYPE, useColors, type TextVariant } from './theme';
 
 export interface TextProps extends NativeTextProps {
-  variant?: keyof typeof TYPE;
+  variant?: TextVariant;
   strong?: boolean;
   /** From `useColors`. Secondary text and captions are quieter by default. */
   color?: string;
   center?: boolean;
+  /** In pixels. For text that cannot wrap, such as a large amount. */
+  maxFontSize?: number;
 }
 
-export function Text({ variant = 'body', strong, color, center, style, ...rest }: TextProps): ReactNode {
+// Above these sizes a long word no longer fits on one line of a phone.
+const MAX_FONT_SIZES: Partial<Record<TextVariant, number>> = { figure: 48, title: 44, heading: 40 };
+
+export function Text({ variant = 'body', strong, color, center, maxFontSize, style, ...rest }: TextProps): ReactNode {
   const colors = useColors();
-  const quiet = variant === 'secondary' || variant === 'caption';
-  const ink = { color: color ?? (quiet ? colors.secondaryText : colors.text) };
+  const isSecondary = variant === 'secondary' || variant === 'caption';
+  const colorStyle = { color: color ?? (isSecondary ? colors.secondaryText : colors.text) };
+  const sizeLimit = maxFontSize ?? MAX_FONT_SIZES[variant];
+  const limited = sizeLimit === undefined ? undefined : limitFontSize(variant, sizeLimit);
   return (
     <NativeText
+      maxFontSizeMultiplier={limited?.maxFontSizeMultiplier}
       {...rest}
-      style={[styles.wrapping, styles[variant], ink, strong && styles.strong, center && styles.center, style]}
+      style={[
+        styles.wrapping,
+        styles[variant],
+        limited?.style,
+        colorStyle,
+        strong && styles.strong,
+        center && styles.center,
+        style,
+      ]}
     />
   );
 }

@@ -1,4 +1,5 @@
-import { Platform, useColorScheme, type TextStyle } from 'react-native';
+import { createContext, use } from 'react';
+import { Platform, type TextStyle } from 'react-native';
 
 const LIGHT = {
   background: '#F7F5F0',
@@ -9,6 +10,7 @@ const LIGHT = {
   onPrimary: '#FFFFFF',
   outline: '#737D77',
   hairline: '#DEDBD2',
+  chipBorder: '#C4C5BC',
   error: '#9A1C16',
   onError: '#FFFFFF',
   backdrop: 'rgba(17, 22, 20, 0.55)',
@@ -32,6 +34,7 @@ const DARK: Colors = {
   onPrimary: '#06332A',
   outline: '#87928B',
   hairline: '#323A36',
+  chipBorder: '#4A544E',
   error: '#FFB4AB',
   onError: '#4A0805',
   backdrop: 'rgba(0, 0, 0, 0.7)',
@@ -42,8 +45,11 @@ const DARK: Colors = {
   danger: { fill: '#4F1512', ink: '#FFDAD5' },
 };
 
+/** Provided by `AppTheme`, so that the app subscribes to the color scheme once, not once per component. */
+export const IsDarkContext = createContext(false);
+
 export function useIsDark(): boolean {
-  return useColorScheme() === 'dark';
+  return use(IsDarkContext);
 }
 
 export function useColors(): Colors {
@@ -57,20 +63,47 @@ export const RADIUS = { control: 12, card: 16 };
 export const TARGET_SIZE = 48;
 export const MAX_WIDTH = { form: 560, wide: 1200 };
 
-/** A browser applies its reader's text size only to rem; phones scale plain numbers themselves. */
-function scalable(pixels: number): number {
-  return Platform.OS === 'web' ? (`${pixels / 16}rem` as unknown as number) : pixels;
+const FONTS = {
+  figure: { fontSize: 36, lineHeight: 44, fontWeight: '600' },
+  title: { fontSize: 26, lineHeight: 34, fontWeight: '600' },
+  heading: { fontSize: 20, lineHeight: 28, fontWeight: '600' },
+  body: { fontSize: 17, lineHeight: 26, fontWeight: '400' },
+  secondary: { fontSize: 15, lineHeight: 22, fontWeight: '400' },
+  caption: { fontSize: 14, lineHeight: 20, fontWeight: '400' },
+} as const;
+
+export type TextVariant = keyof typeof FONTS;
+
+/** Browsers apply the user's text size only to rem units. Phones scale plain numbers. */
+function toScalableLength(pixels: number, maxScale?: number): number {
+  if (Platform.OS !== 'web') return pixels * Math.min(1, maxScale ?? 1);
+  const rem = `${pixels / 16}rem`;
+  return (maxScale === undefined ? rem : `min(${rem}, ${pixels * maxScale}px)`) as unknown as number;
 }
 
-function type(size: number, lineHeight: number, fontWeight: '400' | '600'): TextStyle {
-  return { fontSize: scalable(size), lineHeight: scalable(lineHeight), fontWeight };
+function createFontStyle(variant: TextVariant, maxScale?: number): TextStyle {
+  const { fontSize, lineHeight, fontWeight } = FONTS[variant];
+  return {
+    fontSize: toScalableLength(fontSize, maxScale),
+    lineHeight: toScalableLength(lineHeight, maxScale),
+    fontWeight,
+  };
 }
 
-export const TYPE = {
-  figure: type(36, 44, '600'),
-  title: type(26, 34, '600'),
-  heading: type(20, 28, '600'),
-  body: type(17, 26, '400'),
-  secondary: type(15, 22, '400'),
-  caption: type(14, 20, '400'),
+/** Text props that follow the user's text size, up to `maxFontSize` pixels. */
+export function limitFontSize(
+  variant: TextVariant,
+  maxFontSize: number,
+): { style: TextStyle; maxFontSizeMultiplier: number } {
+  const maxScale = maxFontSize / FONTS[variant].fontSize;
+  return { style: createFontStyle(variant, maxScale), maxFontSizeMultiplier: Math.max(1, maxScale) };
+}
+
+export const TYPE: Record<TextVariant, TextStyle> = {
+  figure: createFontStyle('figure'),
+  title: createFontStyle('title'),
+  heading: createFontStyle('heading'),
+  body: createFontStyle('body'),
+  secondary: createFontStyle('secondary'),
+  caption: createFontStyle('caption'),
 };

@@ -4,6 +4,7 @@ import { Snackbar } from 'react-native-paper';
 
 import { Text } from './text';
 import { MAX_WIDTH, RADIUS, TYPE, useColors } from './theme';
+import { useAnnouncement } from './use-announcement';
 
 interface ToastAction {
   label: string;
@@ -27,10 +28,11 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
   const show = useCallback<ShowToast>((message, action) => {
     setToast((last) => ({ serial: (last?.serial ?? 0) + 1, message, action }));
   }, []);
+  useAnnouncement(toast?.message);
   return (
     <ToastContext value={show}>
       {children}
-      <View role="status" style={[styles.place, toast?.action ? styles.tappable : styles.inert]}>
+      <View role="status" style={[styles.container, toast?.action ? styles.tappable : styles.inert]}>
         {toast && (
           <Snackbar
             key={toast.serial}
@@ -52,7 +54,7 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
 
 const styles = StyleSheet.create({
   // Above the tabs and the floating button, so that it never covers the next thing to tap.
-  place: { position: 'absolute', bottom: 140, alignSelf: 'center', width: '100%', maxWidth: MAX_WIDTH.form },
+  container: { position: 'absolute', bottom: 140, alignSelf: 'center', width: '100%', maxWidth: MAX_WIDTH.form },
   tappable: { pointerEvents: 'box-none' },
   inert: { pointerEvents: 'none' },
   wrapper: { position: 'relative' },

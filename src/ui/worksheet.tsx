@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { hasCents } from '../core/money';
 import type { WorksheetLine } from '../core/worksheet';
 import { Column, Divider, Row } from './layout';
-import { Money } from './money';
+import { LargeMoney, Money } from './money';
 import { Heading, Text } from './text';
 import { RADIUS, SPACE, useColors, type Colors } from './theme';
 import { Touchable } from './touchable';
@@ -42,7 +42,7 @@ function Line({ line, inks, showCents }: { line: WorksheetLine; inks: Inks; show
     <>
       {total && <Divider color={inks.rule} />}
       <Touchable aria-expanded={explained} onPress={() => setExplained(!explained)} style={styles.line}>
-        <Text strong={total} color={color} style={styles.label}>
+        <Text strong={total} color={color} style={[styles.label, { textDecorationColor: inks.rule }]}>
           {line.label}
         </Text>
         <Row style={styles.amount}>
@@ -75,7 +75,7 @@ export function FigureCard({ label, cents, children }: FigureCardProps): ReactNo
         <Heading variant="body" color={hero.softInk}>
           {label}
         </Heading>
-        <Money variant="figure" cents={cents} color={hero.ink} maxFontSizeMultiplier={1.2} />
+        <LargeMoney variant="figure" cents={cents} color={hero.ink} />
       </Column>
       {children}
     </Column>
@@ -88,10 +88,11 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     alignContent: 'center',
-    columnGap: SPACE.md,
+    columnGap: SPACE.sm,
     paddingVertical: SPACE.xs,
   },
-  label: { flexGrow: 1, flexBasis: '40%' },
+  // The underline marks the label as tappable.
+  label: { flexGrow: 1, flexBasis: '50%', textDecorationLine: 'underline', textDecorationStyle: 'dotted' },
   amount: { marginLeft: 'auto' },
   explanation: { marginBottom: SPACE.sm, paddingLeft: SPACE.sm, borderLeftWidth: 2 },
   card: { paddingHorizontal: 20, paddingTop: 20, paddingBottom: 12, borderRadius: RADIUS.card },

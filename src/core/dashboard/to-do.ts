@@ -3,7 +3,6 @@ import { expenseEffect } from '../basis/expense-effect';
 import type { CalendarDate } from '../dates';
 import { checkExpenseDate, expenseDateLimits } from '../expenses/expense-date';
 import { MAX_DOCUMENTS_PER_EXPENSE, type DocumentRow } from '../records/document';
-import type { Expense } from '../records/expense';
 import type { PropertyRecords } from '../records/property-records';
 
 /** By the id of an expense, adjustment or project. */

@@ -10,6 +10,7 @@ import { FloatingButton } from '../../ui/button';
 import { Row, useIsWide } from '../../ui/layout';
 import { PageBody } from '../../ui/page';
 import { SPACE } from '../../ui/theme';
+import { useAndroidBack } from '../shared/use-android-back';
 import { ExpenseList, type ListItem } from './expense-list';
 import { ListControls } from './list-controls';
 import { NoExpenses, NoMatch } from './list-empty';
@@ -30,6 +31,7 @@ export function DashboardScreen(): ReactNode {
     [overview, filter, search],
   );
   const selection = useSelection();
+  useAndroidBack(selection.ids === null ? undefined : () => selection.setActive(false));
   const list = useRef<FlashListRef<ListItem>>(null);
   const summaryHeight = useRef(0);
 

@@ -1,4 +1,4 @@
-import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
+import type { FlashListRef, ListRenderItemInfo } from '@shopify/flash-list';
 import { useCallback, useMemo, type ReactElement, type ReactNode, type Ref } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
@@ -10,6 +10,7 @@ import { Money } from '../../ui/money';
 import { Heading, Text } from '../../ui/text';
 import { SPACE } from '../../ui/theme';
 import { usePullToSync } from '../shared/use-pull-to-sync';
+import { VirtualList } from '../shared/virtual-list';
 import { ExpenseRow } from './expense-row';
 import type { Overview } from './use-overview';
 import { useUploadsByExpense } from './use-uploads-by-expense';
@@ -26,9 +27,6 @@ interface ExpenseListProps {
   header: ReactElement;
   empty: ReactElement;
 }
-
-// Otherwise a row added at the top stays scrolled out of view.
-const FOLLOW_THE_TOP = { disabled: true };
 
 const isHeading = (item: ListItem | undefined): item is GroupHeading | undefined =>
   item === undefined || 'heading' in item;
@@ -77,7 +75,7 @@ export function ExpenseList({
   const roomBelow = describeFilter(filter) === '' ? FLOATING_BUTTON_CLEARANCE : height / 2;
   return (
     <Column fill>
-      <FlashList
+      <VirtualList
         ref={ref}
         data={items}
         renderItem={renderItem}
@@ -86,8 +84,6 @@ export function ExpenseList({
         ListHeaderComponent={header}
         ListEmptyComponent={empty}
         ListFooterComponent={<View style={{ height: roomBelow }} />}
-        maintainVisibleContentPosition={FOLLOW_THE_TOP}
-        keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
         {...usePullToSync()}
       />

@@ -15,7 +15,7 @@ import { SPACE, useColors } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 
 const GROUPINGS = optionsOf({ category: 'By category', year: 'By year' });
-const FIRST_BARS = 4;
+const FIRST_BARS = 3;
 
 interface ImprovementsChartProps {
   improvements: Improvements;

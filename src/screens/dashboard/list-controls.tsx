@@ -1,6 +1,6 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { memo, useState, type ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { SHOWING_LABELS, type ExpenseFilter } from '../../core/dashboard/expense-list';
 import { CATEGORY_LABELS } from '../../core/records/expense';
@@ -32,8 +32,10 @@ export function ListControls({ filter, years, count, selecting, onFilter, onSele
         <Heading aria-live="polite">{countOf(count, 'expense')}</Heading>
         {!selecting && <Button kind="text" label="Select" onPress={() => onSelecting(true)} />}
       </Row>
-      <SearchField label="Search expenses" value={filter.query} onChangeText={(query) => onFilter({ query })} />
       <Row wrap>
+        <View style={styles.search}>
+          <SearchField label="Search expenses" value={filter.query} onChangeText={(query) => onFilter({ query })} />
+        </View>
         <FilterMenu
           title="Category"
           all="All categories"
@@ -107,5 +109,6 @@ function FilterMenu<Value extends string>({ title, all, labels, value, onChange 
 }
 
 const styles = StyleSheet.create({
+  search: { flexGrow: 1, flexBasis: 280, maxWidth: '100%' },
   years: { gap: SPACE.sm, paddingBottom: SPACE.xs },
 });

@@ -1,15 +1,10 @@
-import { useRouter } from 'expo-router';
-import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
-import FolderOpen from 'lucide-react-native/icons/folder-open';
-import Images from 'lucide-react-native/icons/images';
-import Scale from 'lucide-react-native/icons/scale';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { ExpenseFilter } from '../../core/dashboard/expense-list';
 import { countOf } from '../../core/text';
 import { Button } from '../../ui/button';
-import { Column, Row } from '../../ui/layout';
+import { Column } from '../../ui/layout';
 import { Notice } from '../../ui/notice';
 import { SPACE } from '../../ui/theme';
 import { FigureCard, Worksheet } from '../../ui/worksheet';
@@ -17,8 +12,8 @@ import { AttentionBanner } from '../shared/attention-banner';
 import { IncompleteNotice } from '../shared/incomplete-notice';
 import { SyncLine } from '../shared/sync-line';
 import { ImprovementsChart } from './improvements-chart';
+import { Shortcuts } from './shortcuts';
 import { ToDoCard } from './to-do-card';
-import { ToolTile } from './tool-tile';
 import type { Overview } from './use-overview';
 
 export interface SummaryProps {
@@ -37,8 +32,9 @@ export const Summary = memo(function Summary({ overview, onShow }: SummaryProps)
           <Worksheet onHero lines={basis.lines.filter((line) => line.key !== 'adjusted-basis')} />
         </FigureCard>
         <SyncLine />
-        <ToDoCard overview={overview} onShow={onShow} />
+        <Shortcuts propertyId={records.property.id} />
       </Column>
+      <ToDoCard overview={overview} onShow={onShow} />
       {toDo.problems.size > 0 && (
         <Notice
           tone="caution"
@@ -48,26 +44,7 @@ export const Summary = memo(function Summary({ overview, onShow }: SummaryProps)
         </Notice>
       )}
       {basis.improvements.count > 0 && <ImprovementsChart improvements={basis.improvements} onShow={onShow} />}
-      <Tools propertyId={records.property.id} />
     </Column>
-  );
-});
-
-const TOOLS = [
-  { path: 'adjustments', icon: Scale, title: 'Adjustments', detail: 'Credits, payouts' },
-  { path: 'projects', icon: FolderOpen, title: 'Projects', detail: 'One job, many bills' },
-  { path: 'import', icon: FileSpreadsheet, title: 'Import', detail: 'From a spreadsheet' },
-  { path: 'receipts', icon: Images, title: 'Receipt pile', detail: 'Start from photos' },
-];
-
-const Tools = memo(function Tools({ propertyId }: { propertyId: string }): ReactNode {
-  const router = useRouter();
-  return (
-    <Row wrap align="stretch">
-      {TOOLS.map(({ path, ...tool }) => (
-        <ToolTile key={path} {...tool} onPress={() => router.push(`/homes/${propertyId}/${path}`)} />
-      ))}
-    </Row>
   );
 });
 

@@ -12,7 +12,7 @@ import type { PropertyRecords } from '../../core/records/property-records';
 import { countOf } from '../../core/text';
 import { Icon } from '../../ui/icon';
 import { Card, Column, Divider, Row } from '../../ui/layout';
-import { Money } from '../../ui/money';
+import { LargeMoney } from '../../ui/money';
 import { Text } from '../../ui/text';
 import { RADIUS, SPACE, useColors } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
@@ -41,7 +41,7 @@ export const PropertyCard = memo(function PropertyCard({ records }: { records: P
         <Row wrap justify="space-between" align="flex-end">
           <Column gap="none" align="flex-start">
             <Text variant="secondary">{unreadableCount > 0 ? 'Adjusted basis (incomplete)' : 'Adjusted basis'}</Text>
-            <Money variant="title" cents={basis.adjustedBasisCents} color={colors.primary} />
+            <LargeMoney variant="title" cents={basis.adjustedBasisCents} color={colors.primary} />
           </Column>
           <Text variant="secondary">{countOf(basis.improvements.count, 'improvement')}</Text>
         </Row>

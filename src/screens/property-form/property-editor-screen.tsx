@@ -10,6 +10,7 @@ import { Divider } from '../../ui/layout';
 import { Heading } from '../../ui/text';
 import { useToast } from '../../ui/toast';
 import { useAccount, usePropertyRecords, useServices, useToday } from '../shared/app-context';
+import { RestoredDraftNotice } from '../shared/restored-draft-notice';
 import { Screen } from '../shared/screen';
 import { useAction } from '../shared/use-action';
 import { useDraftForm } from '../shared/use-draft-form';
@@ -64,6 +65,7 @@ export function PropertyEditorScreen(): ReactNode {
         />
       }
     >
+      {draft.restored && <RestoredDraftNotice />}
       {STEPS.map(({ title, Fields }) => (
         <Fragment key={title}>
           <Heading>{title}</Heading>

@@ -53,7 +53,7 @@ export function PurchasePart({ control }: PartProps): ReactNode {
           control={control}
           name="purchase.share"
           label="Your share"
-          hint="Such as 50% or 1/3. On a joint return, count you and your spouse together. Enter every amount for the whole home."
+          hint="Such as 50% or 1/3. On a joint return, count you and your spouse together; on a separate return, only your own. Enter every amount for the whole home."
         />
       </Disclosure>
     </>

@@ -28,7 +28,8 @@ export const STEPS: readonly Step[] = [
   {
     part: 'closingCosts',
     title: 'Closing costs',
-    introduction: 'Copy these from your closing statement. Leave blank any that you did not pay or cannot find yet.',
+    introduction:
+      'Enter what you paid when the home became yours, from the closing statement. Leave blank any that you did not pay or cannot find yet.',
     Fields: ClosingCostsPart,
   },
   {

@@ -36,7 +36,7 @@ export function WizardReview({ control, entered, asksAcknowledgment, onChangeSte
   return (
     <>
       <FigureCard label="Starting basis" cents={basis.adjustedBasisCents}>
-        <Worksheet onHero lines={basis.lines} />
+        <Worksheet onHero lines={basis.lines.filter(({ key }) => key !== 'improvements' && key !== 'adjusted-basis')} />
       </FigureCard>
       <Disclaimer />
       {asksAcknowledgment && (

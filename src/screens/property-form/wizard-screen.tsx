@@ -1,6 +1,6 @@
-import { useFocusEffect, useRouter } from 'expo-router';
-import { useCallback, useMemo, useRef, useState, type ReactNode, type Ref } from 'react';
-import { BackHandler, Platform, type ScrollView } from 'react-native';
+import { useRouter } from 'expo-router';
+import { useMemo, useRef, useState, type ReactNode } from 'react';
+import type { ScrollView } from 'react-native';
 import * as z from 'zod';
 
 import { blankPropertyForm, propertyFieldsOf, propertyFormSchema } from '../../core/property/property-form';
@@ -11,6 +11,7 @@ import { SaveBar } from '../../ui/form/save-bar';
 import { Column } from '../../ui/layout';
 import { Bar } from '../../ui/progress';
 import { Heading, Text } from '../../ui/text';
+import { useAnnouncement } from '../../ui/use-announcement';
 import { useAccount, useAccountRecords, useServices, useToday } from '../shared/app-context';
 import { Screen } from '../shared/screen';
 import { useAction } from '../shared/use-action';
@@ -37,8 +38,16 @@ export function WizardScreen(): ReactNode {
   const guard = useLeaveGuard(draft);
   const saving = useAction();
   const { control, getValues, handleSubmit } = draft.form;
-  const { index, goTo, scrollRef } = useSteps();
+  const [index, setIndex] = useState(0);
+  const scrollRef = useRef<ScrollView>(null);
   const step = STEPS[index];
+  const progressLabel = step ? `Step ${index + 1} of ${STEPS.length}` : 'Last step';
+  useAnnouncement(progressLabel);
+
+  function goToStep(nextIndex: number): void {
+    setIndex(nextIndex);
+    scrollRef.current?.scrollTo({ y: 0, animated: false });
+  }
 
   const save = handleSubmit(async (entered) => {
     const now = services.now().toISOString();
@@ -49,9 +58,13 @@ export function WizardScreen(): ReactNode {
     if (await saving.run(() => account.save(edits))) guard.leave(() => router.replace(`/homes/${id}`));
   });
 
-  const back = index > 0 ? (): void => goTo(index - 1) : undefined;
+  const back = index > 0 ? (): void => goToStep(index - 1) : undefined;
   const forward = step
-    ? { label: 'Next', schema: z.object({ [step.part]: schema.shape[step.part] }), onSave: (): void => goTo(index + 1) }
+    ? {
+        label: 'Next',
+        schema: z.object({ [step.part]: schema.shape[step.part] }),
+        onSave: (): void => goToStep(index + 1),
+      }
     : { label: 'Save property', schema, onSave: (): void => void save() };
   return (
     <Screen
@@ -63,7 +76,7 @@ export function WizardScreen(): ReactNode {
       <Column gap="sm">
         <Bar fraction={(index + 1) / (STEPS.length + 1)} />
         <Text variant="secondary" aria-live="polite">
-          {step ? `Step ${index + 1} of ${STEPS.length}` : 'Last step'}
+          {progressLabel}
         </Text>
         <Heading variant="title">{step?.title ?? 'Review'}</Heading>
         {step && <Text>{step.introduction}</Text>}
@@ -75,7 +88,7 @@ export function WizardScreen(): ReactNode {
           control={control}
           entered={schema.parse({ ...getValues(), acknowledged: true })}
           asksAcknowledgment={!initial.acknowledged}
-          onChangeStep={goTo}
+          onChangeStep={goToStep}
         />
       )}
       {index === 0 && firstHome && (
@@ -84,25 +97,4 @@ export function WizardScreen(): ReactNode {
       {guard.dialog}
     </Screen>
   );
-}
-
-/** Android's Back steps through the wizard before it leaves. */
-function useSteps(): { index: number; goTo(index: number): void; scrollRef: Ref<ScrollView> } {
-  const [index, setIndex] = useState(0);
-  const scrollRef = useRef<ScrollView>(null);
-  const goTo = useCallback((next: number): void => {
-    setIndex(next);
-    scrollRef.current?.scrollTo({ y: 0, animated: false });
-  }, []);
-  useFocusEffect(
-    useCallback(() => {
-      if (Platform.OS !== 'android') return undefined;
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        if (index > 0) goTo(index - 1);
-        return index > 0;
-      });
-      return () => subscription.remove();
-    }, [index, goTo]),
-  );
-  return { index, goTo, scrollRef };
 }

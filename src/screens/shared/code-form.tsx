@@ -46,7 +46,15 @@ export function CodeForm({ email, submitLabel, asksNewPassword, confirm, resend,
           minutes.
         </Text>
       </Column>
-      <FormText {...field} name="code" label="Code" inputMode="numeric" autoComplete="one-time-code" autoFocus />
+      <FormText
+        {...field}
+        name="code"
+        label="Code"
+        inputMode="numeric"
+        enterKeyHint="done"
+        autoComplete="one-time-code"
+        autoFocus
+      />
       {asksNewPassword && <FormNewPassword {...field} name="password" label="New password" />}
       {submission}
       <FailureNotice message={resending.failure} />

@@ -35,13 +35,14 @@ export function CostLines<Kind extends string>(props: CostLinesProps<Kind>): Rea
   } = props;
   const services = useServices();
   const [adding, setAdding] = useState(false);
+  const [initialLineCount] = useState(lines.length);
   const options = (Object.keys(catalog.kinds) as Kind[]).map((kind) => {
     const { label, counts, statementNames, hint } = catalog.kinds[kind];
     return { value: kind, label: counts ? label : `${label} (not counted)`, hint: statementNames.join(', ') || hint };
   });
   return (
     <Column gap="lg">
-      {lines.map((line) => {
+      {lines.map((line, index) => {
         const info = catalog.kinds[line.kind];
         const change = (typed: Partial<TypedCostLine<Kind>>): void =>
           onChange(lines.map((each) => (each === line ? { ...line, ...typed } : each)));
@@ -49,6 +50,7 @@ export function CostLines<Kind extends string>(props: CostLinesProps<Kind>): Rea
           label: info.label,
           hint: hintOf(info),
           value: line.amount,
+          autoFocus: index >= initialLineCount,
           error: amountRule.safeParse(line.amount).error?.issues[0]?.message,
           onChangeText: (text: string): void => change({ amount: text }),
         };

@@ -1,9 +1,10 @@
 import { useNavigation } from 'expo-router';
-import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
+import { usePreventRemove } from 'expo-router/react-navigation';
 import { useRef, useState, type ReactNode } from 'react';
 
 import { ConfirmDialog } from '../../ui/dialog';
 import { useGoBack } from './use-go-back';
+import { usePreventHistoryTraversal } from './use-prevent-history-traversal';
 
 export interface LeaveGuard {
   /** Render this anywhere in the screen. */
@@ -16,35 +17,37 @@ export interface LeaveGuard {
 export function useLeaveGuard(draft: { changed: boolean; clear(): void }, onDiscard?: () => void): LeaveGuard {
   const navigation = useNavigation();
   const goBack = useGoBack();
-  const leaving = useRef(false);
-  const [held, setHeld] = useState<NavigationAction | null>(null);
+  const isLeaving = useRef(false);
+  const [blockedNavigation, setBlockedNavigation] = useState<{ resume(): void } | null>(null);
 
-  usePreventRemove(draft.changed, ({ data }) => {
-    if (leaving.current) navigation.dispatch(data.action);
-    else setHeld(data.action);
-  });
+  function handlePrevented(resume: () => void): void {
+    if (isLeaving.current) resume();
+    else setBlockedNavigation({ resume });
+  }
+  usePreventRemove(draft.changed, ({ data }) => handlePrevented(() => navigation.dispatch(data.action)));
+  usePreventHistoryTraversal(draft.changed, handlePrevented);
 
-  function leave(navigate: () => void = goBack): void {
-    if (leaving.current) return;
-    leaving.current = true;
+  function leaveScreen(navigate: () => void = goBack): void {
+    if (isLeaving.current) return;
+    isLeaving.current = true;
     draft.clear();
     navigate();
   }
 
-  const dialog = held && (
+  const dialog = blockedNavigation && (
     <ConfirmDialog
       title="Discard your changes?"
       message="What you typed here has not been saved."
       cancelLabel="Keep editing"
       confirmLabel="Discard"
       destructive
-      onCancel={() => setHeld(null)}
+      onCancel={() => setBlockedNavigation(null)}
       onConfirm={() => {
-        setHeld(null);
+        setBlockedNavigation(null);
         onDiscard?.();
-        leave(() => navigation.dispatch(held));
+        leaveScreen(blockedNavigation.resume);
       }}
     />
   );
-  return { dialog, leave };
+  return { dialog, leave: leaveScreen };
 }

@@ -1,6 +1,7 @@
 import type { ErrorBoundaryProps } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { AppTheme } from '../../ui/app-theme';
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
 import { Page, PageBody } from '../../ui/page';
@@ -8,16 +9,18 @@ import { APP_NAME } from '../shared/window-title';
 
 export function CrashScreen({ retry }: ErrorBoundaryProps): ReactNode {
   return (
-    <Page title={APP_NAME}>
-      <PageBody>
-        <EmptyState
-          drawing="home"
-          title="Something went wrong"
-          message="Everything that you saved is still on this device."
-        >
-          <Button kind="filled" label="Try again" onPress={retry} />
-        </EmptyState>
-      </PageBody>
-    </Page>
+    <AppTheme>
+      <Page title={APP_NAME}>
+        <PageBody>
+          <EmptyState
+            drawing="home"
+            title="Something went wrong"
+            message="Everything that you saved is still on this device."
+          >
+            <Button kind="filled" label="Try again" onPress={retry} />
+          </EmptyState>
+        </PageBody>
+      </Page>
+    </AppTheme>
   );
 }

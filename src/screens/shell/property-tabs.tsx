@@ -2,7 +2,7 @@ import { useIsFocused, useRouter } from 'expo-router';
 import { Tabs } from 'expo-router/js-tabs';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { memo, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { IconButton } from '../../ui/button';
 import { useIsWide } from '../../ui/layout';
@@ -58,7 +58,7 @@ const TabScreens = memo(function TabScreens({ propertyId }: { propertyId: string
 /** In a browser the navigator only stacks the other tabs behind this one, where the keyboard would still reach them. */
 function TabScreen({ title, children }: { title: string; children: ReactNode }): ReactNode {
   return (
-    <View style={useIsFocused() ? styles.shown : styles.hidden}>
+    <View style={useIsFocused() || Platform.OS !== 'web' ? styles.shown : styles.hidden}>
       <WindowTitle title={title} />
       {children}
     </View>

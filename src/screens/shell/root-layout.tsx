@@ -3,9 +3,9 @@ import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useMemo, type ReactNode } from 'react';
 
+import { AppTheme } from '../../ui/app-theme';
 import { Notice } from '../../ui/notice';
 import { Page, PageBody } from '../../ui/page';
-import { PaperTheme } from '../../ui/paper-theme';
 import { useColors, useIsDark } from '../../ui/theme';
 import { ToastProvider } from '../../ui/toast';
 import { useSessionState } from '../shared/app-context';
@@ -13,22 +13,26 @@ import { APP_NAME } from '../shared/window-title';
 import { ScreenStack } from './screen-stack';
 
 export function RootLayout(): ReactNode {
-  const { background } = useColors();
-  const base = useIsDark() ? DarkTheme : DefaultTheme;
-  const navigationTheme = useMemo(() => ({ ...base, colors: { ...base.colors, background } }), [base, background]);
   return (
-    <ThemeProvider value={navigationTheme}>
-      <PaperTheme>
+    <AppTheme>
+      <NavigationTheme>
         <ToastProvider>
           <StatusBar style="auto" />
-          <OnceOpened />
+          <RootNavigator />
         </ToastProvider>
-      </PaperTheme>
-    </ThemeProvider>
+      </NavigationTheme>
+    </AppTheme>
   );
 }
 
-function OnceOpened(): ReactNode {
+function NavigationTheme({ children }: { children: ReactNode }): ReactNode {
+  const { background } = useColors();
+  const base = useIsDark() ? DarkTheme : DefaultTheme;
+  const navigationTheme = useMemo(() => ({ ...base, colors: { ...base.colors, background } }), [base, background]);
+  return <ThemeProvider value={navigationTheme}>{children}</ThemeProvider>;
+}
+
+function RootNavigator(): ReactNode {
   const state = useSessionState();
   const opening = state.phase === 'opening';
   useEffect(() => {

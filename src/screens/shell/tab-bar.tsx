@@ -10,6 +10,7 @@ import { useIsWide } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { MAX_WIDTH, SPACE, useColors } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
+import { useIsKeyboardVisible } from './use-is-keyboard-visible';
 
 export const TABS = [
   { name: 'index', title: 'Overview', icon: House },
@@ -21,6 +22,8 @@ export const TABS = [
 export function TabBar({ current, onSelect }: { current?: string; onSelect(name: string): void }): ReactNode {
   const colors = useColors();
   const wide = useIsWide();
+  const isKeyboardVisible = useIsKeyboardVisible();
+  if (isKeyboardVisible && !wide) return null;
   const edge = wide ? styles.top : [styles.bottom, { backgroundColor: colors.surface }];
   return (
     <View style={[edge, { borderColor: colors.hairline }]}>
@@ -50,7 +53,7 @@ export function TabBar({ current, onSelect }: { current?: string; onSelect(name:
 }
 
 const styles = StyleSheet.create({
-  top: { borderBottomWidth: 1, marginBottom: SPACE.sm },
+  top: { borderBottomWidth: 1 },
   bottom: { borderTopWidth: 1 },
   tabs: { flexDirection: 'row', flexWrap: 'wrap', width: '100%', maxWidth: MAX_WIDTH.wide, alignSelf: 'center' },
   topTab: {

@@ -6,6 +6,7 @@ import { Icon } from '../icon';
 import { Column, Row } from '../layout';
 import { Text } from '../text';
 import { useColors } from '../theme';
+import { useAnnouncement } from '../use-announcement';
 
 export interface FieldProps {
   label: string;
@@ -14,25 +15,37 @@ export interface FieldProps {
   style?: StyleProp<ViewStyle>;
 }
 
+interface FieldFrameProps extends FieldProps {
+  /** Element ids, for the control's `aria-describedby`. */
+  hintId?: string;
+  errorId?: string;
+  children: ReactNode;
+}
+
 /** The label and hint above a control, and its error below. */
-export function FieldFrame({ label, hint, error, style, children }: FieldProps & { children: ReactNode }): ReactNode {
+export function FieldFrame({ label, hint, hintId, error, errorId, style, children }: FieldFrameProps): ReactNode {
   return (
     <Column gap="sm" style={style}>
       <Column gap="none">
         <Text strong>{label}</Text>
-        {hint !== undefined && <Text variant="secondary">{hint}</Text>}
+        {hint !== undefined && (
+          <Text id={hintId} variant="secondary">
+            {hint}
+          </Text>
+        )}
       </Column>
       {children}
-      <FieldError error={error} />
+      <FieldError id={errorId} error={error} />
     </Column>
   );
 }
 
-export function FieldError({ error }: { error?: string }): ReactNode {
+export function FieldError({ id, error }: { id?: string; error?: string }): ReactNode {
   const colors = useColors();
+  useAnnouncement(error);
   if (error === undefined) return null;
   return (
-    <Row role="alert" gap="xs" align="flex-start">
+    <Row id={id} role="alert" gap="xs" align="flex-start">
       <Icon glyph={CircleAlert} color={colors.error} size={20} />
       <Text variant="secondary" color={colors.error}>
         {error}

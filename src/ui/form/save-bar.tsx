@@ -40,7 +40,7 @@ export function SaveBar<Values extends FieldValues, Output>(props: SaveBarProps<
   return (
     <>
       <FailureNotice message={failure} />
-      {blocked && <Text variant="caption">{`Not ready yet: ${problem}`}</Text>}
+      {blocked && <Text variant="caption" maxFontSize={22}>{`Not ready yet: ${problem}`}</Text>}
       <Row wrap>
         {onCancel && <Button kind="text" label={cancelLabel} onPress={onCancel} />}
         {also && <Button {...also} kind="text" disabled={blocked || busy} />}

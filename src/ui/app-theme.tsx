@@ -1,17 +1,26 @@
 import { useMemo, type ReactNode } from 'react';
+import { useColorScheme } from 'react-native';
 import { MD3DarkTheme, MD3LightTheme, PaperProvider, type MD3Theme } from 'react-native-paper';
 
-import { useColors, useIsDark, type Colors } from './theme';
+import { IsDarkContext, useColors, useIsDark, type Colors } from './theme';
+
+export function AppTheme({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <IsDarkContext value={useColorScheme() === 'dark'}>
+      <PaperTheme>{children}</PaperTheme>
+    </IsDarkContext>
+  );
+}
 
 /** Gives Paper our colors in every role, or its purple shows through. */
-export function PaperTheme({ children }: { children: ReactNode }): ReactNode {
+function PaperTheme({ children }: { children: ReactNode }): ReactNode {
   const colors = useColors();
   const base = useIsDark() ? MD3DarkTheme : MD3LightTheme;
-  const theme = useMemo(() => recolored(base, colors), [base, colors]);
+  const theme = useMemo(() => createPaperTheme(base, colors), [base, colors]);
   return <PaperProvider theme={theme}>{children}</PaperProvider>;
 }
 
-function recolored(base: MD3Theme, colors: Colors): MD3Theme {
+function createPaperTheme(base: MD3Theme, colors: Colors): MD3Theme {
   const { surface } = colors;
   return {
     ...base,
