@@ -3,37 +3,39 @@ import { File, Paths } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { Platform } from 'react-native';
 
-import { PHOTO_JPEG_QUALITY, PHOTO_LONG_EDGE_PIXELS } from '../data/services/pickers';
+import { getCompressedSize, isPng, PHOTO_JPEG_QUALITY } from '../core/documents/photo-compression';
 
 export async function compressPhoto(bytes: Uint8Array): Promise<Uint8Array> {
-  // Android's JPEG encoder turns transparency black, which would hide the black text of a receipt saved as a PNG.
-  const format = Platform.OS === 'android' && bytes[0] === 0x89 ? SaveFormat.PNG : SaveFormat.JPEG;
-  const original = new File(Paths.cache, randomUUID());
-  original.write(bytes);
+  const inputFile = new File(Paths.cache, randomUUID());
+  inputFile.write(bytes);
   try {
-    const redrawn = new File(await redraw(original.uri, format));
-    const compressed = await redrawn.bytes();
-    redrawn.delete();
+    const outputFile = await reencodeImage(inputFile, bytes);
+    const compressed = await outputFile.bytes();
+    outputFile.delete();
     return compressed;
   } finally {
-    original.delete();
+    inputFile.delete();
   }
 }
 
-async function redraw(uri: string, format: SaveFormat): Promise<string> {
-  const context = ImageManipulator.manipulate(uri);
-  // A decoded photo takes about 50 MB, so a pile of them cannot wait for the garbage collector.
-  const held: { release(): void }[] = [context];
+async function reencodeImage(inputFile: File, bytes: Uint8Array): Promise<File> {
+  // Android's JPEG encoder turns transparency black, which would hide the black text of a receipt saved as a PNG.
+  const format = Platform.OS === 'android' && isPng(bytes) ? SaveFormat.PNG : SaveFormat.JPEG;
+  const context = ImageManipulator.manipulate(inputFile.uri);
+  // A decoded photo takes about 50 MB of native memory, so a batch cannot wait for the garbage collector.
+  const nativeObjects: { release(): void }[] = [context];
   try {
     let image = await context.renderAsync();
-    held.push(image);
-    if (Math.max(image.width, image.height) > PHOTO_LONG_EDGE_PIXELS) {
-      context.resize({ [image.width > image.height ? 'width' : 'height']: PHOTO_LONG_EDGE_PIXELS });
+    nativeObjects.push(image);
+    const size = getCompressedSize(bytes, image);
+    if (size.width < image.width || size.height < image.height) {
+      context.resize(size);
       image = await context.renderAsync();
-      held.push(image);
+      nativeObjects.push(image);
     }
-    return (await image.saveAsync({ format, compress: PHOTO_JPEG_QUALITY })).uri;
+    const { uri } = await image.saveAsync({ format, compress: PHOTO_JPEG_QUALITY });
+    return new File(uri);
   } finally {
-    for (const object of held) object.release();
+    for (const object of nativeObjects) object.release();
   }
 }

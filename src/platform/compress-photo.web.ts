@@ -1,21 +1,20 @@
-import { PHOTO_JPEG_QUALITY, PHOTO_LONG_EDGE_PIXELS } from '../data/services/pickers';
+import { getCompressedSize, PHOTO_JPEG_QUALITY } from '../core/documents/photo-compression';
 
 // In a browser expo-image-manipulator resizes pixel by pixel on the main thread, and turns transparency black.
 export async function compressPhoto(bytes: Uint8Array): Promise<Uint8Array> {
-  const picture = await createImageBitmap(new Blob([bytes as Uint8Array<ArrayBuffer>]));
+  const bitmap = await createImageBitmap(new Blob([bytes as Uint8Array<ArrayBuffer>]));
   try {
-    const scale = Math.min(1, PHOTO_LONG_EDGE_PIXELS / Math.max(picture.width, picture.height));
-    const scaled = (pixels: number): number => Math.max(1, Math.round(pixels * scale));
-    const canvas = new OffscreenCanvas(scaled(picture.width), scaled(picture.height));
-    const pen = canvas.getContext('2d');
-    if (!pen) throw new Error('The browser has no room for another canvas.');
-    pen.fillStyle = 'white';
-    pen.fillRect(0, 0, canvas.width, canvas.height);
-    pen.imageSmoothingQuality = 'high';
-    pen.drawImage(picture, 0, 0, canvas.width, canvas.height);
+    const { width, height } = getCompressedSize(bytes, bitmap);
+    const canvas = new OffscreenCanvas(width, height);
+    const context = canvas.getContext('2d');
+    if (!context) throw new Error(`Could not allocate a ${width}x${height} canvas.`);
+    context.fillStyle = 'white';
+    context.fillRect(0, 0, width, height);
+    context.imageSmoothingQuality = 'high';
+    context.drawImage(bitmap, 0, 0, width, height);
     const jpeg = await canvas.convertToBlob({ type: 'image/jpeg', quality: PHOTO_JPEG_QUALITY });
     return new Uint8Array(await jpeg.arrayBuffer());
   } finally {
-    picture.close();
+    bitmap.close();
   }
 }

@@ -6,6 +6,7 @@ import { openSettings } from 'expo-linking';
 import { failure, success } from '../core/result';
 import type { FileKind, PickedFile, PickedPhotos, Pickers } from '../data/services/pickers';
 import { compressPhoto } from './compress-photo';
+import { clearPickerCache } from './picker-cache';
 
 // Android's file providers disagree about the type of a CSV or a ZIP, and gray out a file whose type is not listed.
 const MIME_TYPES: Record<FileKind, string[]> = {
@@ -21,6 +22,7 @@ const MIME_TYPES: Record<FileKind, string[]> = {
 };
 
 export function createPickers(): Pickers {
+  clearPickerCache();
   return {
     takePhoto: () =>
       photosFrom('the camera', async () => {

@@ -115,3 +115,29 @@ test('"Open settings" opens the app’s page in the system settings', async () =
   await pickers.openSettings();
   expect(Linking.openSettings).toHaveBeenCalledTimes(1);
 });
+
+describe('at launch', () => {
+  function createCachedCopy(directoryName: string) {
+    const file = new File(Paths.cache, directoryName, 'copy');
+    file.create({ intermediates: true, overwrite: true });
+    return file;
+  }
+
+  afterEach(() => jest.useRealTimers());
+
+  test('the document picker’s copies are deleted', () => {
+    const copy = createCachedCopy('DocumentPicker');
+    createPickers();
+    expect(copy.exists).toBe(false);
+  });
+
+  test.each([
+    { ageMinutes: 5, exists: true },
+    { ageMinutes: 61, exists: false },
+  ])('an original photo that is $ageMinutes minutes old exists: $exists', ({ ageMinutes, exists }) => {
+    const photo = createCachedCopy('ImagePicker');
+    jest.useFakeTimers({ now: photo.lastModified! + ageMinutes * 60_000 });
+    createPickers();
+    expect(photo.exists).toBe(exists);
+  });
+});

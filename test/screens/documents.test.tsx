@@ -1,6 +1,9 @@
-import { screen } from 'expo-router/testing-library';
+import { Image } from 'expo-image';
+import { screen, waitFor } from 'expo-router/testing-library';
+import { Platform } from 'react-native';
+import PdfRendererView from 'react-native-pdf-renderer';
 
-import { aDocument, aHome, anExpense } from '../support/records';
+import { aDocument, aHome, anExpense, fileFields } from '../support/records';
 import { press, renderApp } from '../support/render-app';
 import { valueOf } from '../support/running-device';
 import { pickedFile, pickedPdf, pickedPhoto } from '../support/stand-in-pickers';
@@ -40,7 +43,7 @@ test('each document shows its upload state, and a failed one can be retried', as
 
 test('the filter offers the expenses that have documents, and gives way to a new document', async () => {
   const { pickers } = await renderApp(tab, { homes: [home] });
-  await press('Filter by expense: All documents');
+  await press('Filter by expense');
   expect(screen.queryByRole('radio', { name: 'Deck' })).toBeNull();
   await press('New roof', 'radio');
   expect(tile('Shingles')).toBeOnTheScreen();
@@ -76,6 +79,34 @@ test('of several files, the good ones are kept and each other is refused with it
     full: 'application/pdf',
   });
   expect(pickers.compressedCount).toBe(1);
+});
+
+test.each([
+  ['HEIC', '\0\0\0\x18ftypheic'],
+  ['TIFF', 'II*\0'],
+])('a %s image that the device cannot decode is identified by its content, not its name', async (format, header) => {
+  const { pickers } = await renderApp(tab, { homes: [emptyHome] });
+  pickers.willPick(pickedFile('scan.jpg', header));
+  await press('Pick photo');
+  expect(await screen.findByText(new RegExp(`“scan.jpg” was not added. It is a ${format}`))).toBeOnTheScreen();
+});
+
+test('a PDF thumbnail uses a low-resolution renderer on Android, and no renderer on iOS', async () => {
+  const bytes = await pickedPdf().read();
+  const document = aDocument({ mime: 'application/pdf', ...fileFields(bytes) });
+  await renderApp(tab, {
+    homes: [aHome({ property: home.property, documents: [document] })],
+    files: { [document.id]: bytes },
+  });
+
+  const expected =
+    Platform.OS === 'android' ? { resolutions: [512], imageCount: 0 } : { resolutions: [], imageCount: 1 };
+  await waitFor(() =>
+    expect({
+      resolutions: screen.UNSAFE_queryAllByType(PdfRendererView).map(({ props }) => props.maxPageResolution),
+      imageCount: screen.UNSAFE_queryAllByType(Image).length,
+    }).toEqual(expected),
+  );
 });
 
 test('a full device says so, and adds nothing', async () => {

@@ -86,6 +86,21 @@ test('renaming keeps the link to a deleted expense, for when it is restored', as
   expect(saved()).toMatchObject({ name: 'Fence', expenseId });
 });
 
+test('Previous and Next step through the documents of the same expense, and wrap around', async () => {
+  const documents = [1, 2, 3].map((day) =>
+    aDocument({ name: `Page ${day}`, expenseId: roof.id, createdAt: `2024-01-0${day}T00:00:00.000Z` }),
+  );
+  const home = aHome({ expenses: [roof], documents: [...documents, aDocument({ name: 'Deed' })] });
+  await renderApp(`/homes/${home.property.id}/viewer/${documents[0]!.id}`, { homes: [home] });
+
+  await press('Next document');
+  expect(screen.getByRole('heading', { name: 'Page 2' })).toBeOnTheScreen();
+  await press('Previous document');
+  await press('Previous document');
+  expect(screen.getByRole('heading', { name: 'Page 3' })).toBeOnTheScreen();
+  expect(screen.getByText('3 of 3')).toBeOnTheScreen();
+});
+
 test('deleting asks first, and says that it is final', async () => {
   const { saved, pathname } = await view(JPEG);
   await press('Delete');

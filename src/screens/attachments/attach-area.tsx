@@ -37,7 +37,7 @@ export function AttachArea({ saved, value, onChange, onBusyChange }: AttachAreaP
   const staying = saved.filter(({ id }) => !value.removedIds.includes(id)).sort(oldestFirst);
   const latestRef = useLatest({ value, onChange, stayingCount: staying.length });
 
-  function whyFull(): string | null {
+  function getCapacityError(): string | null {
     const latest = latestRef.current;
     if (!latest || latest.stayingCount + latest.value.added.length < MAX_DOCUMENTS_PER_EXPENSE) return null;
     return `You can attach at most ${MAX_DOCUMENTS_PER_EXPENSE} documents here. Remove one, or combine some into one PDF.`;
@@ -85,7 +85,7 @@ export function AttachArea({ saved, value, onChange, onBusyChange }: AttachAreaP
           ))}
         </RowGroup>
       )}
-      <FileIntake onFile={attach} whyFull={whyFull} onBusyChange={onBusyChange} />
+      <FileIntake onFile={attach} getCapacityError={getCapacityError} onBusyChange={onBusyChange} />
       {previewed && (
         <Dialog
           title={previewed.name}

@@ -2,91 +2,75 @@ import Camera from 'lucide-react-native/icons/camera';
 import FileText from 'lucide-react-native/icons/file-text';
 import Images from 'lucide-react-native/icons/images';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
 import type { Failure, Result } from '../../core/result';
 import { countOf } from '../../core/text';
 import type { PickedFile } from '../../data/services/pickers';
-import { Button } from '../../ui/button';
 import { Column, Row } from '../../ui/layout';
-import { FailureNotice, Notice } from '../../ui/notice';
 import { Progress } from '../../ui/progress';
-import { Text } from '../../ui/text';
+import { useToast } from '../../ui/toast';
 import { useServices } from '../shared/app-context';
 import { DropHint } from './drop-hint';
+import { PickerFailureNotice, RefusalNotice } from './intake-notices';
 import { usePickerBookmark } from './picker-bookmark';
+import { StackedButton } from './stacked-button';
 import { useDroppedFiles } from './use-dropped-files';
 import { useIntakeQueue, type IntakeTarget } from './use-intake-queue';
 
-const MOST_REFUSALS_SHOWN = 10;
-
-/** The ways to bring in a photo or a PDF, with their progress and whatever stood in the way. */
+/** The camera, photo and PDF buttons and the drop target, with their progress and errors. */
 export function FileIntake(target: IntakeTarget): ReactNode {
   const { pickers } = useServices();
-  const { add, cancel, progress, refusals } = useIntakeQueue(target);
-  const dragging = useDroppedFiles(add);
+  const toast = useToast();
+  const { addFiles, cancelBatch, clearRefusals, progress, refusals } = useIntakeQueue(target);
   const withBookmark = usePickerBookmark();
-  const [problem, setProblem] = useState<Failure | null>(null);
+  const [pickerFailure, setPickerFailure] = useState<Failure | null>(null);
 
-  async function receive(picked: Result<PickedFile[]>): Promise<void> {
-    setProblem(picked.ok ? null : picked);
-    if (picked.ok) await add(picked.value);
+  // A file can be dropped while this component is scrolled out of view, so a toast reports the outcome.
+  const isDragging = useDroppedFiles(async (files) => {
+    const batch = await addFiles(files);
+    if (batch) toast(batch.refusals[0] ?? `${countOf(batch.addedIds.length, 'document')} added`);
+  });
+
+  async function handlePickerResult(picked: Result<PickedFile[]>): Promise<void> {
+    setPickerFailure(picked.ok ? null : picked);
+    if (picked.ok) await addFiles(picked.value);
   }
 
-  const receiveRecovered = useEffectEvent(receive);
+  const handleRecoveredPhotos = useEffectEvent((picked: Result<PickedFile[]>) => {
+    if (!picked.ok || picked.value.length > 0) void handlePickerResult(picked);
+  });
   useEffect(() => {
-    void pickers
-      .recoverPhotos()
-      .then((picked) => (picked.ok && picked.value.length === 0 ? null : receiveRecovered(picked)));
+    void pickers.recoverPhotos().then((picked) => handleRecoveredPhotos(picked));
   }, [pickers]);
 
   const sources = [
-    { label: 'Take photo', icon: Camera, pick: () => pickers.takePhoto() },
-    { label: 'Pick photo', icon: Images, pick: () => pickers.pickPhotos() },
-    { label: 'Pick PDF', icon: FileText, pick: () => pickers.pickFiles('pdf') },
+    { label: 'Take photo', icon: Camera, openPicker: () => pickers.takePhoto() },
+    { label: 'Pick photo', icon: Images, openPicker: () => pickers.pickPhotos() },
+    { label: 'Pick PDF', icon: FileText, openPicker: () => pickers.pickFiles('pdf') },
   ];
-  const unlistedCount = refusals.length - MOST_REFUSALS_SHOWN;
   return (
     <Column gap="sm">
       <Row wrap>
-        {sources.map(({ pick, ...look }) => (
-          <Button
-            key={look.label}
-            {...look}
-            onPress={() => void withBookmark(pick).then(receive)}
-            style={styles.source}
+        {sources.map(({ label, icon, openPicker }) => (
+          <StackedButton
+            key={label}
+            tonal
+            label={label}
+            icon={icon}
+            onPress={() => void withBookmark(openPicker).then(handlePickerResult)}
           />
         ))}
       </Row>
-      {pickers.watchDrops && <DropHint dragging={dragging} />}
+      {pickers.watchDrops && <DropHint dragging={isDragging} />}
       {progress && (
         <Progress
           label={`Adding ${progress.doneCount + 1} of ${progress.totalCount}`}
           fraction={(progress.doneCount + 0.5) / progress.totalCount}
-          onCancel={progress.totalCount > 1 ? cancel : undefined}
+          onCancel={progress.totalCount > 1 ? cancelBatch : undefined}
         />
       )}
-      {problem?.code === 'denied' ? (
-        <Column role="alert">
-          <Notice
-            tone="caution"
-            title={problem.message}
-            message="It needs this only for the receipts that you choose. Allow it in your device’s settings, or pick a PDF, which needs no permission."
-          >
-            <Button label="Open settings" onPress={() => pickers.openSettings()} />
-          </Notice>
-        </Column>
-      ) : (
-        <FailureNotice message={problem?.message ?? null} />
-      )}
-      <FailureNotice message={refusals.slice(0, MOST_REFUSALS_SHOWN).join('\n\n') || null} />
-      {unlistedCount > 0 && (
-        <Text variant="secondary">{countOf(unlistedCount, 'more file was', 'more files were')} not added.</Text>
-      )}
+      {pickerFailure && <PickerFailureNotice failure={pickerFailure} />}
+      {refusals.length > 0 && <RefusalNotice refusals={refusals} onDismiss={clearRefusals} />}
     </Column>
   );
 }
-
-const styles = StyleSheet.create({
-  source: { flexGrow: 1 },
-});

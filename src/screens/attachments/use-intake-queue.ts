@@ -12,81 +12,97 @@ import { prepareFile } from './prepare-file';
 import { useLatest } from './use-latest';
 
 export interface IntakeTarget {
-  /** Takes a file whose bytes are now kept. After a failure they are dropped again. */
+  /** Receives a file whose bytes are stored. If it fails, the bytes are discarded. */
   onFile(document: NewDocument): Result | Promise<Result>;
-  /** Why no further file fits, if none does. */
-  whyFull?(): string | null;
+  /** Returns a message if the target is full. */
+  getCapacityError?(): string | null;
   onBusyChange?(busy: boolean): void;
-  /** After the last file of a batch, unless none was added. */
+  /** Called after the last file of a batch, unless none was added. */
   onAdded?(documentIds: string[]): void;
 }
 
+interface BatchResult {
+  addedIds: string[];
+  /** One message for each refused file. */
+  refusals: string[];
+}
+
 export interface IntakeQueue {
-  add(files: readonly PickedFile[]): Promise<void>;
-  cancel(): void;
+  /** Resolves to null if `files` is empty, or joined a batch that was already running. */
+  addFiles(files: readonly PickedFile[]): Promise<BatchResult | null>;
+  cancelBatch(): void;
+  clearRefusals(): void;
   progress: { doneCount: number; totalCount: number } | null;
-  /** A sentence or two on each file of the last batch that was left out. */
   refusals: readonly string[];
 }
 
-/** Prepares and keeps files one at a time, so that a pile of photos takes the memory of one. */
+/** Prepares and stores files one at a time, so that memory use does not grow with the batch. */
 export function useIntakeQueue(target: IntakeTarget): IntakeQueue {
   const { pickers, now } = useServices();
   const account = useAccount();
   const toast = useToast();
-  const shown = useLatest(true);
-  const waiting = useRef<PickedFile[] | null>(null);
+  const isMountedRef = useLatest(true);
+  const queueRef = useRef<PickedFile[] | null>(null);
   const [progress, setProgress] = useState<IntakeQueue['progress']>(null);
   const [refusals, setRefusals] = useState<readonly string[]>([]);
 
-  async function take(file: PickedFile): Promise<Result<string>> {
+  async function addFile(file: PickedFile): Promise<Result<string>> {
     const prepared = await prepareFile(file, pickers);
-    const kept = prepared.ok ? await account.files.keep(prepared.value) : prepared;
-    if (!kept.ok) return kept;
+    if (!prepared.ok) return prepared;
+    const stored = await account.files.keep(prepared.value);
+    if (!stored.ok) return stored;
     const name = documentNameOf(file.name, calendarDateOf(now()));
-    const taken = await target.onFile({ ...kept.value, name, createdAt: now().toISOString() });
-    if (taken.ok) return success(kept.value.id);
-    await account.files.discard(kept.value.id);
-    return taken;
+    const accepted = await target.onFile({ ...stored.value, name, createdAt: now().toISOString() });
+    if (accepted.ok) return success(stored.value.id);
+    await account.files.discard(stored.value.id);
+    return accepted;
   }
 
-  async function drain(queue: PickedFile[]): Promise<void> {
-    const addedIds: string[] = [];
-    const refused: string[] = [];
+  async function drainQueue(queue: PickedFile[]): Promise<BatchResult> {
+    const batch: BatchResult = { addedIds: [], refusals: [] };
     for (let file = queue.shift(); file; file = queue.shift()) {
-      const doneCount = addedIds.length + refused.length;
-      const whyFull = target.whyFull?.();
-      if (whyFull) {
-        refused.unshift(`${countOf(queue.length + 1, 'file was', 'files were')} not added. ${whyFull}`);
+      const capacityError = target.getCapacityError?.();
+      if (capacityError) {
+        batch.refusals.unshift(`${countOf(queue.length + 1, 'file was', 'files were')} not added. ${capacityError}`);
         break;
       }
+      const doneCount = batch.addedIds.length + batch.refusals.length;
       setProgress({ doneCount, totalCount: doneCount + queue.length + 1 });
-      const taken = await take(file);
-      if (taken.ok) addedIds.push(taken.value);
-      else refused.push(`${file.name ? `“${file.name}”` : 'The photo'} was not added. ${taken.message}`);
+      const added = await addFile(file);
+      if (added.ok) batch.addedIds.push(added.value);
+      else batch.refusals.push(`${file.name ? `“${file.name}”` : 'The photo'} was not added. ${added.message}`);
     }
-    setRefusals(refused);
-    if (!shown.current && refused[0]) toast(refused[0]);
-    if (addedIds.length > 0) target.onAdded?.(addedIds);
+    return batch;
   }
 
-  async function add(files: readonly PickedFile[]): Promise<void> {
-    if (files.length === 0) return;
-    if (waiting.current) {
-      waiting.current.push(...files);
-      return;
+  async function addFiles(files: readonly PickedFile[]): Promise<BatchResult | null> {
+    if (files.length === 0) return null;
+    if (queueRef.current) {
+      queueRef.current.push(...files);
+      return null;
     }
-    waiting.current = [...files];
+    queueRef.current = [...files];
     setRefusals([]);
     target.onBusyChange?.(true);
     try {
-      await drain(waiting.current);
+      const batch = await drainQueue(queueRef.current);
+      setRefusals(batch.refusals);
+      if (batch.addedIds.length > 0) target.onAdded?.(batch.addedIds);
+      // After `onAdded`, whose own toast would replace this one.
+      if (!isMountedRef.current && batch.refusals[0]) toast(batch.refusals[0]);
+      return batch;
     } finally {
-      waiting.current = null;
+      queueRef.current = null;
       setProgress(null);
       target.onBusyChange?.(false);
     }
   }
 
-  return { add, cancel: () => void waiting.current?.splice(0), progress, refusals };
+  return {
+    addFiles,
+    cancelBatch: () => void queueRef.current?.splice(0),
+    clearRefusals: () => setRefusals([]),
+    progress,
+    refusals,
+  };
 }

@@ -26,11 +26,8 @@ export function RefusedCard({ item }: { item: Extract<AttentionItem, { kind: 're
 
   return (
     <AttentionCard reason="Not accepted by the server" title={title} place={place}>
-      <Text>
-        This change is set aside on this device, and is not counted. Try it again, or enter it afresh and discard this
-        one.
-      </Text>
-      <Notice title="The server’s reason" message={item.message} />
+      <Text>This change is kept on this device, but is not counted. Try again, or retype it and discard this one.</Text>
+      <Notice message={item.message} />
       <Disclosure title="What you saved">
         {rowFacts(item.change.row, titleOf).map(({ label, value }) => (
           <Column key={label} gap="none">

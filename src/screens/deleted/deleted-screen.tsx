@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -13,10 +12,11 @@ import { Text } from '../../ui/text';
 import { SPACE } from '../../ui/theme';
 import { useAccountRecords } from '../shared/app-context';
 import { Screen } from '../shared/screen';
+import { VirtualList } from '../shared/virtual-list';
 import { DeletedActions, deletedTitle } from './deleted-actions';
 
 const TITLE = 'Recently deleted';
-const FEWEST_SEARCHED = 10;
+const MIN_ITEMS_FOR_SEARCH = 10;
 
 export function DeletedScreen(): ReactNode {
   const items = useAccountRecords((records) => records.recentlyDeleted);
@@ -33,22 +33,20 @@ export function DeletedScreen(): ReactNode {
       </Screen>
     );
   }
-  const sought = query.trim().toLowerCase();
+  const searchTerm = query.trim().toLowerCase();
   return (
     <Screen title={TITLE} scroll={false}>
-      <FlashList
-        data={latestFirst.filter((item) => deletedTitle(item).toLowerCase().includes(sought))}
+      <VirtualList
+        data={latestFirst.filter((item) => deletedTitle(item).toLowerCase().includes(searchTerm))}
         keyExtractor={({ row }) => row.id}
         renderItem={({ item }) => <DeletedCard item={item} />}
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.list}
         ListHeaderComponent={
           <Column style={styles.spaced}>
             <Text variant="secondary">
               None of these is counted. Each stays here until you restore it or delete it forever.
             </Text>
-            {(items.length >= FEWEST_SEARCHED || query !== '') && (
+            {(items.length >= MIN_ITEMS_FOR_SEARCH || query !== '') && (
               <SearchField label="Search by name" value={query} onChangeText={setQuery} />
             )}
           </Column>

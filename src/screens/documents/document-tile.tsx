@@ -2,29 +2,42 @@ import { useRouter } from 'expo-router';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import type { DocumentRow } from '../../core/records/document';
 import { Card, Column } from '../../ui/layout';
 import { Text } from '../../ui/text';
-import { SPACE } from '../../ui/theme';
+import { SPACE, useColors } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 import { Thumbnail } from '../attachments/thumbnail';
 import { RetryUploadButton, UploadBadge } from '../attachments/upload-state';
-import type { ListedDocument } from './document-filter';
 
 export const TILE_MARGIN = 6;
 
-export const DocumentTile = memo(function DocumentTile({ document, placement }: ListedDocument): ReactNode {
+interface DocumentTileProps {
+  document: DocumentRow;
+  ownerLabel: string;
+  /** The group that the viewer's Previous and Next buttons step through. */
+  groupId: string;
+}
+
+export const DocumentTile = memo(function DocumentTile({
+  document,
+  ownerLabel,
+  groupId,
+}: DocumentTileProps): ReactNode {
   const router = useRouter();
+  const colors = useColors();
+  const openViewer = (): void => router.push(`/homes/${document.propertyId}/viewer/${document.id}?group=${groupId}`);
   return (
     <Card flush style={styles.tile}>
-      <Touchable onPress={() => router.push(`/homes/${document.propertyId}/viewer/${document.id}`)} style={styles.grow}>
+      <Touchable onPress={openViewer} style={styles.grow}>
         <Thumbnail document={document} />
-        <Column gap="sm" justify="space-between" style={styles.words}>
+        <Column gap="sm" justify="space-between" style={styles.caption}>
           <Column gap="none">
-            <Text strong numberOfLines={2}>
+            <Text variant="secondary" strong color={colors.text} numberOfLines={2}>
               {document.name}
             </Text>
             <Text variant="secondary" numberOfLines={2}>
-              {placement}
+              {ownerLabel}
             </Text>
           </Column>
           <UploadBadge documentId={document.id} />
@@ -38,5 +51,5 @@ export const DocumentTile = memo(function DocumentTile({ document, placement }: 
 const styles = StyleSheet.create({
   tile: { flexGrow: 1, margin: TILE_MARGIN },
   grow: { flexGrow: 1 },
-  words: { flexGrow: 1, padding: SPACE.sm + SPACE.xs, paddingTop: SPACE.sm },
+  caption: { flexGrow: 1, padding: SPACE.sm + SPACE.xs, paddingTop: SPACE.sm },
 });

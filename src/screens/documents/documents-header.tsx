@@ -1,80 +1,78 @@
 import { useLocalSearchParams, useRouter } from 'expo-router';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { countOf } from '../../core/text';
 import { Button } from '../../ui/button';
-import { Select } from '../../ui/fields/select';
+import { EmptyState } from '../../ui/empty-state';
 import { Column, Row } from '../../ui/layout';
+import { ListRow, RowGroup } from '../../ui/list-row';
 import { Notice } from '../../ui/notice';
-import { Heading, Text } from '../../ui/text';
-import { SPACE } from '../../ui/theme';
+import { Heading } from '../../ui/text';
+import { MAX_WIDTH, SPACE } from '../../ui/theme';
 import { useToast } from '../../ui/toast';
 import { AddDocuments } from '../attachments/add-documents';
 import { usePropertyRecords } from '../shared/app-context';
-import { ALL_DOCUMENTS, UNATTACHED, type DocumentGroup } from './document-filter';
+import { DocumentFilter, type DocumentFilterProps } from './document-filter';
+import { ALL_DOCUMENTS, UNATTACHED } from './document-groups';
 import { TILE_MARGIN } from './document-tile';
 import { FailedUploads } from './failed-uploads';
 
-interface DocumentsHeaderProps {
-  groups: readonly DocumentGroup[];
-  shown: DocumentGroup;
-  onFilter(value: string): void;
-}
-
-export function DocumentsHeader({ groups, shown, onFilter }: DocumentsHeaderProps): ReactNode {
+export function DocumentsHeader({ groups, groupId, onGroupChange }: DocumentFilterProps): ReactNode {
   const router = useRouter();
   const toast = useToast();
   const propertyId = usePropertyRecords().property.id;
-  const closingStatement = useLocalSearchParams<{ add?: string }>().add === 'closing-statement';
-  const stopAsking = (): void => router.setParams({ add: undefined });
-  const unattached = groups.find(({ value }) => value === UNATTACHED)?.documents ?? [];
+  const isAddingStatement = useLocalSearchParams<{ add?: string }>().add === 'closing-statement';
+  const dismissStatementPrompt = (): void => router.setParams({ add: undefined });
+  const documentCount = groups.get(groupId)?.length ?? 0;
+  const receiptCount = groups.get(UNATTACHED)?.filter(({ document }) => !document.closingStatement).length ?? 0;
 
-  function onAdded({ length }: string[]): void {
-    onFilter(ALL_DOCUMENTS);
-    toast(closingStatement ? 'Closing statement added' : `${countOf(length, 'document')} added to the home`);
-    if (closingStatement) stopAsking();
+  function handleAdded(documentIds: string[]): void {
+    onGroupChange(ALL_DOCUMENTS);
+    toast(isAddingStatement ? 'Closing statement added' : `${countOf(documentIds.length, 'document')} added`);
+    if (isAddingStatement) dismissStatementPrompt();
   }
 
   return (
-    <Column gap="sm" style={styles.header}>
+    <Column style={[styles.header, documentCount === 0 && styles.centered]}>
       <FailedUploads />
-      {closingStatement && (
+      {isAddingStatement && (
         <Notice
-          tone="positive"
           title="Add your closing statement"
           message="It proves what you paid for the home. Look for a Closing Disclosure, a HUD-1 or an ALTA statement. Your title company or lender may have a copy."
         >
-          <Button label="Not now" onPress={stopAsking} />
+          <Button label="Not now" onPress={dismissStatementPrompt} />
         </Notice>
       )}
-      <Row wrap gap="md" align="flex-start">
-        <Column gap="xs" style={styles.half}>
-          <Heading variant="body">{closingStatement ? 'Choose the closing statement' : 'Add to this home'}</Heading>
-          <AddDocuments propertyId={propertyId} closingStatement={closingStatement} onAdded={onAdded} />
-        </Column>
-        {shown.documents.length > 0 && (
-          <Select
-            label="Filter by expense"
-            options={groups}
-            value={shown.value}
-            onChange={onFilter}
-            style={styles.half}
-          />
+      {documentCount === 0 && !isAddingStatement && (
+        <EmptyState
+          drawing="receipt"
+          title="No documents yet"
+          message="Receipts are your proof when you sell. Start with the closing statement, or with the receipt of your largest job."
+        />
+      )}
+      <Row wrap align="flex-start">
+        <View style={styles.panel}>
+          <AddDocuments propertyId={propertyId} closingStatement={isAddingStatement} onAdded={handleAdded} />
+        </View>
+        {receiptCount > 0 && (
+          <View style={styles.panel}>
+            <RowGroup>
+              <ListRow
+                icon={ReceiptText}
+                title="Turn into expenses"
+                detail={`${countOf(receiptCount, 'document has', 'documents have')} no expense`}
+                onPress={() => router.push(`/homes/${propertyId}/receipts`)}
+              />
+            </RowGroup>
+          </View>
         )}
       </Row>
-      {shown.documents.length > 0 && (
+      {documentCount > 0 && (
         <Row wrap justify="space-between">
-          <Text variant="secondary">{countOf(shown.documents.length, 'document')}</Text>
-          {unattached.some(({ document }) => !document.closingStatement) && (
-            <Button
-              kind="text"
-              icon={ReceiptText}
-              label="Turn into expenses"
-              onPress={() => router.push(`/homes/${propertyId}/receipts`)}
-            />
-          )}
+          <Heading>{countOf(documentCount, 'document')}</Heading>
+          <DocumentFilter groups={groups} groupId={groupId} onGroupChange={onGroupChange} />
         </Row>
       )}
     </Column>
@@ -82,6 +80,7 @@ export function DocumentsHeader({ groups, shown, onFilter }: DocumentsHeaderProp
 }
 
 const styles = StyleSheet.create({
-  header: { paddingHorizontal: TILE_MARGIN, paddingTop: SPACE.sm },
-  half: { flexGrow: 1, flexShrink: 1, flexBasis: 440 },
+  header: { padding: TILE_MARGIN, paddingTop: SPACE.sm },
+  centered: { width: '100%', maxWidth: MAX_WIDTH.form, alignSelf: 'center' },
+  panel: { flexGrow: 1, flexShrink: 1, flexBasis: 340, maxWidth: MAX_WIDTH.wide / 2 },
 });

@@ -1,52 +1,49 @@
 import type { PDFDocumentProxy } from 'pdfjs-dist';
 import { useEffect, useRef, useState, type CSSProperties, type ReactNode } from 'react';
 
-/** Safari draws nothing on a larger canvas. */
-const MAX_CANVAS_EDGE = 4096;
+import { Notice } from '../../../ui/notice';
+import { renderPdfPage } from './pdfjs.web';
+
+/** The resolution changes in steps, so that a pinch does not render the page on every frame. */
+const RESOLUTION_STEP_PIXELS = 400;
 
 interface PdfPageProps {
   pdf: PDFDocumentProxy;
   pageNumber: number;
-  /** How wide it is shown, in CSS pixels. */
-  width: number;
-  style: CSSProperties;
-  /** Shown if the page cannot be drawn. */
-  fallback?: ReactNode;
+  /** In CSS pixels. A page of another shape is fitted inside. */
+  slot: { top: number; width: number; height: number };
 }
 
-export function PdfPage({ pdf, pageNumber, width, style, fallback }: PdfPageProps): ReactNode {
+export function PdfPage({ pdf, pageNumber, slot }: PdfPageProps): ReactNode {
   const canvasRef = useRef<HTMLCanvasElement>(null);
-  const [failed, setFailed] = useState(false);
-  // In steps, so that a pinch does not redraw the page on every frame.
-  const pixels = Math.ceil((width * devicePixelRatio) / 400) * 400;
+  const [isDamaged, setIsDamaged] = useState(false);
+  const widthPixels = Math.ceil((slot.width * devicePixelRatio) / RESOLUTION_STEP_PIXELS) * RESOLUTION_STEP_PIXELS;
 
   useEffect(() => {
-    const drawing = new AbortController();
-    draw(pdf, pageNumber, pixels, drawing.signal).then(
-      (picture) => canvasRef.current?.getContext('bitmaprenderer')?.transferFromImageBitmap(picture),
-      () => drawing.signal.aborted || setFailed(true),
+    const controller = new AbortController();
+    // The previous resolution stays visible until the new one is complete.
+    renderPdfPage(pdf, pageNumber, widthPixels, controller.signal).then(
+      (rendered) => {
+        if (canvasRef.current) copyCanvas(rendered, canvasRef.current);
+      },
+      () => {
+        if (!controller.signal.aborted) setIsDamaged(true);
+      },
     );
-    return () => drawing.abort();
-  }, [pdf, pageNumber, pixels]);
+    return () => controller.abort();
+  }, [pdf, pageNumber, widthPixels]);
 
-  if (failed) return <div style={style}>{fallback}</div>;
-  return <canvas ref={canvasRef} role="img" aria-label={`Page ${pageNumber}`} style={style} />;
+  const style: CSSProperties = { ...slot, position: 'absolute', objectFit: 'contain' };
+  if (!isDamaged) return <canvas ref={canvasRef} role="img" aria-label={`Page ${pageNumber}`} style={style} />;
+  return (
+    <div style={style}>
+      <Notice tone="caution" message={`Page ${pageNumber} seems to be damaged, and cannot be shown.`} />
+    </div>
+  );
 }
 
-/** Draws out of sight, so that the last picture stays up meanwhile. */
-async function draw(
-  pdf: PDFDocumentProxy,
-  pageNumber: number,
-  pixels: number,
-  signal: AbortSignal,
-): Promise<ImageBitmap> {
-  const page = await pdf.getPage(pageNumber);
-  signal.throwIfAborted();
-  const { width, height } = page.getViewport({ scale: 1 });
-  const viewport = page.getViewport({ scale: Math.min(pixels / width, MAX_CANVAS_EDGE / Math.max(width, height)) });
-  const canvas = Object.assign(document.createElement('canvas'), { width: viewport.width, height: viewport.height });
-  const rendering = page.render({ canvas, viewport });
-  signal.addEventListener('abort', () => rendering.cancel());
-  await rendering.promise.finally(() => page.cleanup());
-  return createImageBitmap(canvas);
+function copyCanvas(source: HTMLCanvasElement, target: HTMLCanvasElement): void {
+  target.width = source.width;
+  target.height = source.height;
+  target.getContext('2d')?.drawImage(source, 0, 0);
 }

@@ -1,29 +1,25 @@
 import type { ReactNode } from 'react';
 
-import { Notice } from '../../../ui/notice';
 import { SPACE } from '../../../ui/theme';
 import type { NewDocument } from '../attachments';
-import { NotShown } from './not-shown';
-import { openPdf, type OpenPdf } from './open-pdf.web';
 import { PdfPage } from './pdf-page.web';
-import { useOpened } from './use-opened';
+import { openPdf, type OpenedPdf } from './pdfjs.web';
+import { PreviewPlaceholder } from './preview-placeholder';
+import { useOpenedFile } from './use-opened-file';
 import { ZoomFrame, type Viewport } from './zoom-frame.web';
 
-const READING_WIDTH = 860;
-const THUMBNAIL_WIDTH = 200;
+const MAX_UNZOOMED_PAGE_WIDTH = 860;
 
 export function PdfView({ document }: { document: NewDocument }): ReactNode {
-  const opened = useOpened(document, openPdf);
-  if (!opened?.ok) return <NotShown failure={opened} />;
-  const caption = (viewport: Viewport): string => {
-    const { pageAt, pitch } = layOut(opened.value, viewport);
-    const { numPages } = opened.value.pdf;
-    const atEnd = viewport.scrollTop > 0 && viewport.scrollTop + viewport.height >= numPages * pitch;
-    return `Page ${atEnd ? numPages : pageAt(viewport.scrollTop + Math.min(viewport.height, pitch) / 2)} of ${numPages}`;
-  };
+  const { result, retry } = useOpenedFile<OpenedPdf>(document, openPdf);
+  if (!result?.ok) return <PreviewPlaceholder failure={result} onRetry={retry} />;
+  const opened = result.value;
   return (
-    <ZoomFrame label="PDF" caption={caption}>
-      {(viewport) => <PagesInView opened={opened.value} viewport={viewport} />}
+    <ZoomFrame
+      label="PDF"
+      caption={(viewport) => `Page ${getCurrentPageNumber(opened, viewport)} of ${opened.pdf.numPages}`}
+    >
+      {(viewport) => <VisiblePages opened={opened} viewport={viewport} />}
     </ZoomFrame>
   );
 }
@@ -31,48 +27,47 @@ export function PdfView({ document }: { document: NewDocument }): ReactNode {
 interface PageLayout {
   width: number;
   height: number;
-  /** From the top of one page to the top of the next. */
-  pitch: number;
-  pageAt(offset: number): number;
+  /** The distance from the top of one page to the top of the next. */
+  stride: number;
+  getPageNumber(scrollOffset: number): number;
 }
 
-/** Each page fits a slot shaped like the first, so no other page need be read to place it. */
-function layOut({ pdf, tallness }: OpenPdf, viewport: Viewport): PageLayout {
-  const width = Math.max(1, Math.min(viewport.width - 2 * SPACE.sm, READING_WIDTH)) * viewport.zoom;
-  const height = width * tallness;
-  const pitch = height + SPACE.sm * viewport.zoom;
-  return { width, height, pitch, pageAt: (offset) => Math.min(pdf.numPages, Math.max(1, Math.ceil(offset / pitch))) };
+/** Every page gets a slot shaped like the first page, so the layout needs no other page to be parsed. */
+function computePageLayout({ pdf, aspectRatio }: OpenedPdf, viewport: Viewport): PageLayout {
+  const width = Math.max(1, Math.min(viewport.width - 2 * SPACE.sm, MAX_UNZOOMED_PAGE_WIDTH)) * viewport.zoom;
+  const height = width / aspectRatio;
+  const stride = height + SPACE.sm * viewport.zoom;
+  const getPageNumber = (scrollOffset: number): number =>
+    Math.min(pdf.numPages, Math.max(1, Math.ceil(scrollOffset / stride)));
+  return { width, height, stride, getPageNumber };
 }
 
-function PagesInView({ opened, viewport }: { opened: OpenPdf; viewport: Viewport }): ReactNode {
-  const { width, height, pitch, pageAt } = layOut(opened, viewport);
-  const first = pageAt(viewport.scrollTop - viewport.height);
-  const last = pageAt(viewport.scrollTop + 2 * viewport.height);
+function getCurrentPageNumber(opened: OpenedPdf, viewport: Viewport): number {
+  const { stride, getPageNumber } = computePageLayout(opened, viewport);
+  const { scrollTop, height } = viewport;
+  const isAtEnd = scrollTop > 0 && scrollTop + height >= opened.pdf.numPages * stride;
+  return isAtEnd ? opened.pdf.numPages : getPageNumber(scrollTop + Math.min(height, stride) / 2);
+}
+
+/** Renders the pages in the viewport, and those within one viewport height of it. */
+function VisiblePages({ opened, viewport }: { opened: OpenedPdf; viewport: Viewport }): ReactNode {
+  const { width, height, stride, getPageNumber } = computePageLayout(opened, viewport);
+  const firstPageNumber = getPageNumber(viewport.scrollTop - viewport.height);
+  const lastPageNumber = getPageNumber(viewport.scrollTop + 2 * viewport.height);
+  const pageNumbers = Array.from(
+    { length: lastPageNumber - firstPageNumber + 1 },
+    (_, index) => firstPageNumber + index,
+  );
   return (
-    <div style={{ position: 'relative', width, height: opened.pdf.numPages * pitch, margin: `${SPACE.sm}px auto 0` }}>
-      {Array.from({ length: last - first + 1 }, (_, index) => first + index).map((pageNumber) => (
+    <div style={{ position: 'relative', width, height: opened.pdf.numPages * stride, margin: `${SPACE.sm}px auto 0` }}>
+      {pageNumbers.map((pageNumber) => (
         <PdfPage
           key={pageNumber}
           pdf={opened.pdf}
           pageNumber={pageNumber}
-          width={width}
-          style={{ position: 'absolute', top: (pageNumber - 1) * pitch, width, height, objectFit: 'contain' }}
-          fallback={<Notice tone="caution" message={`Page ${pageNumber} seems to be damaged, and cannot be shown.`} />}
+          slot={{ top: (pageNumber - 1) * stride, width, height }}
         />
       ))}
     </div>
-  );
-}
-
-export function PdfThumbnail({ document }: { document: NewDocument }): ReactNode {
-  const opened = useOpened(document, openPdf);
-  if (!opened?.ok) return null;
-  return (
-    <PdfPage
-      pdf={opened.value.pdf}
-      pageNumber={1}
-      width={THUMBNAIL_WIDTH}
-      style={{ position: 'absolute', width: '100%', height: '100%', objectFit: 'cover', objectPosition: 'top' }}
-    />
   );
 }

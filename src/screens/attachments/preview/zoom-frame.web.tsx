@@ -75,7 +75,7 @@ export function ZoomFrame({ label, caption, children }: ZoomFrameProps): ReactNo
         aria-label={`${label}. Plus and minus zoom, and the arrow keys move.`}
         tabIndex={0}
         onScroll={measure}
-        style={{ flex: 1, overflow: 'auto', scrollbarGutter: 'stable', touchAction: 'pan-x pan-y', outlineOffset: -2 }}
+        style={{ flex: 1, overflow: 'auto', touchAction: 'pan-x pan-y', outlineOffset: -2 }}
       >
         {box.width > 0 && children(viewport)}
       </div>

@@ -2,16 +2,24 @@ import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import type { Failure } from '../../../core/result';
+import { Button } from '../../../ui/button';
 import { Notice } from '../../../ui/notice';
 import { Waiting } from '../../../ui/progress';
 import { MAX_WIDTH, SPACE } from '../../../ui/theme';
 
-/** In a document's place: the wait for it, or the reason that it cannot be shown. */
-export function NotShown({ failure }: { failure: Failure | null }): ReactNode {
+interface PreviewPlaceholderProps {
+  /** Null while the file is opening. */
+  failure: Failure | null;
+  onRetry?(): void;
+}
+
+export function PreviewPlaceholder({ failure, onRetry }: PreviewPlaceholderProps): ReactNode {
   return (
-    <ScrollView contentContainerStyle={styles.middle}>
+    <ScrollView contentContainerStyle={styles.content}>
       {failure ? (
-        <Notice tone="caution" title="This document cannot be shown" message={failure.message} />
+        <Notice tone="caution" title="This document cannot be shown" message={failure.message}>
+          {onRetry && failure.code !== 'unviewable' && <Button label="Try again" onPress={onRetry} />}
+        </Notice>
       ) : (
         <Waiting label="Opening the document" />
       )}
@@ -20,7 +28,7 @@ export function NotShown({ failure }: { failure: Failure | null }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  middle: {
+  content: {
     flexGrow: 1,
     justifyContent: 'center',
     alignSelf: 'center',
