@@ -179,3 +179,15 @@ test('a deleted property keeps its files until it is deleted forever, which outl
     expect(services.disk.files.size).toBe(0);
   }
 });
+
+test('a file attached offline is removed once its property has been deleted forever on another device', async () => {
+  const { phone, laptop } = await setUpAccount();
+  phone.services.setOnline(false);
+  await phone.attach(createPhoto());
+  await deleteHome(laptop);
+  await emptyRecentlyDeleted(laptop);
+  phone.services.setNetwork();
+  await syncDevices(laptop, phone);
+  await phone.close();
+  expect(phone.services.disk.files.size).toBe(0);
+});

@@ -41,13 +41,18 @@ function confirmRows(transaction: RecordTransaction, { propertyId, pull }: Excha
   return foreign;
 }
 
-function acknowledge(transaction: RecordTransaction, { sent, pull }: Exchange): void {
-  const accepted = new Set(pull.accepted);
-  const refusals = new Map(pull.refused.map(({ changeId, message }) => [changeId, message]));
+function setAsideRefusedChanges(transaction: RecordTransaction, { sent, pull }: Exchange): void {
+  const messagesByChangeId = new Map(pull.refused.map(({ changeId, message }) => [changeId, message]));
   for (const change of sent) {
-    const refusal = refusals.get(change.row.changeId);
-    if (refusal !== undefined) setAside(transaction, change, refusal);
-    else if (accepted.has(change.row.changeId)) dequeue(transaction, change);
+    const message = messagesByChangeId.get(change.row.changeId);
+    if (message !== undefined) setAside(transaction, change, message);
+  }
+}
+
+function dequeueAcceptedChanges(transaction: RecordTransaction, { sent, pull }: Exchange): void {
+  const acceptedChangeIds = new Set(pull.accepted);
+  for (const change of sent) {
+    if (acceptedChangeIds.has(change.row.changeId)) dequeue(transaction, change);
   }
 }
 
@@ -67,17 +72,19 @@ function noteMissingFiles(transaction: RecordTransaction, { propertyId, pull }: 
 export function applyPull(transaction: RecordTransaction, exchange: Exchange): void {
   const { propertyId, sent, pull } = exchange;
   const propertyKey = rowKey('properties', propertyId);
-  const before = shownVersion(transaction, propertyKey);
+  const propertyBefore = shownVersion(transaction, propertyKey);
 
   if (pull.everything) resendLostVersions(transaction, exchange);
   const foreign = confirmRows(transaction, exchange);
-  acknowledge(transaction, exchange);
-  noteMissingFiles(transaction, exchange);
-  noteLateWork(transaction, { propertyId, wasDeleted: before?.row.deleted ?? false, sent, foreign });
-  // A reply that was on its way when the property was erased here brings its rows once more.
-  for (const version of foreign.concat(before ?? [])) {
+  setAsideRefusedChanges(transaction, exchange);
+  // Precedes the dequeue, since an erased property's files are found through its queued documents.
+  // `propertyBefore` covers a reply that was in flight when this device erased the property.
+  for (const version of foreign.concat(propertyBefore ?? [])) {
     if (isFinal(version)) clearAfterFinal(transaction, version);
   }
+  dequeueAcceptedChanges(transaction, exchange);
+  noteMissingFiles(transaction, exchange);
+  noteLateWork(transaction, { propertyId, wasDeleted: propertyBefore?.row.deleted ?? false, sent, foreign });
 
   if (pull.cursor === null) transaction.cursors.delete(propertyId);
   else transaction.cursors.set(propertyId, pull.cursor);
