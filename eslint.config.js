@@ -50,7 +50,17 @@ const hermesRules = {
 };
 
 module.exports = defineConfig([
-  globalIgnores(['**/.expo', 'android', 'ios', 'dist', 'server', 'dev/.data', 'test-results', 'playwright-report']),
+  globalIgnores([
+    '**/.expo',
+    'android',
+    'ios',
+    '**/dist',
+    'server',
+    'dev/.data',
+    'dev/public',
+    'test-results',
+    'playwright-report',
+  ]),
   expo,
   prettier,
   {

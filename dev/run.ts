@@ -2,7 +2,6 @@ import { randomBytes } from 'node:crypto';
 import { existsSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { ensureServerJar } from '../scripts/build/server-jar';
 import { runCommand } from '../scripts/shell/command';
 import { findJava } from '../scripts/shell/programs';
 import { ensureSampleAccount } from './sample/account';
@@ -45,7 +44,6 @@ runCommand(async () => {
   findJava();
   for (const [setting, port] of Object.entries(addresses.ports)) await requireFreePort(port, setting);
   await ensureDatabase(addresses.databaseUrl);
-  await ensureServerJar();
 
   const supervise = superviseServices();
   const onOutput = (text: string): boolean => process.stdout.write(text);

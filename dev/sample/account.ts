@@ -3,17 +3,20 @@ import { putHome, register, request, requestOk, type Credentials } from '../stac
 import { sampleHome } from './home';
 import { settingsRow } from './rows';
 
-const SAMPLE_SIGN_IN: Credentials = { email: 'sample@example.com', password: 'twenty years of receipts' };
+const SAMPLE_CREDENTIALS: Credentials = { email: 'sample@example.com', password: 'twenty years of receipts' };
 
-/** Creates the account through the API unless it exists, so that a developer's edits to it last. Gives its sign-in. */
-export async function ensureSampleAccount(stack: { serverUrl: string; mailboxUrl: string }): Promise<Credentials> {
-  if ((await request(stack, 'POST /auth/sign-in', SAMPLE_SIGN_IN)).status === 200) return SAMPLE_SIGN_IN;
-  const user = await register(stack, SAMPLE_SIGN_IN);
-  if (!user) return { ...SAMPLE_SIGN_IN, password: '(the one that you changed it to)' };
+/** Creates the account through the API unless it exists, which preserves edits to it. Returns the credentials to print. */
+export async function ensureSampleAccount(
+  stack: { serverUrl: string; mailboxUrl: string },
+  credentials: Credentials = SAMPLE_CREDENTIALS,
+): Promise<Credentials> {
+  if ((await request(stack, 'POST /auth/sign-in', credentials)).status === 200) return credentials;
+  const user = await register(stack, credentials);
+  if (!user) return { ...credentials, password: '(the one that you changed it to)' };
 
   const settings = settingsRow({ id: user.userId, defaultFilingStatus: 'married_joint' });
   await requestOk(user, 'PUT /account/settings', { row: settings });
   const { home, files } = await sampleHome(calendarDateOf(new Date()));
   await putHome(user, home, files);
-  return SAMPLE_SIGN_IN;
+  return credentials;
 }

@@ -58,8 +58,8 @@ export async function addServiceWorker(webDir: string): Promise<void> {
 
   const { warnings } = await generateSW({
     globDirectory: webDir,
-    globPatterns: ['*', '_expo/static/**', 'assets/**'],
-    globIgnores: ['metadata.json', '**/*.map', ...lazyScripts],
+    globPatterns: ['**'],
+    globIgnores: ['metadata.json', '**/*.map', 'pdfjs/**', ...lazyScripts],
     dontCacheBustURLsMatching: /^(_expo|assets)\//,
     maximumFileSizeToCacheInBytes: 10 * 1024 * 1024,
     directoryIndex: null,

@@ -56,7 +56,6 @@ export function expoEnvironment(settings: Record<string, string | undefined> = {
     EXPO_OFFLINE: '1',
     EXPO_NO_TELEMETRY: '1',
     EXPO_NO_DOTENV: '1',
-    EXPO_NO_TYPESCRIPT_SETUP: '1',
     ...settings,
   };
 }
