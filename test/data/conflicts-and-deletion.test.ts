@@ -1,4 +1,4 @@
-import { backUpAccount, filesOnServer } from '../support/account-backup';
+import { backUpAccount, listServerFiles } from '../support/account-backup';
 import { valueOf, type Device } from '../support/running-device';
 import { sharedStack } from '../support/stack';
 import {
@@ -165,7 +165,7 @@ test('a deleted property keeps its files until it is deleted forever, which outl
   await deleteHome(phone);
   await phone.syncFiles();
   await laptop.sync();
-  expect(await filesOnServer(sharedStack(), user.userId)).toEqual([receipt.id]);
+  expect(await listServerFiles(sharedStack(), user.userId)).toEqual([receipt.id]);
   const restore = await backUpAccount(sharedStack(), user.userId);
 
   await emptyRecentlyDeleted(laptop);
@@ -173,7 +173,7 @@ test('a deleted property keeps its files until it is deleted forever, which outl
   await restore();
   await syncDevices(laptop, phone);
   await phone.restart();
-  expect(await filesOnServer(sharedStack(), user.userId)).toEqual([]);
+  expect(await listServerFiles(sharedStack(), user.userId)).toEqual([]);
   for (const { services } of [phone, laptop, await signInNewDevice(user)]) {
     expect(services.disk.text()).not.toMatch(/Maple Street|New roof|Receipt/);
     expect(services.disk.files.size).toBe(0);

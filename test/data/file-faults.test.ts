@@ -3,7 +3,7 @@ import path from 'node:path';
 
 import { request } from '../../dev/stack/api';
 import { query } from '../../dev/stack/database';
-import { filesOnServer } from '../support/account-backup';
+import { listServerFiles } from '../support/account-backup';
 import { fileFields } from '../support/records';
 import { waitForState, valueOf } from '../support/running-device';
 import { sharedStack } from '../support/stack';
@@ -53,7 +53,7 @@ test.each([
   await attempted.promise;
   await waitForState(phone.account.status, ({ uploads }) => uploads.get(id) === 'pending');
   expect((await request(user, `GET /documents/${id}`)).status).toBe(404);
-  expect(await filesOnServer(sharedStack(), user.userId)).not.toContain(id);
+  expect(await listServerFiles(sharedStack(), user.userId)).not.toContain(id);
 
   phone.services.setNetwork();
   await phone.syncFiles();

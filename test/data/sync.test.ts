@@ -1,4 +1,4 @@
-import { filesOnServer } from '../support/account-backup';
+import { listServerFiles } from '../support/account-backup';
 import { aHome, aLargeHome, aProperty, settingsRow } from '../support/records';
 import { waitForState, valueOf, type Device } from '../support/running-device';
 import { sharedStack } from '../support/stack';
@@ -197,6 +197,6 @@ describe.each(['corrupt', 'missing'])('a %s journal entry', (fault) => {
     const { id } = await phone.attach(createPhoto());
     const device = await launchDamagedCopy(phone, 'keptAtMs');
     await device.syncFiles();
-    expect(await filesOnServer(sharedStack(), user.userId)).toEqual([id]);
+    expect(await listServerFiles(sharedStack(), user.userId)).toEqual([id]);
   });
 });

@@ -1,4 +1,4 @@
-import { filesOnServer } from '../support/account-backup';
+import { listServerFiles } from '../support/account-backup';
 import { waitForState, valueOf, type Device } from '../support/running-device';
 import { sharedStack } from '../support/stack';
 import { createPhoto, setUpAccount, launchDevice, syncDevices } from './fixtures';
@@ -44,7 +44,7 @@ test('retrying a failed upload sends its bytes', async () => {
   phone.services.setNetwork();
   await phone.account.files.retryUpload(id);
   await waitForState(phone.account.status, ({ uploads }) => uploads.size === 0);
-  expect(await filesOnServer(sharedStack(), user.userId)).toEqual([id]);
+  expect(await listServerFiles(sharedStack(), user.userId)).toEqual([id]);
 });
 
 test.each([
@@ -69,7 +69,7 @@ test('a file whose connection always breaks does not block the next', async () =
   interceptRequests(phone, new RegExp(stuck.id), dropRequest);
   await syncDevices(phone, phone);
   await waitForState(phone.account.status, ({ uploads }) => !uploads.has(next.id));
-  expect(await filesOnServer(sharedStack(), user.userId)).toEqual([next.id]);
+  expect(await listServerFiles(sharedStack(), user.userId)).toEqual([next.id]);
 });
 
 test('an upload in flight when the app is killed is pending at launch, here and on other devices', async () => {
@@ -130,7 +130,7 @@ test('a deleted document stays deleted, though a later edit and its upload arriv
 
   await syncDevices(phone, laptop);
   expect([phone.home().documents, laptop.home().documents, phone.records().needsAttention]).toEqual([[], [], []]);
-  expect(await filesOnServer(sharedStack(), user.userId)).toEqual([]);
+  expect(await listServerFiles(sharedStack(), user.userId)).toEqual([]);
   expect(phone.services.disk.files.size).toBe(0);
   expect(phone.account.unsentWork().fileCount).toBe(0);
 });

@@ -1,5 +1,5 @@
 import type { User } from '../../dev/stack/api';
-import { backUpAccount, endSessions, filesOnServer } from '../support/account-backup';
+import { backUpAccount, endSessions, listServerFiles } from '../support/account-backup';
 import { MemoryDisk } from '../support/memory-disk';
 import type { StackAddresses } from '../support/stack';
 import type { Counts } from './counts';
@@ -138,7 +138,7 @@ export async function runSimulation(stack: StackAddresses, account: FuzzAccount,
     const devices = hosts.flatMap(({ tabs }) => tabs);
     const newDevice = (await addHost(copySessionOnly(hosts[0]!.disk), 1)).tabs[0]!;
     counts.conflictsLeftOpen += listConflicts(newDevice).length;
-    return await verifyFinalState(devices, newDevice, oracle, await filesOnServer(stack, user.userId));
+    return await verifyFinalState(devices, newDevice, oracle, await listServerFiles(stack, user.userId));
   } finally {
     await Promise.all(hosts.map((host) => host.closeTabs()));
     await network.waitUntilIdle();
