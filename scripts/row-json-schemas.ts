@@ -1,12 +1,13 @@
 import * as z from 'zod';
 
 import { erasedRowSchema, rowSchemas } from '../src/core/records/tables';
+import { fromRoot } from './shell/paths';
 
-export const ROW_SCHEMAS_PATH = 'server/src/main/resources/row-schemas.json';
+export const ROW_SCHEMAS_PATH = fromRoot('server/src/main/resources/row-schemas.json');
 
-/** What the server validates rows against: a JSON Schema for each table, and one for an erased row. */
-export function rowJsonSchemas(): Record<string, unknown> {
-  return Object.fromEntries(
-    Object.entries({ ...rowSchemas, erased: erasedRowSchema }).map(([name, schema]) => [name, z.toJSONSchema(schema)]),
-  );
+/** The schemas that the server validates against: one for each table, and one for an erased row. */
+export const SERVER_ROW_SCHEMAS = { ...rowSchemas, erased: erasedRowSchema };
+
+export function buildRowJsonSchemas(): Record<string, unknown> {
+  return Object.fromEntries(Object.entries(SERVER_ROW_SCHEMAS).map(([name, schema]) => [name, z.toJSONSchema(schema)]));
 }

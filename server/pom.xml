@@ -144,6 +144,7 @@
       <!-- Kotlin leaves the classes of deleted sources behind, and Micronaut would go on serving them. -->
       <plugin>
         <artifactId>maven-clean-plugin</artifactId>
+        <version>3.5.0</version>
         <executions>
           <execution>
             <id>remove-old-classes</id>
@@ -221,6 +222,10 @@
         <artifactId>maven-surefire-plugin</artifactId>
         <configuration>
           <failIfNoTests>true</failIfNoTests>
+          <!-- As in production. An assertion in Micronaut's BaseSharedBuffer fails when a route responds quickly. -->
+          <enableAssertions>false</enableAssertions>
+          <!-- The tests run faster without the C2 compiler. -->
+          <argLine>-XX:TieredStopAtLevel=1 -XX:+UseSerialGC</argLine>
         </configuration>
       </plugin>
       <plugin>

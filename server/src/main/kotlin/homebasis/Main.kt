@@ -6,7 +6,7 @@ import homebasis.files.FileStore
 import homebasis.mail.Mailer
 import homebasis.mail.SmtpMailer
 import homebasis.settings.Settings
-import homebasis.settings.StartFailure
+import homebasis.settings.StartupException
 import io.micronaut.context.ApplicationContext
 import io.micronaut.http.server.exceptions.ServerStartupException
 import io.micronaut.runtime.server.EmbeddedServer
@@ -17,23 +17,24 @@ import kotlin.system.exitProcess
 fun main() {
     try {
         val settings = Settings(System.getenv())
-        val files = DiskFileStore(settings.filesDir)
+        val fileStore = DiskFileStore(settings.filesDirectory)
         val database = Database(settings.database)
-        val server = startServer(settings, database, files, SmtpMailer(settings.smtp))
-        Runtime.getRuntime().addShutdownHook(thread(start = false) { database.use { server.applicationContext.close() } })
+        val server = startServer(settings, database, fileStore, SmtpMailer(settings.smtp))
+        val shutdownHook = thread(start = false) { database.use { server.applicationContext.close() } }
+        Runtime.getRuntime().addShutdownHook(shutdownHook)
         LoggerFactory.getLogger("homebasis.Server").info("Listening on {}", server.uri)
-    } catch (failure: StartFailure) {
-        System.err.println(failure.message)
+    } catch (exception: StartupException) {
+        System.err.println(exception.message)
         exitProcess(1)
     }
 }
 
-fun startServer(settings: Settings, database: Database, files: FileStore, mailer: Mailer): EmbeddedServer {
+fun startServer(settings: Settings, database: Database, fileStore: FileStore, mailer: Mailer): EmbeddedServer {
     val context = ApplicationContext.builder()
         .deduceEnvironment(false)
         .environmentPropertySource(false)
         .eagerInitSingletons(true)
-        .singletons(settings, database, files, mailer)
+        .singletons(settings, database, fileStore, mailer)
         .properties(
             mapOf(
                 "micronaut.server.host" to settings.host,
@@ -43,10 +44,11 @@ fun startServer(settings: Settings, database: Database, files: FileStore, mailer
         )
         .start()
     // Before the first request, so that a restored backup never serves a deleted account.
-    context.getBean(Housekeeping::class.java).sweep()
+    context.getBean(CleanupJob::class.java).runCleanup()
     try {
         return context.getBean(EmbeddedServer::class.java).start()
-    } catch (failure: ServerStartupException) {
-        throw StartFailure("Cannot listen on ${settings.host}:${settings.port}: set HOST and PORT to a free address.")
+    } catch (exception: ServerStartupException) {
+        val address = "${settings.host}:${settings.port}"
+        throw StartupException("Cannot listen on $address: set HOST and PORT to a free address.")
     }
 }

@@ -2,8 +2,9 @@ package homebasis.accounts
 
 import homebasis.database.Database
 import homebasis.database.getUuid
-import homebasis.database.rows
+import homebasis.database.selectList
 import homebasis.files.FileStore
+import homebasis.settings.Settings
 import io.micronaut.http.HttpStatus
 import io.micronaut.http.annotation.Controller
 import io.micronaut.http.annotation.Delete
@@ -19,33 +20,41 @@ import java.util.UUID
 class AccountDeletionController(private val deletion: AccountDeletion) {
     @Delete
     @Status(HttpStatus.NO_CONTENT)
-    fun delete(@RequestAttribute(CALLER) caller: Caller) = deletion.delete(caller.userId)
+    fun deleteAccount(@RequestAttribute(CALLER) caller: Caller) = deletion.deleteAccount(caller.userId)
 }
 
 @Singleton
-class AccountDeletion(private val database: Database, private val files: FileStore) {
-    /** The rows go in the transaction that lists the account as deleted. Every table cascades from `users`. */
-    fun delete(userId: UUID) {
-        database.transaction { sql ->
-            val user = sql.lockUser(userId) ?: return@transaction
-            sql.execute("INSERT INTO deleted_accounts VALUES (?) ON CONFLICT DO NOTHING", userId)
-            sql.execute("DELETE FROM mail_proofs WHERE email = ?", user.email)
-            sql.execute("DELETE FROM users WHERE id = ?", userId)
+class AccountDeletion(
+    private val settings: Settings,
+    private val database: Database,
+    private val fileStore: FileStore,
+    private val rateLimiter: RateLimiter,
+) {
+    /** One transaction records [userId] in `deleted_accounts` and deletes its rows, which cascade from `users`. */
+    fun deleteAccount(userId: UUID) {
+        database.inTransaction { handle ->
+            val user = handle.lockUser(userId) ?: return@inTransaction
+            handle.execute("INSERT INTO deleted_accounts VALUES (?) ON CONFLICT DO NOTHING", userId)
+            handle.execute("DELETE FROM mail_verifications WHERE email = ?", user.email)
+            handle.execute("DELETE FROM users WHERE id = ?", userId)
+            rateLimiter.resetQuota(handle, MAILS_PER_ADDRESS, user.email)
+            rateLimiter.resetQuota(handle, PASSWORD_FAILURES_PER_ADDRESS, user.email)
+            rateLimiter.resetQuota(handle, settings.requestsPerAccount, "$userId")
         }
-        files.removeAllOf(userId)
+        fileStore.removeUserFiles(userId)
     }
 
-    /** Removes whatever a crash left of the listed accounts, or a restored backup brought back. */
-    fun finishAll() {
-        val owners = files.owners().toTypedArray()
-        database.connect { sql ->
-            sql.rows(
+    /** Removes the rows and files of every user in `deleted_accounts`. A crash or a restored backup can leave some. */
+    fun purgeDeletedAccounts() {
+        val userIdsWithFiles = fileStore.listUserIds().toTypedArray()
+        database.withHandle { handle ->
+            handle.selectList(
                 """
                 SELECT user_id FROM deleted_accounts
                 WHERE user_id IN (SELECT id FROM users UNION ALL SELECT unnest(?::uuid[]))
                 """,
-                owners,
+                userIdsWithFiles,
             ) { getUuid("user_id") }
-        }.forEach(::delete)
+        }.forEach(::deleteAccount)
     }
 }

@@ -2,8 +2,8 @@ package homebasis.accounts
 
 import homebasis.mail.Mail
 
-private const val PRODUCT = "Home Cost Basis Tracker"
-private const val IF_NOT_YOU = "If you did not ask for this, ignore this email. Nothing has changed."
+private const val PRODUCT_NAME = "Home Cost Basis Tracker"
+private const val UNREQUESTED_NOTICE = "If you did not ask for this, ignore this email. Nothing has changed."
 
 enum class Purpose(val slug: String, val subject: String, val action: String) {
     SIGN_UP("sign-up", "Confirm your email address", "finish creating your account"),
@@ -12,40 +12,40 @@ enum class Purpose(val slug: String, val subject: String, val action: String) {
     EMAIL_CHANGE("email-change", "Confirm your new email address", "move your account to this address"),
 }
 
-fun proofMail(to: String, purpose: Purpose, publicUrl: String, token: String, code: String): Mail = mail(
+fun buildVerificationMail(to: String, purpose: Purpose, publicUrl: String, proof: IssuedProof): Mail = buildMail(
     to,
     purpose.subject,
     "To ${purpose.action}, type this code into the app:",
-    "Code: $code",
-    "Or open this link:\n$publicUrl/mail-link?purpose=${purpose.slug}&token=$token",
-    "Either one works once, within $PROOF_MINUTES minutes. Do not share them with anyone.",
-    IF_NOT_YOU,
+    "Code: ${proof.code}",
+    "Or open this link:\n$publicUrl/mail-link?purpose=${purpose.slug}&token=${proof.token}",
+    "Either one works once, within $VERIFICATION_LIFETIME_MINUTES minutes. Do not share them with anyone.",
+    UNREQUESTED_NOTICE,
 )
 
-fun alreadyRegisteredMail(to: String, publicUrl: String): Mail = mail(
+fun buildAlreadyRegisteredMail(to: String, publicUrl: String): Mail = buildMail(
     to,
     "You already have an account",
     "Someone asked to use this address for an account, but it already has one.",
     "Sign in, or reset your password, here:\n$publicUrl/sign-in",
-    IF_NOT_YOU,
+    UNREQUESTED_NOTICE,
 )
 
-fun notRegisteredMail(to: String, purpose: Purpose, publicUrl: String): Mail = mail(
+fun buildNotRegisteredMail(to: String, purpose: Purpose, publicUrl: String): Mail = buildMail(
     to,
     "No account uses this address",
     "Someone asked to ${purpose.action} with this address, but it has no account.",
     "You may have signed up with another address. To create an account, go here:\n$publicUrl/sign-up",
-    IF_NOT_YOU,
+    UNREQUESTED_NOTICE,
 )
 
-fun passwordChangedMail(to: String, publicUrl: String): Mail = mail(
+fun buildPasswordChangedMail(to: String, publicUrl: String): Mail = buildMail(
     to,
     "Your password was changed",
     "The password of your account was changed, and your other devices were signed out.",
     "If this was not you, reset your password now:\n$publicUrl/reset-password",
 )
 
-fun emailChangedMail(to: String, newEmail: String): Mail = mail(
+fun buildEmailChangedMail(to: String, newEmail: String): Mail = buildMail(
     to,
     "Your email address was changed",
     "Your account now uses $newEmail in place of this address.",
@@ -53,5 +53,5 @@ fun emailChangedMail(to: String, newEmail: String): Mail = mail(
         "and change your address and password.",
 )
 
-private fun mail(to: String, subject: String, vararg paragraphs: String): Mail =
-    Mail(to, "$subject - $PRODUCT", paragraphs.joinToString("\n\n", postfix = "\n\n$PRODUCT\n"))
+private fun buildMail(to: String, subject: String, vararg paragraphs: String): Mail =
+    Mail(to, "$subject - $PRODUCT_NAME", paragraphs.joinToString("\n\n", postfix = "\n\n$PRODUCT_NAME\n"))

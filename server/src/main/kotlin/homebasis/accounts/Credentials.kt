@@ -1,8 +1,8 @@
 package homebasis.accounts
 
 import com.fasterxml.jackson.databind.node.ObjectNode
-import homebasis.http.invalid
-import homebasis.http.text
+import homebasis.http.InvalidFieldException
+import homebasis.http.requireText
 
 private const val MAX_EMAIL_LENGTH = 254
 private const val MIN_PASSWORD_LENGTH = 12
@@ -10,20 +10,27 @@ private const val MAX_PASSWORD_LENGTH = 128
 private const val ATOM = "[a-z0-9!#$%&'*+/=?^_`{|}~-]+"
 private val EMAIL = Regex("""$ATOM(\.$ATOM)*@[a-z0-9][a-z0-9-]*(\.[a-z0-9][a-z0-9-]*)+""")
 
-/** What a mail gives: the token in its link, or the code to type. */
-sealed interface Proof {
-    class Link(val token: String) : Proof
+/** Proof of access to a mailbox: the token in a mail's link, or its code. */
+sealed interface VerificationProof {
+    class Link(val token: String) : VerificationProof
 
-    class Code(val email: String, val code: String) : Proof
+    class Code(val email: String, val code: String) : VerificationProof
 }
 
-fun ObjectNode.email(field: String = "email"): String =
-    text(field).trim().lowercase().takeIf { it.length <= MAX_EMAIL_LENGTH && EMAIL.matches(it) }
-        ?: throw invalid(field, "Enter an email address, like name@example.com.")
+fun ObjectNode.requireEmail(field: String = "email"): String =
+    requireText(field).trim().lowercase().takeIf { it.length <= MAX_EMAIL_LENGTH && EMAIL.matches(it) }
+        ?: throw InvalidFieldException(field, "Enter an email address, like name@example.com.")
 
-fun ObjectNode.newPassword(field: String = "password"): String =
-    text(field).takeIf { it.length >= MIN_PASSWORD_LENGTH && it.codePointCount(0, it.length) <= MAX_PASSWORD_LENGTH }
-        ?: throw invalid(field, "Use $MIN_PASSWORD_LENGTH to $MAX_PASSWORD_LENGTH characters for the password.")
+fun ObjectNode.requireNewPassword(field: String = "password"): String {
+    val password = requireText(field)
+    if (password.codePoints().count() !in MIN_PASSWORD_LENGTH..MAX_PASSWORD_LENGTH) {
+        val message = "Use $MIN_PASSWORD_LENGTH to $MAX_PASSWORD_LENGTH characters for the password."
+        throw InvalidFieldException(field, message)
+    }
+    return password
+}
 
-fun ObjectNode.proof(): Proof =
-    if (has("token")) Proof.Link(text("token")) else Proof.Code(email(), text("code").filter(Char::isLetterOrDigit))
+fun ObjectNode.requireProof(): VerificationProof = when {
+    has("token") -> VerificationProof.Link(requireText("token"))
+    else -> VerificationProof.Code(requireEmail(), requireText("code").filter(Char::isLetterOrDigit))
+}

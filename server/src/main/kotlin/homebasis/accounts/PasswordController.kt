@@ -1,7 +1,7 @@
 package homebasis.accounts
 
 import homebasis.database.Database
-import homebasis.http.text
+import homebasis.http.requireText
 import homebasis.http.toJsonObject
 import homebasis.mail.Mailer
 import homebasis.settings.Settings
@@ -19,49 +19,51 @@ import io.micronaut.scheduling.annotation.ExecuteOn
 class PasswordController(
     private val settings: Settings,
     private val database: Database,
-    private val passwords: Passwords,
-    private val passwordChecks: PasswordChecks,
-    private val requests: ProofRequests,
-    private val proofs: MailProofs,
+    private val passwordHasher: PasswordHasher,
+    private val authenticator: PasswordAuthenticator,
+    private val verificationSender: VerificationSender,
+    private val verifications: MailVerifications,
     private val sessions: Sessions,
-    private val rateLimits: RateLimits,
+    private val rateLimiter: RateLimiter,
     private val mailer: Mailer,
 ) {
     @Post("/auth/password-reset")
-    @CountsAsAttempt
+    @RateLimitedByClient
     @Status(HttpStatus.ACCEPTED)
-    fun requestReset(@Body bytes: ByteArray?) = requests.forAccount(Purpose.PASSWORD_RESET, bytes.toJsonObject().email())
+    fun requestReset(@Body bytes: ByteArray?) =
+        verificationSender.sendToAccount(Purpose.PASSWORD_RESET, bytes.toJsonObject().requireEmail())
 
     @Post("/auth/password-reset/confirm")
-    @CountsAsAttempt
+    @RateLimitedByClient
     fun confirmReset(@Body bytes: ByteArray?): Tokens {
         val body = bytes.toJsonObject()
-        val password = body.newPassword()
-        val proven = proofs.check(Purpose.PASSWORD_RESET, body.proof())
-        val passwordHash = passwords.hash(password)
-        rateLimits.reset(PASSWORD_TRIES_FOR_ADDRESS, proven.attempt.email)
-        return database.transaction { sql ->
-            val user = proofs.useUpForAccount(sql, proven)
-            sql.setPassword(user.id, passwordHash)
-            sessions.endAll(sql, user.id)
-            sessions.start(sql, User(user.id, user.email, passwordHash)) ?: throw badCode()
+        val password = body.requireNewPassword()
+        val verified = verifications.verifyProof(Purpose.PASSWORD_RESET, body.requireProof())
+        val passwordHash = passwordHasher.hashPassword(password)
+        return database.inTransaction { handle ->
+            val user = verifications.consumeAccountProof(handle, verified)
+            handle.setPassword(user.id, passwordHash)
+            rateLimiter.resetQuota(handle, PASSWORD_FAILURES_PER_ADDRESS, user.email)
+            sessions.endAllSessions(handle, user.id)
+            sessions.startSession(handle, User(user.id, user.email, passwordHash)) ?: throw InvalidCodeException()
         }
     }
 
     @Post("/account/password")
-    @CountsAsAttempt
+    @RateLimitedByClient
     @Status(HttpStatus.NO_CONTENT)
-    fun change(@RequestAttribute(CALLER) caller: Caller, @Body bytes: ByteArray?) {
+    fun changePassword(@RequestAttribute(CALLER) caller: Caller, @Body bytes: ByteArray?) {
         val body = bytes.toJsonObject()
-        val password = body.newPassword("newPassword")
-        val user = passwordChecks.confirm(caller, body.text("currentPassword"), "currentPassword")
-        val passwordHash = passwords.hash(password)
-        // The mail goes first, so that no password changes without the owner being told.
-        mailer.send(passwordChangedMail(user.email, settings.publicUrl))
-        database.transaction { sql ->
-            if (sql.lockUser(user.id)?.passwordHash != user.passwordHash) throw wrongPassword("currentPassword")
-            sql.setPassword(user.id, passwordHash)
-            sessions.endOthers(sql, caller)
+        val password = body.requireNewPassword("newPassword")
+        val user = authenticator.reauthenticateUser(caller, body.requireText("currentPassword"), "currentPassword")
+        val passwordHash = passwordHasher.hashPassword(password)
+        // Sent first, so an SMTP outage prevents a change that the owner would not be notified of.
+        mailer.sendMail(buildPasswordChangedMail(user.email, settings.publicUrl))
+        database.inTransaction { handle ->
+            val currentHash = handle.lockUser(user.id)?.passwordHash
+            if (currentHash != user.passwordHash) throw WrongPasswordException("currentPassword")
+            handle.setPassword(user.id, passwordHash)
+            sessions.endOtherSessions(handle, caller)
         }
     }
 }

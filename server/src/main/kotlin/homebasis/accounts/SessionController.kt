@@ -1,7 +1,7 @@
 package homebasis.accounts
 
 import homebasis.database.Database
-import homebasis.http.text
+import homebasis.http.requireText
 import homebasis.http.toJsonObject
 import io.micronaut.http.HttpStatus
 import io.micronaut.http.annotation.Body
@@ -16,39 +16,45 @@ import io.micronaut.scheduling.annotation.ExecuteOn
 @ExecuteOn(TaskExecutors.BLOCKING)
 class SessionController(
     private val database: Database,
-    private val passwordChecks: PasswordChecks,
-    private val requests: ProofRequests,
-    private val proofs: MailProofs,
+    private val authenticator: PasswordAuthenticator,
+    private val verificationSender: VerificationSender,
+    private val verifications: MailVerifications,
     private val sessions: Sessions,
 ) {
     @Post("/auth/sign-in")
-    @CountsAsAttempt
+    @RateLimitedByClient
     fun signIn(@Body bytes: ByteArray?): Tokens {
         val body = bytes.toJsonObject()
-        val user = passwordChecks.identify(body.email(), body.text("password"))
-        return database.connect { sessions.start(it, user) } ?: throw wrongCredentials()
+        val user = authenticator.authenticateUser(body.requireEmail(), body.requireText("password"))
+        return database.withHandle { sessions.startSession(it, user) } ?: throw WrongCredentialsException()
     }
 
     @Post("/auth/magic-link")
-    @CountsAsAttempt
+    @RateLimitedByClient
     @Status(HttpStatus.ACCEPTED)
-    fun requestMagicLink(@Body bytes: ByteArray?) = requests.forAccount(Purpose.MAGIC_LINK, bytes.toJsonObject().email())
+    fun requestMagicLink(@Body bytes: ByteArray?) =
+        verificationSender.sendToAccount(Purpose.MAGIC_LINK, bytes.toJsonObject().requireEmail())
 
     @Post("/auth/magic-link/confirm")
-    @CountsAsAttempt
+    @RateLimitedByClient
     fun confirmMagicLink(@Body bytes: ByteArray?): Tokens {
-        val proven = proofs.check(Purpose.MAGIC_LINK, bytes.toJsonObject().proof())
-        return database.transaction { sql -> sessions.start(sql, proofs.useUpForAccount(sql, proven)) ?: throw badCode() }
+        val verified = verifications.verifyProof(Purpose.MAGIC_LINK, bytes.toJsonObject().requireProof())
+        return database.inTransaction { handle ->
+            sessions.startSession(handle, verifications.consumeAccountProof(handle, verified))
+                ?: throw InvalidCodeException()
+        }
     }
 
     @Post("/auth/refresh")
-    fun refresh(@Body bytes: ByteArray?): Tokens = sessions.refresh(bytes.toJsonObject().text("refreshToken"))
+    fun refreshSession(@Body bytes: ByteArray?): Tokens =
+        sessions.refreshSession(bytes.toJsonObject().requireText("refreshToken"))
 
     @Post("/auth/sign-out")
     @Status(HttpStatus.NO_CONTENT)
-    fun signOut(@Body bytes: ByteArray?) = sessions.end(bytes.toJsonObject().text("refreshToken"))
+    fun signOut(@Body bytes: ByteArray?) = sessions.endSession(bytes.toJsonObject().requireText("refreshToken"))
 
     @Post("/account/sign-out-others")
     @Status(HttpStatus.NO_CONTENT)
-    fun signOutOthers(@RequestAttribute(CALLER) caller: Caller) = database.connect { sessions.endOthers(it, caller) }
+    fun signOutOthers(@RequestAttribute(CALLER) caller: Caller) =
+        database.withHandle { sessions.endOtherSessions(it, caller) }
 }

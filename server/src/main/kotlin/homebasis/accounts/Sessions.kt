@@ -1,25 +1,28 @@
 package homebasis.accounts
 
 import homebasis.database.Database
-import homebasis.database.finds
-import homebasis.http.Refusal
+import homebasis.database.hasRows
+import homebasis.http.ApiException
 import io.micronaut.http.HttpStatus
 import jakarta.inject.Singleton
 import org.jdbi.v3.core.Handle
 import java.util.UUID
 
-private const val EXPIRED = "refreshed_at < now() - interval '2 years'"
+private const val IS_EXPIRED = "refreshed_at < now() - interval '2 years'"
 
 class Tokens(val userId: UUID, val email: String, val accessToken: String, val refreshToken: String)
 
-fun unauthorized(): Refusal = Refusal(HttpStatus.UNAUTHORIZED, "unauthorized", "Sign in to continue.")
+class UnauthorizedException : ApiException(HttpStatus.UNAUTHORIZED, "unauthorized", "Sign in to continue.")
+
+private class SessionEndedException :
+    ApiException(HttpStatus.UNAUTHORIZED, "session_ended", "You have been signed out. Sign in again.")
 
 @Singleton
 class Sessions(private val database: Database, private val signer: TokenSigner) {
-    /** Null if the account was deleted or its password changed since [user] was read: no sign-in outruns a reset. */
-    fun start(sql: Handle, user: User): Tokens? {
+    /** Returns null if the account was deleted or its password changed after [user] was read. */
+    fun startSession(handle: Handle, user: User): Tokens? {
         val caller = Caller(user.id, UUID.randomUUID())
-        val started = sql.execute(
+        val insertedCount = handle.execute(
             """
             INSERT INTO sessions (id, user_id, generation)
             SELECT ?, id, 0 FROM users WHERE id = ? AND password_hash = ? FOR SHARE
@@ -28,63 +31,63 @@ class Sessions(private val database: Database, private val signer: TokenSigner) 
             user.id,
             user.passwordHash,
         )
-        return if (started == 1) tokens(user, RefreshClaim(caller, 0)) else null
+        return if (insertedCount == 1) issueTokens(user, RefreshClaim(caller, 0)) else null
     }
 
-    fun exists(caller: Caller): Boolean = database.connect {
-        it.finds("SELECT 1 FROM sessions WHERE id = ? AND user_id = ?", caller.sessionId, caller.userId)
+    fun hasSession(caller: Caller): Boolean = database.withHandle {
+        it.hasRows("SELECT 1 FROM sessions WHERE id = ? AND user_id = ?", caller.sessionId, caller.userId)
     }
 
-    fun refresh(refreshToken: String): Tokens = database.connect { sql ->
-        val claim = signer.readRefreshToken(refreshToken) ?: throw sessionEnded()
-        val user = sql.findUser(claim.caller.userId) ?: throw accountGone(sql, claim.caller.userId)
-        // The current token moves the session on by one. The previous token asks for the generation it already has.
-        val next = claim.copy(generation = claim.generation + 1)
-        val rotated = sql.execute(
-            "UPDATE sessions SET generation = ?, refreshed_at = now() WHERE id = ? AND generation <= ? AND NOT $EXPIRED",
-            next.generation,
+    fun refreshSession(refreshToken: String): Tokens = database.withHandle { handle ->
+        val claim = signer.verifyRefreshToken(refreshToken) ?: throw SessionEndedException()
+        val user = handle.findUser(claim.caller.userId) ?: throw createMissingUserException(handle, claim.caller.userId)
+        // The current token increments the generation. The previous token sets the generation that is already stored.
+        val nextClaim = claim.copy(generation = claim.generation + 1)
+        val updatedCount = handle.execute(
+            """
+            UPDATE sessions SET generation = ?, refreshed_at = now()
+            WHERE id = ? AND generation <= ? AND NOT $IS_EXPIRED
+            """,
+            nextClaim.generation,
             claim.caller.sessionId,
-            next.generation,
+            nextClaim.generation,
         )
-        if (rotated == 0) {
-            end(sql, claim.caller)
-            throw sessionEnded()
+        if (updatedCount == 0) {
+            endSession(handle, claim.caller)
+            throw SessionEndedException()
         }
-        tokens(user, next)
+        issueTokens(user, nextClaim)
     }
 
-    fun end(refreshToken: String) {
-        val claim = signer.readRefreshToken(refreshToken) ?: return
-        database.connect { end(it, claim.caller) }
+    fun endSession(refreshToken: String) {
+        val claim = signer.verifyRefreshToken(refreshToken) ?: return
+        database.withHandle { endSession(it, claim.caller) }
     }
 
-    fun endAll(sql: Handle, userId: UUID) {
-        sql.execute("DELETE FROM sessions WHERE user_id = ?", userId)
+    fun endAllSessions(handle: Handle, userId: UUID) {
+        handle.execute("DELETE FROM sessions WHERE user_id = ?", userId)
     }
 
-    fun endOthers(sql: Handle, caller: Caller) {
-        sql.execute("DELETE FROM sessions WHERE user_id = ? AND id <> ?", caller.userId, caller.sessionId)
+    fun endOtherSessions(handle: Handle, caller: Caller) {
+        handle.execute("DELETE FROM sessions WHERE user_id = ? AND id <> ?", caller.userId, caller.sessionId)
     }
 
     fun removeExpired() {
-        database.connect { it.execute("DELETE FROM sessions WHERE $EXPIRED") }
+        database.withHandle { it.execute("DELETE FROM sessions WHERE $IS_EXPIRED") }
     }
 
-    private fun end(sql: Handle, caller: Caller) {
-        sql.execute("DELETE FROM sessions WHERE id = ?", caller.sessionId)
+    private fun endSession(handle: Handle, caller: Caller) {
+        handle.execute("DELETE FROM sessions WHERE id = ?", caller.sessionId)
     }
 
-    private fun tokens(user: User, claim: RefreshClaim): Tokens =
-        Tokens(user.id, user.email, signer.accessToken(claim.caller), signer.refreshToken(claim))
+    private fun issueTokens(user: User, claim: RefreshClaim): Tokens =
+        Tokens(user.id, user.email, signer.signAccessToken(claim.caller), signer.signRefreshToken(claim))
 
-    private fun sessionEnded(): Refusal =
-        Refusal(HttpStatus.UNAUTHORIZED, "session_ended", "You have been signed out. Sign in again.")
-
-    /** A device wipes its copy on `account_deleted` only. An unknown user may mean a restored backup. */
-    private fun accountGone(sql: Handle, userId: UUID): Refusal =
-        if (sql.finds("SELECT 1 FROM deleted_accounts WHERE user_id = ?", userId)) {
-            Refusal(HttpStatus.UNAUTHORIZED, "account_deleted", "This account has been deleted.")
+    /** A device deletes its data only on `account_deleted`. `unknown_user` can result from a restored backup. */
+    private fun createMissingUserException(handle: Handle, userId: UUID): ApiException =
+        if (handle.hasRows("SELECT 1 FROM deleted_accounts WHERE user_id = ?", userId)) {
+            ApiException(HttpStatus.UNAUTHORIZED, "account_deleted", "This account has been deleted.")
         } else {
-            Refusal(HttpStatus.UNAUTHORIZED, "unknown_user", "The server does not know this account.")
+            ApiException(HttpStatus.UNAUTHORIZED, "unknown_user", "The server does not know this account.")
         }
 }

@@ -1,7 +1,7 @@
 package homebasis.accounts
 
 import homebasis.database.Database
-import homebasis.http.text
+import homebasis.http.requireText
 import homebasis.http.toJsonObject
 import io.micronaut.http.HttpStatus
 import io.micronaut.http.annotation.Body
@@ -12,37 +12,41 @@ import io.micronaut.scheduling.TaskExecutors
 import io.micronaut.scheduling.annotation.ExecuteOn
 
 @Controller("/auth/sign-up")
-@CountsAsAttempt
+@RateLimitedByClient
 @ExecuteOn(TaskExecutors.BLOCKING)
 class SignUpController(
     private val database: Database,
-    private val passwords: Passwords,
-    private val requests: ProofRequests,
-    private val proofs: MailProofs,
+    private val passwordHasher: PasswordHasher,
+    private val verificationSender: VerificationSender,
+    private val verifications: MailVerifications,
     private val sessions: Sessions,
 ) {
     @Post
     @Status(HttpStatus.ACCEPTED)
-    fun request(@Body bytes: ByteArray?) {
+    fun requestSignUp(@Body bytes: ByteArray?) {
         val body = bytes.toJsonObject()
-        requests.forFreeAddress(Attempt(Purpose.SIGN_UP, body.email(), null, passwords.hash(body.newPassword())))
+        val email = body.requireEmail()
+        val passwordHash = passwordHasher.hashPassword(body.requireNewPassword())
+        verificationSender.sendToNewAddress(VerificationRequest(Purpose.SIGN_UP, email, passwordHash = passwordHash))
     }
 
     /**
-     * The account gets the password that is typed here, so a stranger's attempt gains nothing even if its mail is the one
-     * answered. It must be the password of one of the attempts, which catches a slip of the finger.
+     * The account gets the password in this request, so a stranger's sign-up request cannot set it even if that mail's
+     * code is used. It must match one of the sign-up requests, which catches typing errors.
      */
     @Post("/confirm")
-    fun confirm(@Body bytes: ByteArray?): Tokens {
+    fun confirmSignUp(@Body bytes: ByteArray?): Tokens {
         val body = bytes.toJsonObject()
-        val password = body.text("password")
-        val proven = proofs.check(Purpose.SIGN_UP, body.proof())
-        val email = proven.attempt.email
-        val candidates = setOfNotNull(proven.attempt.passwordHash) + proofs.signUpPasswordHashes(email)
-        val passwordHash = candidates.find { passwords.matches(password, it) } ?: throw wrongPassword("password")
-        return database.transaction { sql ->
-            proofs.useUp(sql, proven)
-            sql.createUser(email, passwordHash)?.let { sessions.start(sql, it) } ?: throw badCode()
+        val password = body.requireText("password")
+        val verified = verifications.verifyProof(Purpose.SIGN_UP, body.requireProof())
+        val email = verified.request.email
+        val candidates = setOfNotNull(verified.request.passwordHash) + verifications.findSignUpPasswordHashes(email)
+        val passwordHash =
+            candidates.find { passwordHasher.verifyPassword(password, it) } ?: throw WrongPasswordException("password")
+        return database.inTransaction { handle ->
+            verifications.consumeProof(handle, verified)
+            handle.createUser(email, passwordHash)?.let { sessions.startSession(handle, it) }
+                ?: throw InvalidCodeException()
         }
     }
 }

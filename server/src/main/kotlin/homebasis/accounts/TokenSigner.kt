@@ -9,47 +9,47 @@ import java.time.Duration
 import java.time.Instant
 import java.util.UUID
 
-private val ACCESS_TOKEN_LIFE = Duration.ofMinutes(15)
+private val ACCESS_TOKEN_LIFETIME = Duration.ofMinutes(15)
 
-/** Who is asking, as a verified access token says. */
+/** The subject and session of a verified access token. */
 data class Caller(val userId: UUID, val sessionId: UUID)
 
 data class RefreshClaim(val caller: Caller, val generation: Long)
 
 /**
- * A refresh token is signed, not stored. So the server can give the current one again after a lost reply, and can tell
- * whose it was after the account is gone.
+ * Refresh tokens are signed, not stored. The server can therefore reissue the current one after a lost response, and
+ * identify its user after the account is deleted.
  */
 @Singleton
-class TokenSigner(settings: Settings, private val hashes: KeyedHashes) {
+class TokenSigner(settings: Settings, private val hasher: KeyedHasher) {
     private val algorithm = Algorithm.HMAC256(settings.secret)
 
-    // A token is good at once on a second server whose clock is a little behind.
+    // `iat` is ignored to tolerate clock skew between servers.
     private val verifier = JWT.require(algorithm).withClaimPresence("exp").ignoreIssuedAt().build()
 
-    fun accessToken(caller: Caller): String {
+    fun signAccessToken(caller: Caller): String {
         val now = Instant.now()
         return JWT.create()
             .withSubject("${caller.userId}")
             .withClaim("sid", "${caller.sessionId}")
             .withIssuedAt(now)
-            .withExpiresAt(now + ACCESS_TOKEN_LIFE)
+            .withExpiresAt(now + ACCESS_TOKEN_LIFETIME)
             .sign(algorithm)
     }
 
-    fun readAccessToken(token: String): Caller? = runCatching {
+    fun verifyAccessToken(token: String): Caller? = runCatching {
         verifier.verify(token).run { Caller(UUID.fromString(subject), UUID.fromString(getClaim("sid").asString())) }
     }.getOrNull()
 
-    fun refreshToken(claim: RefreshClaim): String =
-        signed("${claim.caller.userId}.${claim.caller.sessionId}.${claim.generation}")
+    fun signRefreshToken(claim: RefreshClaim): String =
+        appendSignature("${claim.caller.userId}.${claim.caller.sessionId}.${claim.generation}")
 
-    fun readRefreshToken(token: String): RefreshClaim? {
+    fun verifyRefreshToken(token: String): RefreshClaim? {
         val claim = token.substringBeforeLast('.')
-        if (!MessageDigest.isEqual(signed(claim).toByteArray(), token.toByteArray())) return null
+        if (!MessageDigest.isEqual(appendSignature(claim).toByteArray(), token.toByteArray())) return null
         val (userId, sessionId, generation) = claim.split('.')
         return RefreshClaim(Caller(UUID.fromString(userId), UUID.fromString(sessionId)), generation.toLong())
     }
 
-    private fun signed(claim: String): String = "$claim.${hashes.of("refresh", claim)}"
+    private fun appendSignature(claim: String): String = "$claim.${hasher.hashText("refresh", claim)}"
 }

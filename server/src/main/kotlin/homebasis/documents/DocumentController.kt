@@ -2,14 +2,15 @@ package homebasis.documents
 
 import homebasis.accounts.CALLER
 import homebasis.accounts.Caller
-import homebasis.accounts.writeAccount
+import homebasis.accounts.withAccountLock
 import homebasis.database.Database
 import homebasis.files.FileKey
 import homebasis.files.FileRemovals
 import homebasis.files.FileStore
-import homebasis.files.IncomingFile
-import homebasis.http.Refusal
-import homebasis.http.pathId
+import homebasis.files.TemporaryFile
+import homebasis.http.ApiException
+import homebasis.http.StorageFullException
+import homebasis.http.parsePathId
 import homebasis.records.MissingFiles
 import homebasis.records.PropertyKey
 import homebasis.records.RowKey
@@ -17,7 +18,7 @@ import homebasis.records.RowWriter
 import homebasis.records.StoredRow
 import homebasis.records.Table
 import homebasis.records.Usage
-import homebasis.records.nextRevision
+import homebasis.records.createRevision
 import homebasis.records.readRows
 import io.micronaut.http.HttpHeaders
 import io.micronaut.http.HttpResponse
@@ -43,40 +44,27 @@ import java.io.InputStream
 @ExecuteOn(TaskExecutors.BLOCKING)
 class DocumentController(
     private val database: Database,
-    private val files: FileStore,
+    private val fileStore: FileStore,
     private val fileRemovals: FileRemovals,
     private val missingFiles: MissingFiles,
 ) {
     private val log = LoggerFactory.getLogger(javaClass)
 
-    /** No connection or lock is held while the bytes arrive. */
     @Put(consumes = [MediaType.ALL])
     @Status(HttpStatus.NO_CONTENT)
-    fun upload(@RequestAttribute(CALLER) caller: Caller, @PathVariable id: String, @Body body: InputStream) = body.use {
-        val key = FileKey(caller.userId, pathId(id))
-        val document = database.connect { findLive(it, key) }
-        try {
-            files.receive().use { incoming ->
-                copyChecked(body, document.row, incoming)
-                incoming.sync()
-                keep(incoming, key)
-            }
-        } catch (failure: IOException) {
-            log.error("The file store did not take a file: {}", failure.toString())
-            val message = "The server has no room for this file right now. Try again later."
-            throw Refusal(HttpStatus.INSUFFICIENT_STORAGE, "storage_full", message)
-        }
+    fun uploadFile(@RequestAttribute(CALLER) caller: Caller, @PathVariable id: String, @Body body: InputStream?) {
+        (body ?: InputStream.nullInputStream()).use { storeUpload(it, FileKey(caller.userId, parsePathId(id))) }
     }
 
-    @Get(produces = [MediaType.ALL])
-    fun download(@RequestAttribute(CALLER) caller: Caller, @PathVariable id: String): HttpResponse<StreamedFile> {
-        val key = FileKey(caller.userId, pathId(id))
-        val document = database.connect { findLive(it, key) }
+    @Get(produces = [MediaType.ALL], headRoute = false)
+    fun downloadFile(@RequestAttribute(CALLER) caller: Caller, @PathVariable id: String): HttpResponse<StreamedFile> {
+        val key = FileKey(caller.userId, parsePathId(id))
+        val document = database.withHandle { requireLiveDocument(it, key) }
         val sizeBytes = document.row.documentBytes
-        val bytes = if (files.holds(key, sizeBytes)) files.open(key) else null
+        val bytes = if (fileStore.hasFile(key, sizeBytes)) fileStore.openFile(key) else null
         if (bytes == null) {
-            missingFiles.reportLost(PropertyKey(key.userId, document.propertyId))
-            throw Refusal(HttpStatus.NOT_FOUND, "file_missing", "This file has not reached the server yet.")
+            missingFiles.recordLostFiles(PropertyKey(key.userId, document.propertyId))
+            throw ApiException(HttpStatus.NOT_FOUND, "file_missing", "This file has not reached the server yet.")
         }
         val type = MediaType.of(document.row.fields["mime"].textValue())
         return HttpResponse.ok(StreamedFile(bytes, type, System.currentTimeMillis(), sizeBytes))
@@ -86,38 +74,55 @@ class DocumentController(
 
     @Delete
     @Status(HttpStatus.NO_CONTENT)
-    fun delete(@RequestAttribute(CALLER) caller: Caller, @PathVariable id: String) {
-        val key = FileKey(caller.userId, pathId(id))
-        database.writeAccount(key.userId) { sql ->
-            val document = find(sql, key)
-            if (document.row.deleted) return@writeAccount
+    fun deleteDocument(@RequestAttribute(CALLER) caller: Caller, @PathVariable id: String) {
+        val key = FileKey(caller.userId, parsePathId(id))
+        database.withAccountLock(key.userId) { handle ->
+            val document = requireDocument(handle, key)
+            if (document.row.deleted) return@withAccountLock
             val property = PropertyKey(key.userId, document.propertyId)
-            val revision = sql.nextRevision(property, Usage(documentBytes = -document.row.documentBytes))
-            RowWriter(sql, property, revision).write(listOf(document.row.tombstone()))
-            fileRemovals.plan(sql, key.userId, listOf(key.documentId))
+            val revision = handle.createRevision(property, Usage(documentBytes = -document.row.documentBytes))
+            RowWriter(handle, property, revision).writeRows(listOf(document.row.toTombstone()))
+            fileRemovals.enqueueRemovals(handle, key.userId, listOf(key.documentId))
         }
-        fileRemovals.finish(key.userId)
+        fileRemovals.processRemovals(key.userId)
     }
 
-    /** Looks again under the lock: the document or the whole account may have been deleted during the upload. */
-    private fun keep(incoming: IncomingFile, key: FileKey) = database.writeAccount(key.userId) { sql ->
-        val document = findLive(sql, key)
-        sql.execute(
-            "UPDATE documents SET storage_path = ? WHERE id = ? AND user_id = ?",
-            key.storagePath,
-            key.documentId,
-            key.userId,
-        )
-        sql.nextRevision(PropertyKey(key.userId, document.propertyId))
-        incoming.keepAs(key)
+    /** Holds no database connection or lock while [upload] is read. */
+    private fun storeUpload(upload: InputStream, key: FileKey) {
+        val document = database.withHandle { requireLiveDocument(it, key) }
+        try {
+            fileStore.createTemporaryFile().use { temporaryFile ->
+                copyAndVerify(upload, document.row, temporaryFile)
+                temporaryFile.sync()
+                commitUpload(temporaryFile, key)
+            }
+        } catch (exception: IOException) {
+            log.error("Writing to FILES_DIR failed: {}", exception.toString())
+            throw StorageFullException()
+        }
     }
 
-    private fun find(sql: Handle, key: FileKey): StoredRow {
+    /** Rechecks the document under the lock, because it or the account may have been deleted during the upload. */
+    private fun commitUpload(temporaryFile: TemporaryFile, key: FileKey) =
+        database.withAccountLock(key.userId) { handle ->
+            val document = requireLiveDocument(handle, key)
+            handle.execute(
+                "UPDATE documents SET storage_path = ? WHERE id = ? AND user_id = ?",
+                key.storagePath,
+                key.documentId,
+                key.userId,
+            )
+            handle.createRevision(PropertyKey(key.userId, document.propertyId))
+            temporaryFile.moveTo(key)
+        }
+
+    private fun requireDocument(handle: Handle, key: FileKey): StoredRow {
         val rowKey = RowKey(Table.DOCUMENTS, key.documentId)
-        return sql.readRows(key.userId, setOf(rowKey)).find { it.row.key == rowKey }
-            ?: throw Refusal(HttpStatus.NOT_FOUND, "unknown_document", "The server has no such document.")
+        return handle.readRows(key.userId, setOf(rowKey)).find { it.row.key == rowKey }
+            ?: throw ApiException(HttpStatus.NOT_FOUND, "unknown_document", "The server has no such document.")
     }
 
-    private fun findLive(sql: Handle, key: FileKey): StoredRow = find(sql, key).takeUnless { it.row.deleted }
-        ?: throw Refusal(HttpStatus.GONE, "document_deleted", "This document has been deleted.")
+    private fun requireLiveDocument(handle: Handle, key: FileKey): StoredRow =
+        requireDocument(handle, key).takeUnless { it.row.deleted }
+            ?: throw ApiException(HttpStatus.GONE, "document_deleted", "This document has been deleted.")
 }

@@ -1,9 +1,9 @@
 package homebasis.documents
 
-import homebasis.http.Refusal
-import homebasis.http.tooLarge
+import homebasis.files.TemporaryFile
+import homebasis.http.ApiException
+import homebasis.http.RequestTooLargeException
 import homebasis.records.Row
-import homebasis.files.IncomingFile
 import io.micronaut.http.HttpStatus
 import io.micronaut.http.exceptions.ContentLengthExceededException
 import java.io.IOException
@@ -13,41 +13,42 @@ import java.util.HexFormat
 
 private const val CHUNK_BYTES = 64 * 1024
 
-/** PDF readers take a file whose header comes after a little noise, and some scanners write them so. */
+/** PDF readers accept a header anywhere in the first 1,024 bytes, and some scanners write leading bytes. */
 private const val HEADER_BYTES = 1024
 
-/** Copies an upload a chunk at a time, and refuses it unless it is the very file that [document] describes. */
-fun copyChecked(upload: InputStream, document: Row, target: IncomingFile) {
+/** Streams [upload] to [target]. Throws unless its size, type and SHA-256 match [document]. */
+fun copyAndVerify(upload: InputStream, document: Row, target: TemporaryFile) {
     val digest = MessageDigest.getInstance("SHA-256")
     val chunk = ByteArray(CHUNK_BYTES)
     var length = upload.readChunk(chunk)
-    val mime = mimeOf(String(chunk, 0, minOf(length, HEADER_BYTES), Charsets.ISO_8859_1))
-    var received = 0L
-    while (length > 0 && received <= document.documentBytes) {
-        received += length
+    val mime = detectMimeType(String(chunk, 0, minOf(length, HEADER_BYTES), Charsets.ISO_8859_1))
+    var receivedBytes = 0L
+    while (length > 0 && receivedBytes <= document.documentBytes) {
+        receivedBytes += length
         digest.update(chunk, 0, length)
         target.append(chunk, length)
         length = upload.readChunk(chunk)
     }
-    if (received != document.documentBytes) throw mismatch("sizeBytes", "size")
-    if (mime != document.fields["mime"].textValue()) throw mismatch("mime", "type")
+    if (receivedBytes != document.documentBytes) throw FileMismatchException("sizeBytes", "size")
+    if (mime != document.fields["mime"].textValue()) throw FileMismatchException("mime", "type")
     val sha256 = HexFormat.of().formatHex(digest.digest())
-    if (sha256 != document.fields["sha256"].textValue()) throw mismatch("sha256", "content")
+    if (sha256 != document.fields["sha256"].textValue()) throw FileMismatchException("sha256", "content")
 }
 
-private fun mimeOf(header: String): String? = when {
+private fun detectMimeType(header: String): String? = when {
     header.startsWith("\u00ff\u00d8\u00ff") -> "image/jpeg"
     header.startsWith("\u0089PNG\r\n\u001a\n") -> "image/png"
     "%PDF-" in header -> "application/pdf"
     else -> null
 }
 
-/** A failure to read is the sender's, and must not pass for a failure of the file store. */
+/** A read error is a client error. It must not be reported as an IOException of the file store. */
 private fun InputStream.readChunk(chunk: ByteArray): Int = try {
     readNBytes(chunk, 0, chunk.size)
-} catch (cutShort: IOException) {
-    throw if (cutShort.cause is ContentLengthExceededException) tooLarge() else mismatch("sizeBytes", "size")
+} catch (exception: IOException) {
+    if (exception.cause is ContentLengthExceededException) throw RequestTooLargeException()
+    throw FileMismatchException("sizeBytes", "size")
 }
 
-private fun mismatch(field: String, what: String): Refusal =
-    Refusal(HttpStatus.BAD_REQUEST, "file_mismatch", "The file's $what is not what its record says.", field)
+private class FileMismatchException(field: String, attribute: String) :
+    ApiException(HttpStatus.BAD_REQUEST, "file_mismatch", "The file's $attribute is not what its record says.", field)

@@ -5,12 +5,16 @@ import java.io.IOException
 import java.io.InputStream
 import java.nio.channels.Channels
 import java.nio.channels.FileChannel
+import java.nio.file.FileSystems
 import java.nio.file.Files
 import java.nio.file.NoSuchFileException
 import java.nio.file.Path
 import java.nio.file.StandardCopyOption.ATOMIC_MOVE
 import java.nio.file.StandardOpenOption.CREATE_NEW
 import java.nio.file.StandardOpenOption.WRITE
+import java.nio.file.attribute.PosixFilePermission.OWNER_READ
+import java.nio.file.attribute.PosixFilePermission.OWNER_WRITE
+import java.nio.file.attribute.PosixFilePermissions
 import java.util.UUID
 import java.util.concurrent.ConcurrentHashMap
 import kotlin.io.path.createParentDirectories
@@ -20,81 +24,85 @@ import kotlin.io.path.isDirectory
 import kotlin.io.path.listDirectoryEntries
 import kotlin.io.path.name
 
-/** Several servers may share the folder. Each holds a lock on the files it is receiving, which dies with it. */
+private val IS_POSIX = "posix" in FileSystems.getDefault().supportedFileAttributeViews()
+private val OWNER_ONLY_ATTRIBUTES =
+    if (IS_POSIX) arrayOf(PosixFilePermissions.asFileAttribute(setOf(OWNER_READ, OWNER_WRITE))) else emptyArray()
+
+/** Servers may share [root]. Each holds an OS lock on its open temporary files, released when its process exits. */
 class DiskFileStore(private val root: Path) : FileStore {
-    private val incomingFolder = root.resolve("incoming")
+    private val temporaryDirectory = root.resolve("incoming")
 
-    // A process loses its lock by opening and closing the file a second time, so the sweep must know ours by name.
-    private val receiving = ConcurrentHashMap.newKeySet<Path>()
+    // Closing any descriptor of a file releases the process's POSIX lock on it, so cleanup must not open these.
+    private val openTemporaryPaths = ConcurrentHashMap.newKeySet<Path>()
 
-    override fun receive(): IncomingFile {
-        val path = incomingFolder.resolve("${UUID.randomUUID()}").createParentDirectories()
-        receiving.add(path)
-        return runCatching { Incoming(path) }.onFailure { receiving.remove(path) }.getOrThrow()
+    override fun createTemporaryFile(): TemporaryFile {
+        val path = temporaryDirectory.resolve("${UUID.randomUUID()}").createParentDirectories()
+        openTemporaryPaths.add(path)
+        return runCatching { LockedTemporaryFile(path) }.onFailure { openTemporaryPaths.remove(path) }.getOrThrow()
     }
 
-    override fun open(key: FileKey): InputStream? = unlessGone { pathOf(key).inputStream() }
+    override fun openFile(key: FileKey): InputStream? = ignoreMissingFile { resolvePath(key).inputStream() }
 
-    override fun holds(key: FileKey, sizeBytes: Long): Boolean = pathOf(key).toFile().length() == sizeBytes
+    override fun hasFile(key: FileKey, sizeBytes: Long): Boolean = resolvePath(key).toFile().length() == sizeBytes
 
-    override fun remove(key: FileKey) {
-        pathOf(key).deleteIfExists()
+    override fun removeFile(key: FileKey) {
+        resolvePath(key).deleteIfExists()
     }
 
-    override fun owners(): List<UUID> = entriesOf(root.resolve("users")).mapNotNull { it.name.toUuidOrNull() }
+    override fun listUserIds(): List<UUID> = listEntries(root.resolve("users")).mapNotNull { it.name.toUuidOrNull() }
 
-    override fun removeAllOf(userId: UUID) {
-        val folder = root.resolve("users/$userId")
-        if (!folder.toFile().deleteRecursively()) throw IOException("Could not remove $folder")
+    override fun removeUserFiles(userId: UUID) {
+        val directory = root.resolve("users/$userId")
+        if (!directory.toFile().deleteRecursively()) throw IOException("Could not remove $directory")
     }
 
-    override fun removeAbandonedUploads() {
-        for (path in entriesOf(incomingFolder).filterNot(receiving::contains)) {
-            unlessGone { FileChannel.open(path, WRITE).use { if (it.tryLock() != null) path.deleteIfExists() } }
+    override fun removeOrphanedTemporaryFiles() {
+        for (path in listEntries(temporaryDirectory).filterNot(openTemporaryPaths::contains)) {
+            ignoreMissingFile { FileChannel.open(path, WRITE).use { if (it.tryLock() != null) path.deleteIfExists() } }
         }
     }
 
-    private fun pathOf(key: FileKey): Path = root.resolve(key.storagePath)
+    private fun resolvePath(key: FileKey): Path = root.resolve(key.storagePath)
 
-    private inner class Incoming(private val path: Path) : IncomingFile {
-        private val channel = FileChannel.open(path, CREATE_NEW, WRITE).apply { lock() }
+    private inner class LockedTemporaryFile(private val path: Path) : TemporaryFile {
+        private val channel = FileChannel.open(path, setOf(CREATE_NEW, WRITE), *OWNER_ONLY_ATTRIBUTES).apply { lock() }
         private val output = Channels.newOutputStream(channel)
 
         override fun append(bytes: ByteArray, length: Int) = output.write(bytes, 0, length)
 
         override fun sync() = channel.force(true)
 
-        override fun keepAs(key: FileKey) {
-            val target = pathOf(key)
-            createFolder(target.parent)
+        override fun moveTo(key: FileKey) {
+            val target = resolvePath(key)
+            createDirectory(target.parent)
             Files.move(path, target, ATOMIC_MOVE)
-            syncFolder(target.parent)
+            syncDirectory(target.parent)
         }
 
         override fun close() {
             channel.close()
-            receiving.remove(path)
+            openTemporaryPaths.remove(path)
             path.deleteIfExists()
         }
     }
 }
 
-private fun createFolder(folder: Path) {
-    if (folder.isDirectory()) return
-    createFolder(folder.parent)
-    Files.createDirectories(folder)
-    syncFolder(folder.parent)
+private fun createDirectory(directory: Path) {
+    if (directory.isDirectory()) return
+    createDirectory(directory.parent)
+    Files.createDirectories(directory)
+    syncDirectory(directory.parent)
 }
 
-/** A new name is durable only once its folder is synced. Windows has no such call. */
-private fun syncFolder(folder: Path) {
-    if ("posix" in folder.fileSystem.supportedFileAttributeViews()) FileChannel.open(folder).use { it.force(true) }
+/** A new entry is durable only after its directory is synced. Windows cannot sync a directory. */
+private fun syncDirectory(directory: Path) {
+    if (IS_POSIX) FileChannel.open(directory).use { it.force(true) }
 }
 
-private fun entriesOf(folder: Path): List<Path> = unlessGone { folder.listDirectoryEntries() }.orEmpty()
+private fun listEntries(directory: Path): List<Path> = ignoreMissingFile { directory.listDirectoryEntries() }.orEmpty()
 
-private fun <T> unlessGone(read: () -> T): T? = try {
-    read()
-} catch (gone: NoSuchFileException) {
+private fun <T> ignoreMissingFile(block: () -> T): T? = try {
+    block()
+} catch (exception: NoSuchFileException) {
     null
 }

@@ -2,30 +2,31 @@ package homebasis.files
 
 import homebasis.database.Database
 import homebasis.database.getUuid
-import homebasis.database.rows
+import homebasis.database.selectList
 import jakarta.inject.Singleton
 import org.jdbi.v3.core.Handle
 import java.util.UUID
 
-/** A file goes only after its row's deletion has committed, and then it goes even if the server crashes. */
+/** A durable queue: a file is removed after its row's deletion commits, even if the server crashes in between. */
 @Singleton
-class FileRemovals(private val database: Database, private val files: FileStore) {
-    fun plan(sql: Handle, userId: UUID, documentIds: List<UUID>) {
+class FileRemovals(private val database: Database, private val fileStore: FileStore) {
+    fun enqueueRemovals(handle: Handle, userId: UUID, documentIds: List<UUID>) {
         if (documentIds.isEmpty()) return
-        sql.execute(
+        handle.execute(
             "INSERT INTO file_removals SELECT ?, unnest(?::uuid[]) ON CONFLICT DO NOTHING",
             userId,
             documentIds.toTypedArray(),
         )
     }
 
-    fun finish(userId: UUID) = database.transaction { sql ->
-        sql.rows("DELETE FROM file_removals WHERE user_id = ? RETURNING document_id", userId) { getUuid("document_id") }
-            .forEach { files.remove(FileKey(userId, it)) }
+    fun processRemovals(userId: UUID) = database.inTransaction { handle ->
+        val sql = "DELETE FROM file_removals WHERE user_id = ? RETURNING document_id"
+        val documentIds = handle.selectList(sql, userId) { getUuid("document_id") }
+        for (documentId in documentIds) fileStore.removeFile(FileKey(userId, documentId))
     }
 
-    fun finishAll() {
-        database.connect { it.rows("SELECT DISTINCT user_id FROM file_removals") { getUuid("user_id") } }
-            .forEach(::finish)
+    fun processAllRemovals() {
+        database.withHandle { it.selectList("SELECT DISTINCT user_id FROM file_removals") { getUuid("user_id") } }
+            .forEach(::processRemovals)
     }
 }

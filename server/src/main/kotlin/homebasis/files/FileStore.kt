@@ -7,33 +7,33 @@ data class FileKey(val userId: UUID, val documentId: UUID) {
     val storagePath: String get() = "users/$userId/docs/$documentId"
 }
 
-/** A file on its way in, which nobody can read yet. Closing it before [keepAs] leaves nothing behind. */
-interface IncomingFile : AutoCloseable {
+/** An upload in progress, not yet readable. Closing it before [moveTo] deletes it. */
+interface TemporaryFile : AutoCloseable {
     fun append(bytes: ByteArray, length: Int)
 
-    /** Returns once the bytes would survive a power cut. */
+    /** Flushes the content to durable storage. */
     fun sync()
 
-    /** Gives the file its name in one step, in place of any other. */
-    fun keepAs(key: FileKey)
+    /** Renames the file atomically, replacing any file stored under [key]. */
+    fun moveTo(key: FileKey)
 }
 
-/** Documents' bytes. A store that is full or broken throws an IOException. */
+/** Stores the content of documents. Methods throw IOException when the store is full or unavailable. */
 interface FileStore {
-    fun receive(): IncomingFile
+    fun createTemporaryFile(): TemporaryFile
 
     /** Null when there is no such file. */
-    fun open(key: FileKey): InputStream?
+    fun openFile(key: FileKey): InputStream?
 
-    fun holds(key: FileKey, sizeBytes: Long): Boolean
+    fun hasFile(key: FileKey, sizeBytes: Long): Boolean
 
-    fun remove(key: FileKey)
+    fun removeFile(key: FileKey)
 
-    /** The users who have a folder. */
-    fun owners(): List<UUID>
+    /** The ids of the users who have a directory in the store. */
+    fun listUserIds(): List<UUID>
 
-    fun removeAllOf(userId: UUID)
+    fun removeUserFiles(userId: UUID)
 
-    /** Removes the incoming files of servers that died while receiving them. */
-    fun removeAbandonedUploads()
+    /** Removes the temporary files of servers that exited during an upload. */
+    fun removeOrphanedTemporaryFiles()
 }

@@ -1,7 +1,7 @@
 package homebasis.http
 
 import homebasis.database.Database
-import homebasis.database.finds
+import homebasis.database.hasRows
 import io.micronaut.http.annotation.Controller
 import io.micronaut.http.annotation.Get
 import io.micronaut.scheduling.TaskExecutors
@@ -11,8 +11,8 @@ import io.micronaut.scheduling.annotation.ExecuteOn
 @ExecuteOn(TaskExecutors.BLOCKING)
 class HealthController(private val database: Database) {
     @Get
-    fun check(): Map<String, String> {
-        database.connect { it.finds("SELECT 1") }
+    fun checkHealth(): Map<String, String> {
+        database.withHandle { it.hasRows("SELECT 1") }
         return mapOf("status" to "ok")
     }
 }

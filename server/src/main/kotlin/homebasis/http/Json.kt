@@ -6,28 +6,33 @@ import com.fasterxml.jackson.databind.DeserializationFeature
 import com.fasterxml.jackson.databind.ObjectMapper
 import com.fasterxml.jackson.databind.node.ObjectNode
 import java.io.IOException
+import java.io.InputStream
 import java.util.UUID
 
 private val UUID_PATTERN = Regex("[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}")
 
-/** The constraints keep a body's tree in proportion to its bytes. A full batch of real rows is far below both. */
+/** The constraints bound the memory of a parsed body. The app's largest batch is below both. */
 val json: ObjectMapper = ObjectMapper(
     JsonFactory.builder()
-        .streamReadConstraints(StreamReadConstraints.builder().maxNestingDepth(32).maxTokenCount(800_000).build())
+        .streamReadConstraints(StreamReadConstraints.builder().maxNestingDepth(32).maxTokenCount(400_000).build())
         .build(),
 ).enable(DeserializationFeature.FAIL_ON_TRAILING_TOKENS)
 
-fun ByteArray?.toJsonObject(): ObjectNode {
+fun ByteArray?.toJsonObject(): ObjectNode = (this ?: ByteArray(0)).inputStream().readJsonObject()
+
+fun InputStream.readJsonObject(): ObjectNode {
     val tree = try {
-        this?.let(json::readTree)
-    } catch (malformed: IOException) {
+        json.readTree(this)
+    } catch (exception: IOException) {
         null
     }
-    return tree as? ObjectNode ?: throw invalid("body", "The request's body must be a JSON object.")
+    return tree as? ObjectNode ?: throw InvalidFieldException("body", "The request's body must be a JSON object.")
 }
 
-fun ObjectNode.text(field: String): String = path(field).textValue() ?: throw invalid(field, "Send $field as text.")
+fun ObjectNode.requireText(field: String): String =
+    path(field).textValue() ?: throw InvalidFieldException(field, "Send $field as text.")
 
 fun String.toUuidOrNull(): UUID? = takeIf(UUID_PATTERN::matches)?.let(UUID::fromString)
 
-fun pathId(text: String): UUID = text.toUuidOrNull() ?: throw invalid("id", "The id must be a UUID in lower case.")
+fun parsePathId(text: String): UUID =
+    text.toUuidOrNull() ?: throw InvalidFieldException("id", "The id must be a UUID in lower case.")

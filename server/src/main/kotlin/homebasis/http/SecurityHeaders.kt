@@ -40,7 +40,7 @@ class SecurityHeaders(settings: Settings) {
     }
 
     @ResponseFilter
-    fun add(response: MutableHttpResponse<*>) {
+    fun addHeaders(response: MutableHttpResponse<*>) {
         for ((name, value) in defaults) if (!response.headers.contains(name)) response.header(name, value)
     }
 }

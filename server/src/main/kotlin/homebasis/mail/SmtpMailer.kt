@@ -1,7 +1,7 @@
 package homebasis.mail
 
-import homebasis.http.Refusal
-import homebasis.http.kinds
+import homebasis.http.ApiException
+import homebasis.http.describeCauses
 import homebasis.settings.SmtpSettings
 import io.micronaut.http.HttpStatus
 import jakarta.mail.Message
@@ -35,7 +35,7 @@ class SmtpMailer(private val settings: SmtpSettings) : Mailer {
         ).mapValues { it.value.toString() }.toProperties(),
     )
 
-    override fun send(mail: Mail): Boolean {
+    override fun sendMail(mail: Mail): Boolean {
         val message = MimeMessage(session).apply {
             setFrom(settings.from)
             setRecipient(Message.RecipientType.TO, InternetAddress(mail.to))
@@ -46,11 +46,11 @@ class SmtpMailer(private val settings: SmtpSettings) : Mailer {
         try {
             Transport.send(message, server.user, server.password)
             return true
-        } catch (failure: MessagingException) {
-            log.warn("The server at SMTP_URL did not take a mail (TLS required: {}): {}", startTls, failure.kinds())
-            if (failure is SendFailedException && !failure.invalidAddresses.isNullOrEmpty()) return false
-            val advice = "The email could not be sent. Try again in a few minutes."
-            throw Refusal(HttpStatus.SERVICE_UNAVAILABLE, "mail_unavailable", advice)
+        } catch (exception: MessagingException) {
+            log.warn("Delivery to SMTP_URL failed (STARTTLS required: {}): {}", startTls, exception.describeCauses())
+            if (exception is SendFailedException && !exception.invalidAddresses.isNullOrEmpty()) return false
+            val userMessage = "The email could not be sent. Try again in a few minutes."
+            throw ApiException(HttpStatus.SERVICE_UNAVAILABLE, "mail_unavailable", userMessage)
         }
     }
 }

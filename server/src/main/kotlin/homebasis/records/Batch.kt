@@ -2,14 +2,14 @@ package homebasis.records
 
 import com.fasterxml.jackson.databind.JsonNode
 import com.fasterxml.jackson.databind.node.ObjectNode
-import homebasis.http.invalid
-import homebasis.http.text
-import homebasis.http.tooLarge
+import homebasis.http.InvalidFieldException
+import homebasis.http.RequestTooLargeException
+import homebasis.http.requireText
 import java.util.UUID
 
 private const val MAX_CHANGES = 2_000
 
-/** Above the largest real row. A conflict's copy is the one value that its schema leaves unbounded. */
+/** Larger than any valid row. A conflict's `loser` is the only value that the schemas leave unbounded. */
 private const val MAX_LOSER_LENGTH = 128 * 1024
 
 sealed interface Change {
@@ -18,42 +18,47 @@ sealed interface Change {
 
 class ValidChange(override val changeId: String, val row: Row) : Change
 
-class RefusedChange(override val changeId: String, fault: Fault) : Change {
-    val field: String = fault.field
-    val message: String = fault.message
+class RefusedChange(override val changeId: String, error: FieldError) : Change {
+    val field: String = error.field
+    val message: String = error.message
 }
 
-/** The body of a PUT. An invalid row is refused by itself, unless it lacks even a `changeId` to refuse it by. */
+/** The body of a PUT. An invalid row is refused individually. A row without a `changeId` fails the request. */
 class Batch(body: ObjectNode, propertyId: UUID, private val validator: RowValidator) {
-    private val ownerId = "$propertyId"
+    private val expectedPropertyId = "$propertyId"
 
-    val cursor: String? = if (body.hasNonNull("cursor")) body.text("cursor") else null
+    val cursor: String? = if (body.hasNonNull("cursor")) body.requireText("cursor") else null
 
     val changes: List<Change> = body.path("changes").run {
-        if (!isArray) throw invalid("changes", "Send changes as a list.")
-        if (size() > MAX_CHANGES) throw tooLarge("Send at most $MAX_CHANGES changes at once.", "changes")
-        mapIndexed(::read)
+        if (!isArray) throw InvalidFieldException("changes", "Send changes as a list.")
+        if (size() > MAX_CHANGES) {
+            throw RequestTooLargeException("Send at most $MAX_CHANGES changes at once.", "changes")
+        }
+        mapIndexed(::parseChange)
     }
 
-    private fun read(index: Int, change: JsonNode): Change {
+    val hasPropertyChange: Boolean = body["changes"].any { it.path("table").textValue() == Table.PROPERTIES.jsonName }
+
+    private fun parseChange(index: Int, change: JsonNode): Change {
         val fields = change.path("row")
         val changeId = fields.path("changeId").textValue()
-            ?: throw invalid("changes.$index.row.changeId", "Every change needs a row with a changeId.")
-        val table = Table.named(change.path("table").textValue())
-            ?: return RefusedChange(changeId, fieldFault("table", "is not one of a property's tables"))
-        return faultIn(table, fields)?.let { RefusedChange(changeId, it) }
+            ?: throw InvalidFieldException("changes.$index.row.changeId", "Every change needs a row with a changeId.")
+        val table = Table.findByJsonName(change.path("table").textValue())
+            ?: return RefusedChange(changeId, createFieldError("table", "is not one of a property's tables"))
+        return validateChange(table, fields)?.let { RefusedChange(changeId, it) }
             ?: ValidChange(changeId, Row(table, fields as ObjectNode))
     }
 
-    private fun faultIn(table: Table, fields: JsonNode): Fault? {
-        val erased = fields.has("erased") && table != Table.CONFLICTS
-        val ownerField = if (table == Table.PROPERTIES) "id" else "propertyId"
-        return validator.faultIn(if (erased) "erased" else table.jsonName, fields) ?: when {
-            fields.path(ownerField).asText(ownerId) != ownerId -> fieldFault(ownerField, "names another property")
-            table == Table.CONFLICTS && "${fields["loser"]}".length > MAX_LOSER_LENGTH -> fieldFault("loser", "is too long")
-            else -> null
-        }
-    }
+    private fun validateChange(table: Table, fields: JsonNode): FieldError? {
+        val schemaName = if (fields.has("erased") && table != Table.CONFLICTS) "erased" else table.jsonName
+        validator.validateRow(schemaName, fields)?.let { return it }
 
-    val namesProperty: Boolean = body["changes"].any { it.path("table").textValue() == Table.PROPERTIES.jsonName }
+        // An erased child row has no `propertyId`.
+        val propertyIdField = if (table == Table.PROPERTIES) "id" else "propertyId"
+        if (fields.has(propertyIdField) && fields[propertyIdField].textValue() != expectedPropertyId) {
+            return createFieldError(propertyIdField, "names another property")
+        }
+        val isLoserTooLong = table == Table.CONFLICTS && "${fields["loser"]}".length > MAX_LOSER_LENGTH
+        return if (isLoserTooLong) createFieldError("loser", "is too long") else null
+    }
 }

@@ -1,47 +1,47 @@
 package homebasis.records
 
 import homebasis.database.getUuid
-import homebasis.database.rows
+import homebasis.database.selectList
 import org.jdbi.v3.core.Handle
 import java.util.UUID
 
-/** What the server remembers about some versions: which it has taken before, and which a later change replaced. */
-class ChangeHistory(private val sql: Handle, private val userId: UUID, versions: List<Row>) {
-    // A conflict's id is the change that lost.
+/** Records which of the given versions were already accepted, and which were replaced by a later change. */
+class ChangeHistory(private val handle: Handle, private val userId: UUID, versions: List<Row>) {
+    // A conflict's id is its loser's `changeId`.
     private val changeIds =
         (versions.map(Row::changeId) + versions.filter { it.table == Table.CONFLICTS }.map(Row::id)).toTypedArray()
-    private val added = mutableListOf<Row>()
+    private val unsavedVersions = mutableListOf<Row>()
 
-    private val seen = sql.rows(
-        "SELECT change_id FROM ${eachOf("changes WHERE user_id = ? AND change_id = wanted")}",
+    private val seenChangeIds = handle.selectList(
+        "SELECT change_id FROM ${buildLookupSql("changes WHERE user_id = ? AND change_id = lookup_id")}",
         changeIds,
         userId,
     ) { getUuid("change_id") }.toHashSet()
 
-    private val replaced = sql.rows(
-        "SELECT row_id, replaces FROM ${eachOf("changes WHERE replaces = wanted")} WHERE user_id = ?",
+    private val replacedVersions = handle.selectList(
+        "SELECT row_id, replaces FROM ${buildLookupSql("changes WHERE replaces = lookup_id")} WHERE user_id = ?",
         changeIds,
         userId,
     ) { getUuid("row_id") to getUuid("replaces") }.toHashSet()
 
-    fun hasSeen(version: Row): Boolean = version.changeId in seen
+    fun hasSeen(version: Row): Boolean = version.changeId in seenChangeIds
 
-    fun wasReplaced(rowId: UUID, changeId: UUID): Boolean = rowId to changeId in replaced
+    fun wasReplaced(rowId: UUID, changeId: UUID): Boolean = rowId to changeId in replacedVersions
 
-    fun add(version: Row) {
-        added.add(version)
-        seen.add(version.changeId)
-        version.replaces?.let { replaced.add(version.id to it) }
+    fun addVersion(version: Row) {
+        unsavedVersions.add(version)
+        seenChangeIds.add(version.changeId)
+        version.replaces?.let { replacedVersions.add(version.id to it) }
     }
 
-    fun save() {
-        if (added.isEmpty()) return
-        sql.execute(
+    fun saveVersions() {
+        if (unsavedVersions.isEmpty()) return
+        handle.execute(
             "INSERT INTO changes SELECT ?, * FROM unnest(?::uuid[], ?::uuid[], ?::uuid[])",
             userId,
-            added.map(Row::changeId).toTypedArray(),
-            added.map(Row::id).toTypedArray(),
-            added.map(Row::replaces).toTypedArray(),
+            unsavedVersions.map(Row::changeId).toTypedArray(),
+            unsavedVersions.map(Row::id).toTypedArray(),
+            unsavedVersions.map(Row::replaces).toTypedArray(),
         )
     }
 }

@@ -4,8 +4,8 @@ import com.fasterxml.jackson.databind.node.ObjectNode
 import homebasis.http.json
 import java.util.UUID
 
-/** Its id is the loser's `changeId`, so the same conflict raised again after a restore is the same row. */
-fun conflictKeeping(loser: Row, propertyId: UUID): Row = Row(
+/** The id is the `changeId` of [loser], so a conflict that recurs after a restore maps to the same row. */
+fun createConflict(loser: Row, propertyId: UUID): Row = Row(
     Table.CONFLICTS,
     json.createObjectNode()
         .put("id", "${loser.changeId}")
@@ -13,17 +13,20 @@ fun conflictKeeping(loser: Row, propertyId: UUID): Row = Row(
         .put("format", loser.fields["format"].intValue())
         .put("changeId", "${UUID.randomUUID()}")
         .putNull("replaces")
-        .put("updatedAt", serverTime())
+        .put("updatedAt", getServerTime())
         .put("deleted", false)
         .put("rowTable", loser.table.jsonName)
         .put("rowId", "${loser.id}")
         .set("loser", loser.fields),
 )
 
-/** The row that a conflict is about. */
-val Row.subject: RowKey get() = RowKey(checkNotNull(Table.named(fields["rowTable"].textValue())), uuid("rowId"))
+/** The key of the row that this conflict refers to. */
+val Row.targetKey: RowKey get() = RowKey(
+    checkNotNull(Table.findByJsonName(fields["rowTable"].textValue())),
+    getUuid("rowId"),
+)
 
 val Row.loser: ObjectNode get() = fields["loser"] as ObjectNode
 
-/** The conflict closed, and its copy of the loser gone. */
-fun Row.closedAndBlank(): Row = tombstone().apply { loser.removeAll() }
+/** The conflict's tombstone, with an empty `loser`. */
+fun Row.toClosedConflict(): Row = toTombstone().apply { loser.removeAll() }

@@ -6,9 +6,8 @@ import java.util.UUID
 private val FILE_FIELDS = listOf("sha256", "sizeBytes", "mime")
 
 /**
- * Decides, in memory, what a batch of changes does to one property.
- *
- * [stored] holds the current version of each row that the batch names, and the conflicts about those rows.
+ * Applies a batch of changes to one property, in memory. `stored` holds the current version of each row in the batch,
+ * and the conflicts that refer to those rows.
  */
 class Merge(
     private val propertyId: UUID,
@@ -16,80 +15,84 @@ class Merge(
     private val history: ChangeHistory,
     private val usage: Usage,
 ) {
-    private val elsewhere = stored.filter { it.propertyId != propertyId }.mapTo(HashSet()) { it.row.key }
-    private val current = stored.filter { it.propertyId == propertyId }.associateTo(HashMap()) { it.row.key to it.row }
-    private val conflictsBySubject =
-        current.values.filter { it.table == Table.CONFLICTS }.groupByTo(HashMap(), Row::subject, Row::key)
-    private val changed = LinkedHashMap<RowKey, Row>()
+    private val keysInOtherProperties = stored.filter { it.propertyId != propertyId }.mapTo(HashSet()) { it.row.key }
+    private val currentVersions =
+        stored.filter { it.propertyId == propertyId }.map(StoredRow::row).associateByTo(HashMap(), Row::key)
+    private val conflictsByTarget =
+        currentVersions.values.filter { it.table == Table.CONFLICTS }.groupByTo(HashMap(), Row::targetKey, Row::key)
+    private val changedVersions = LinkedHashMap<RowKey, Row>()
 
     /** The versions to store. */
-    val winners: Collection<Row> get() = changed.values
+    val winners: Collection<Row> get() = changedVersions.values
 
-    /** What they add to the account. */
-    var growth: Usage = Usage()
+    /** The change in account usage that storing [winners] causes. */
+    var usageDelta: Usage = Usage()
         private set
 
-    val property: Row? get() = current[RowKey(Table.PROPERTIES, propertyId)]
+    val property: Row? get() = currentVersions[RowKey(Table.PROPERTIES, propertyId)]
 
-    /** Null when the change is accepted, which a repeat and a loser are too. */
-    fun apply(change: Row): Fault? {
+    /** Returns null if [change] is accepted. Duplicates and losing versions count as accepted. */
+    fun applyChange(change: Row): FieldError? {
         if (property?.erased == true || history.hasSeen(change)) return null
-        val existing = current[change.key]
-        faultIn(change, existing)?.let { return it }
-        history.add(change)
-        val wins = existing == null || change.beats(existing)
-        if (wins) put(change)
+        val existing = currentVersions[change.key]
+        validateChange(change, existing)?.let { return it }
+        history.addVersion(change)
+        val isWinner = existing == null || change.winsOver(existing)
+        if (isWinner) putVersion(change)
         if (change.table == Table.CONFLICTS) {
-            closeSettledConflicts(change.subject)
+            closeResolvedConflicts(change.targetKey)
         } else {
-            (if (wins) existing else change)?.let(::keepLoser)
-            closeSettledConflicts(change.key)
+            (if (isWinner) existing else change)?.let(::recordConflict)
+            closeResolvedConflicts(change.key)
         }
         return null
     }
 
-    private fun faultIn(change: Row, existing: Row?): Fault? {
-        if (change.key in elsewhere) return fieldFault("propertyId", "cannot change")
+    private fun validateChange(change: Row, existing: Row?): FieldError? {
+        if (change.key in keysInOtherProperties) return createFieldError("propertyId", "cannot change")
         if (property == null && change.table != Table.PROPERTIES) {
-            return Fault("propertyId", "The server refused the property that this belongs to.")
+            return FieldError("propertyId", "The server refused the property that this belongs to.")
         }
-        if (existing == null) return usage.plus(growth).faultInAdding(growthOf(change))
-        if (change.deleted || existing.finality > 0) return null
-        FILE_FIELDS.find { change.fields[it] != existing.fields[it] }?.let { return fieldFault(it, "cannot change") }
+        if (existing == null) return usage.plus(usageDelta).checkQuota(computeUsageDelta(change))
+        if (change.deleted || existing.deletionRank > 0) return null
+        val changedFileField = FILE_FIELDS.find { change.fields[it] != existing.fields[it] }
+        if (changedFileField != null) return createFieldError(changedFileField, "cannot change")
         val mayConflict = change.replaces != existing.changeId
-        return usage.plus(growth).faultInAdding(Usage(rows = if (mayConflict) 1 else 0))
+        return usage.plus(usageDelta).checkQuota(Usage(rowCount = if (mayConflict) 1 else 0))
     }
 
-    private fun keepLoser(loser: Row) {
-        val winner = current.getValue(loser.key)
+    private fun recordConflict(loser: Row) {
+        val winner = currentVersions.getValue(loser.key)
         if (winner.deleted && loser.deleted) return
-        if (isSettled(winner, loser.changeId, loser.fields) || RowKey(Table.CONFLICTS, loser.changeId) in current) return
-        put(conflictKeeping(loser, propertyId))
+        if (isResolved(winner, loser.changeId, loser.fields)) return
+        if (RowKey(Table.CONFLICTS, loser.changeId) in currentVersions) return
+        putVersion(createConflict(loser, propertyId))
     }
 
-    private fun closeSettledConflicts(subject: RowKey) {
-        val winner = current[subject] ?: return
-        for (conflict in conflictsBySubject[subject].orEmpty().map(current::getValue)) {
-            // One that a device closed still holds its copy, which "Delete forever" must take too.
-            val lingers = !conflict.deleted || (winner.erased && !conflict.loser.isEmpty)
-            if (lingers && isSettled(winner, conflict.id, conflict.loser)) put(conflict.closedAndBlank())
+    private fun closeResolvedConflicts(targetKey: RowKey) {
+        val winner = currentVersions[targetKey] ?: return
+        for (conflict in conflictsByTarget[targetKey].orEmpty().map(currentVersions::getValue)) {
+            // A conflict closed by a device still holds its `loser`, which erasing the row must also clear.
+            val needsClosing = !conflict.deleted || (winner.erased && !conflict.loser.isEmpty)
+            if (needsClosing && isResolved(winner, conflict.id, conflict.loser)) putVersion(conflict.toClosedConflict())
         }
     }
 
-    /** Whether the user has nothing to choose between the winner and a version that lost. */
-    private fun isSettled(winner: Row, loserChangeId: UUID, loserFields: ObjectNode): Boolean = winner.finality > 0 ||
-        history.wasReplaced(winner.id, loserChangeId) ||
-        // After a restore the loser may be the current version again, until its winner is sent a second time.
-        (winner.changeId != loserChangeId && winner.saysTheSameAs(loserFields))
+    /** Whether the losing version needs no decision from the user. */
+    private fun isResolved(winner: Row, loserChangeId: UUID, loserFields: ObjectNode): Boolean =
+        winner.deletionRank > 0 ||
+            history.wasReplaced(winner.id, loserChangeId) ||
+            // After a restore the loser may be the current version again, until its winner is sent a second time.
+            (winner.changeId != loserChangeId && winner.hasSameContent(loserFields))
 
-    private fun put(row: Row) {
-        growth += growthOf(row)
-        if (row.table == Table.CONFLICTS) conflictsBySubject.getOrPut(row.subject, ::ArrayList).add(row.key)
-        current[row.key] = row
-        changed[row.key] = row
+    private fun putVersion(row: Row) {
+        usageDelta += computeUsageDelta(row)
+        if (row.table == Table.CONFLICTS) conflictsByTarget.getOrPut(row.targetKey, ::ArrayList).add(row.key)
+        currentVersions[row.key] = row
+        changedVersions[row.key] = row
     }
 
-    private fun growthOf(row: Row): Usage = when (val existing = current[row.key]) {
+    private fun computeUsageDelta(row: Row): Usage = when (val existing = currentVersions[row.key]) {
         null -> Usage(if (row.table == Table.PROPERTIES) 1 else 0, 1, row.documentBytes)
         else -> Usage(documentBytes = row.documentBytes - existing.documentBytes)
     }

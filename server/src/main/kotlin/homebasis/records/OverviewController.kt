@@ -2,13 +2,13 @@ package homebasis.records
 
 import homebasis.accounts.CALLER
 import homebasis.accounts.Caller
+import homebasis.accounts.UnauthorizedException
 import homebasis.accounts.findUser
-import homebasis.accounts.unauthorized
-import homebasis.accounts.writeAccount
-import homebasis.database.DATABASE_THREADS
+import homebasis.accounts.withAccountLock
+import homebasis.database.DATABASE_EXECUTOR
 import homebasis.database.Database
-import homebasis.database.row
-import homebasis.http.invalid
+import homebasis.database.selectFirst
+import homebasis.http.InvalidFieldException
 import homebasis.http.json
 import homebasis.http.toJsonObject
 import io.micronaut.http.annotation.Body
@@ -22,34 +22,36 @@ import java.util.UUID
 
 private const val SETTINGS = "settings"
 
-/** The account-level half of sync: which properties exist, and the user's settings. */
+/** Account-level sync: the list of properties, and the user's settings. */
 @Controller("/account")
-@ExecuteOn(DATABASE_THREADS)
+@ExecuteOn(DATABASE_EXECUTOR)
 class OverviewController(private val database: Database, private val validator: RowValidator) {
-    private val shape = Shape(ROW_SCHEMAS[SETTINGS])
-    private val selectSettings = "SELECT ${shape.jsonSql(SETTINGS)} AS body FROM settings WHERE id = ?"
+    private val columns = ColumnMapping(ROW_SCHEMAS[SETTINGS])
+    private val selectSettings = "SELECT ${columns.buildJsonSql(SETTINGS)} AS body FROM settings WHERE id = ?"
 
-    @Get
-    fun read(@RequestAttribute(CALLER) caller: Caller): Map<String, Any?> =
-        database.connect { overview(it, caller.userId) }
+    @Get(headRoute = false)
+    fun getOverview(@RequestAttribute(CALLER) caller: Caller): Map<String, Any?> =
+        database.withHandle { readOverview(it, caller.userId) }
 
     @Put("/settings")
     fun saveSettings(@RequestAttribute(CALLER) caller: Caller, @Body bytes: ByteArray?): Map<String, Any?> {
         val row = bytes.toJsonObject().path("row")
-        validator.faultIn(SETTINGS, row)?.let { throw invalid(it.field, it.message) }
-        if (row["id"].textValue() != "${caller.userId}") throw invalid("id", "The settings' id must be the user's.")
-        return database.writeAccount(caller.userId) { sql ->
+        validator.validateRow(SETTINGS, row)?.let { throw InvalidFieldException(it.field, it.message) }
+        if (row["id"].textValue() != "${caller.userId}") {
+            throw InvalidFieldException("id", "The settings' id must be the user's.")
+        }
+        return database.withAccountLock(caller.userId) { handle ->
             val isLater = "(excluded.updated_at, excluded.change_id) > (settings.updated_at, settings.change_id)"
-            sql.upsert(SETTINGS, "id", listOf(shape.toColumns(row)), onlyIf = isLater)
-            overview(sql, caller.userId) + ("accepted" to listOf(row["changeId"]))
+            handle.upsert(SETTINGS, "id", listOf(columns.toColumns(row)), onlyIf = isLater)
+            readOverview(handle, caller.userId) + ("accepted" to listOf(row["changeId"]))
         }
     }
 
-    private fun overview(sql: Handle, userId: UUID): Map<String, Any?> = mapOf(
+    private fun readOverview(handle: Handle, userId: UUID): Map<String, Any?> = mapOf(
         "userId" to userId,
-        "email" to (sql.findUser(userId) ?: throw unauthorized()).email,
-        "serverTime" to serverTime(),
-        SETTINGS to sql.row(selectSettings, userId) { json.readTree(getString("body")) },
-        "properties" to sql.propertyCursors(userId),
+        "email" to (handle.findUser(userId) ?: throw UnauthorizedException()).email,
+        "serverTime" to getServerTime(),
+        SETTINGS to handle.selectFirst(selectSettings, userId) { json.readTree(getString("body")) },
+        "properties" to handle.listPropertyCursors(userId),
     )
 }

@@ -1,9 +1,9 @@
 package homebasis.records
 
-import homebasis.accounts.writeAccount
+import homebasis.accounts.withAccountLock
 import homebasis.database.Database
 import homebasis.files.FileRemovals
-import homebasis.http.Refusal
+import homebasis.http.ApiException
 import homebasis.http.json
 import homebasis.http.toUuidOrNull
 import io.micronaut.http.HttpStatus
@@ -11,86 +11,96 @@ import jakarta.inject.Singleton
 import org.jdbi.v3.core.Handle
 import java.io.OutputStream
 
-/** Sends and receives one property's rows. Replies go to a buffer, and leave it only after the commit. */
+private class UnknownPropertyException :
+    ApiException(HttpStatus.NOT_FOUND, "unknown_property", "The server has no such property.")
+
+/** Reads and writes one property's rows. `output` must be a buffer that is sent only after the commit. */
 @Singleton
 class PropertySync(
     private val database: Database,
     private val missingFiles: MissingFiles,
     private val fileRemovals: FileRemovals,
 ) {
-    fun pull(property: PropertyKey, cursor: String?, reply: OutputStream) {
-        val missing = database.snapshot { sql ->
-            val position = sql.positionOf(property, cursor?.toUuidOrNull()) ?: throw unknownProperty()
-            writeReply(sql, property, position, emptyMap(), reply)
+    fun pullRows(property: PropertyKey, cursor: String?, output: OutputStream) {
+        val missing = database.inSnapshot { handle ->
+            val position = handle.findSyncPosition(property, cursor?.toUuidOrNull()) ?: throw UnknownPropertyException()
+            writeResponse(handle, property, position, emptyMap(), output)
         }
-        if (missing.any(MissingFile::lost)) missingFiles.reportLost(property)
+        if (missing.any(MissingFile::lost)) missingFiles.recordLostFiles(property)
     }
 
-    fun push(property: PropertyKey, batch: Batch, reply: OutputStream) {
-        val (removesFiles, missing) = database.writeAccount(property.userId) { sql ->
+    fun pushChanges(property: PropertyKey, batch: Batch, output: OutputStream) {
+        val (hasFileRemovals, missing) = database.withAccountLock(property.userId) { handle ->
             val versions = batch.changes.filterIsInstance<ValidChange>().map(ValidChange::row)
-            val stored = sql.readRows(property.userId, keysTouchedBy(versions) + RowKey(Table.PROPERTIES, property.propertyId))
-            val history = ChangeHistory(sql, property.userId, versions + stored.map(StoredRow::row))
-            val merge = Merge(property.propertyId, stored, history, sql.usageOf(property.userId))
-            if (merge.property == null && !batch.namesProperty) throw unknownProperty()
+            val stored = handle.readRows(property.userId, collectAffectedKeys(property, versions))
+            val history = ChangeHistory(handle, property.userId, versions + stored.map(StoredRow::row))
+            val merge = Merge(property.propertyId, stored, history, handle.readUsage(property.userId))
+            if (merge.property == null && !batch.hasPropertyChange) throw UnknownPropertyException()
 
-            // The property goes first, since nothing else can be stored without it.
-            val outcomes = batch.changes.sortedBy { it !is ValidChange || it.row.table != Table.PROPERTIES }.map { change ->
-                (change as? ValidChange)?.let { merge.apply(it.row) }?.let { RefusedChange(change.changeId, it) } ?: change
-            }
-            history.save()
-            val removesFiles = store(sql, property, merge)
+            val (refused, accepted) = applyChanges(merge, batch.changes).partition { it is RefusedChange }
+            history.saveVersions()
+            val hasFileRemovals = saveWinners(handle, property, merge)
 
-            val (refused, accepted) = outcomes.partition { it is RefusedChange }
-            val verdicts = mapOf("accepted" to accepted.map(Change::changeId), "refused" to refused)
-            val position = sql.positionOf(property, batch.cursor?.toUuidOrNull())
-            removesFiles to writeReply(sql, property, position, verdicts, reply)
+            val results = mapOf("accepted" to accepted.map(Change::changeId), "refused" to refused)
+            val position = handle.findSyncPosition(property, batch.cursor?.toUuidOrNull())
+            hasFileRemovals to writeResponse(handle, property, position, results, output)
         }
-        if (removesFiles) fileRemovals.finish(property.userId)
-        if (missing.any(MissingFile::lost)) missingFiles.reportLost(property)
+        if (hasFileRemovals) fileRemovals.processRemovals(property.userId)
+        if (missing.any(MissingFile::lost)) missingFiles.recordLostFiles(property)
     }
 
-    /** Returns whether files are to be removed once this has committed. */
-    private fun store(sql: Handle, property: PropertyKey, merge: Merge): Boolean {
+    /** Changes to the property row are applied first, because no other row can be stored without it. */
+    private fun applyChanges(merge: Merge, changes: List<Change>): List<Change> {
+        val (propertyChanges, otherChanges) =
+            changes.partition { it is ValidChange && it.row.table == Table.PROPERTIES }
+        return (propertyChanges + otherChanges).map { change ->
+            val error = if (change is ValidChange) merge.applyChange(change.row) else null
+            if (error == null) change else RefusedChange(change.changeId, error)
+        }
+    }
+
+    /** Returns whether it enqueued file removals. */
+    private fun saveWinners(handle: Handle, property: PropertyKey, merge: Merge): Boolean {
         if (merge.winners.isEmpty()) return false
-        val writer = RowWriter(sql, property, sql.nextRevision(property, merge.growth))
+        val writer = RowWriter(handle, property, handle.createRevision(property, merge.usageDelta))
         val erasedProperty = merge.property?.takeIf(Row::erased)
-        val goneDocuments = when (erasedProperty) {
+        val deletedDocumentIds = when (erasedProperty) {
             null -> merge.winners.filter { it.table == Table.DOCUMENTS && it.deleted }.map(Row::id)
-            else -> writer.removeAll()
+            else -> writer.removeAllRows()
         }
-        writer.write(erasedProperty?.let(::listOf) ?: merge.winners)
-        fileRemovals.plan(sql, property.userId, goneDocuments)
-        return goneDocuments.isNotEmpty()
+        writer.writeRows(erasedProperty?.let(::listOf) ?: merge.winners)
+        fileRemovals.enqueueRemovals(handle, property.userId, deletedDocumentIds)
+        return deletedDocumentIds.isNotEmpty()
     }
 
-    /** With no [position] the property does not exist, because its first version was refused. */
-    private fun writeReply(
-        sql: Handle,
+    /** [position] is null if the property does not exist, because its first version was refused. */
+    private fun writeResponse(
+        handle: Handle,
         property: PropertyKey,
-        position: Position?,
-        verdicts: Map<String, Any>,
-        reply: OutputStream,
+        position: SyncPosition?,
+        results: Map<String, Any>,
+        output: OutputStream,
     ): List<MissingFile> {
         val sinceRevision = position?.sinceRevision
-        val missing = missingFiles.of(sql, property, thorough = sinceRevision == null)
+        val missing = missingFiles.findMissingFiles(handle, property, verifyStored = sinceRevision == null)
         val summary = json.writeValueAsString(
-            verdicts + mapOf(
-                "serverTime" to serverTime(),
+            results + mapOf(
+                "serverTime" to getServerTime(),
                 "cursor" to position?.latestCursor,
                 "everything" to (sinceRevision == null),
                 "missingFiles" to missing.map(MissingFile::documentId),
             ),
         )
-        reply.write("""${summary.removeSuffix("}")},"rows":""".toByteArray())
-        sql.writeChangedRows(property, sinceRevision ?: 0, reply)
-        reply.write("}".toByteArray())
+        // PostgreSQL returns the rows as JSON, which is copied to the output without being parsed.
+        output.write("""${summary.removeSuffix("}")},"rows":""".toByteArray())
+        handle.writeChangedRows(property, sinceRevision ?: 0, output)
+        output.write("}".toByteArray())
         return missing
     }
 
-    private fun keysTouchedBy(versions: List<Row>): Set<RowKey> =
-        versions.mapTo(HashSet(), Row::key) + versions.filter { it.table == Table.CONFLICTS }.map(Row::subject)
-
-    private fun unknownProperty(): Refusal =
-        Refusal(HttpStatus.NOT_FOUND, "unknown_property", "The server has no such property.")
+    private fun collectAffectedKeys(property: PropertyKey, versions: List<Row>): Set<RowKey> = buildSet {
+        add(RowKey(Table.PROPERTIES, property.propertyId))
+        addAll(versions.map(Row::key))
+        addAll(versions.filter { it.table == Table.CONFLICTS }.map(Row::targetKey))
+    }
 }

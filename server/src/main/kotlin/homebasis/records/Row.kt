@@ -9,7 +9,7 @@ private val VERSION_FIELDS = setOf("changeId", "replaces", "updatedAt")
 private val INSTANT_FORMAT = DateTimeFormatterBuilder().appendInstant(3).toFormatter()
 
 /** Always with milliseconds, so that instants compare as text. */
-fun serverTime(): String = INSTANT_FORMAT.format(Instant.now())
+fun getServerTime(): String = INSTANT_FORMAT.format(Instant.now())
 
 /** One user's property. Two users may use the same property id. */
 data class PropertyKey(val userId: UUID, val propertyId: UUID)
@@ -18,16 +18,18 @@ data class RowKey(val table: Table, val id: UUID)
 
 /** One version of a row, already validated. */
 class Row(val table: Table, val fields: ObjectNode) {
-    val id: UUID = uuid("id")
+    val id: UUID = getUuid("id")
     val key: RowKey = RowKey(table, id)
-    val changeId: UUID = uuid("changeId")
+    val changeId: UUID = getUuid("changeId")
     val replaces: UUID? = fields["replaces"].textValue()?.let(UUID::fromString)
     val updatedAt: String = fields["updatedAt"].textValue()
     val deleted: Boolean = fields["deleted"].booleanValue()
     val erased: Boolean = fields.has("erased")
 
-    /** How far the row is beyond the reach of an edit. A deleted document and a closed conflict never come back. */
-    val finality: Int = when {
+    /**
+     * Takes precedence over `updatedAt`. Erasing a row, deleting a document and closing a conflict are irreversible.
+     */
+    val deletionRank: Int = when {
         erased -> 2
         deleted && (table == Table.DOCUMENTS || table == Table.CONFLICTS) -> 1
         else -> 0
@@ -35,21 +37,22 @@ class Row(val table: Table, val fields: ObjectNode) {
 
     val documentBytes: Long get() = if (table == Table.DOCUMENTS && !deleted) fields["sizeBytes"].longValue() else 0
 
-    fun uuid(field: String): UUID = UUID.fromString(fields[field].textValue())
+    fun getUuid(field: String): UUID = UUID.fromString(fields[field].textValue())
 
     // Ids compare as text, as they do in the app. UUID's own order is signed.
-    fun beats(other: Row): Boolean = compareValuesBy(this, other, Row::finality, Row::updatedAt, { "${it.changeId}" }) > 0
+    fun winsOver(other: Row): Boolean =
+        compareValuesBy(this, other, Row::deletionRank, Row::updatedAt, { "${it.changeId}" }) > 0
 
-    fun saysTheSameAs(other: ObjectNode): Boolean = fields.size() == other.size() &&
+    fun hasSameContent(other: ObjectNode): Boolean = fields.size() == other.size() &&
         fields.properties().all { (name, value) -> name in VERSION_FIELDS || value == other[name] }
 
-    /** The next version, made by the server, in which the row is deleted. */
-    fun tombstone(): Row = Row(
+    /** A server-generated next version with `deleted` set. */
+    fun toTombstone(): Row = Row(
         table,
         fields.deepCopy()
             .put("changeId", "${UUID.randomUUID()}")
             .put("replaces", "$changeId")
-            .put("updatedAt", maxOf(serverTime(), updatedAt))
+            .put("updatedAt", maxOf(getServerTime(), updatedAt))
             .put("deleted", true),
     )
 }

@@ -5,13 +5,13 @@ import com.fasterxml.jackson.databind.node.ObjectNode
 import homebasis.http.json
 import org.jdbi.v3.core.Handle
 
-// PostgreSQL turns rows into JSON and back, a whole batch in one statement. Only names from row-schemas.json are ever
-// written into SQL.
+// PostgreSQL converts between rows and JSON, one statement for each batch. Only identifiers from row-schemas.json are
+// interpolated into SQL.
 
 fun isInstant(field: String): Boolean = field.endsWith("At")
 
-/** An expression for a row of [source] as the app knows it. */
-fun Shape.jsonSql(source: String, extraField: String? = null): String {
+/** A SQL expression that converts a row of [source] to its API representation. */
+fun ColumnMapping.buildJsonSql(source: String, extraField: String? = null): String {
     val fields = columnsByField.map { (field, column) ->
         val value = "$source.$column"
         val instant = """to_char($value AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')"""
@@ -20,8 +20,8 @@ fun Shape.jsonSql(source: String, extraField: String? = null): String {
     return "(SELECT row_to_json(fields) FROM (SELECT ${(fields + listOfNotNull(extraField)).joinToString()}) fields)"
 }
 
-/** A row under its columns' names, for [upsert]. */
-fun Shape.toColumns(row: JsonNode): ObjectNode = json.createObjectNode().apply {
+/** Converts [row] to an object keyed by column name, for [upsert]. */
+fun ColumnMapping.toColumns(row: JsonNode): ObjectNode = json.createObjectNode().apply {
     for ((field, column) in columnsByField) {
         val value = row[field]
         // JSON Schema counts 100.0 as an integer, and PostgreSQL does not.
@@ -29,7 +29,7 @@ fun Shape.toColumns(row: JsonNode): ObjectNode = json.createObjectNode().apply {
     }
 }
 
-/** Inserts [records], which all have the same columns. One whose [key] is taken replaces the row there, [onlyIf] so. */
+/** Inserts [records], which must have the same columns. On a [key] conflict, updates the row if [onlyIf] holds. */
 fun Handle.upsert(table: String, key: String, records: List<ObjectNode>, onlyIf: String = "true") {
     val columns = records.firstOrNull()?.properties()?.map { it.key } ?: return
     execute(
@@ -43,7 +43,8 @@ fun Handle.upsert(table: String, key: String, records: List<ObjectNode>, onlyIf:
 }
 
 /**
- * The rows that [lookup] finds for each id, called `wanted`, of one array. `OFFSET 0` holds the planner to one index
- * lookup for each, where stale statistics would have it scan a table that has just grown.
+ * A FROM clause that runs [lookup] for each `lookup_id` in an array parameter. `OFFSET 0` stops the planner from
+ * flattening it into a join, which with stale statistics can scan the whole table.
  */
-fun eachOf(lookup: String): String = "unnest(?::uuid[]) wanted, LATERAL (SELECT * FROM $lookup OFFSET 0) stored"
+fun buildLookupSql(lookup: String): String =
+    "unnest(?::uuid[]) lookup_id, LATERAL (SELECT * FROM $lookup OFFSET 0) stored"

@@ -6,10 +6,11 @@ import com.networknt.schema.SchemaRegistry
 import com.networknt.schema.SpecificationVersion
 import jakarta.inject.Singleton
 
-/** What is wrong with a row. The field is a path, like `closingCosts.0.amountCents`. */
-data class Fault(val field: String, val message: String)
+/** A validation error. [field] is a path, like `closingCosts.0.amountCents`. */
+data class FieldError(val field: String, val message: String)
 
-fun fieldFault(field: String, problem: String): Fault = Fault(field, "The server refused this: $field $problem.")
+fun createFieldError(field: String, problem: String): FieldError =
+    FieldError(field, "The server refused this: $field $problem.")
 
 @Singleton
 class RowValidator {
@@ -18,24 +19,22 @@ class RowValidator {
         name to registry.getSchema(schema).apply { initializeValidators() }
     }
 
-    /** Checks shape and range against one of the schemas in row-schemas.json. */
-    fun faultIn(schemaName: String, row: JsonNode): Fault? {
-        if (!row.isObject) return fieldFault("row", "must be an object")
+    /** Validates [row] against a schema in row-schemas.json. Returns null if it is valid. */
+    fun validateRow(schemaName: String, row: JsonNode): FieldError? {
+        if (!row.isObject) return createFieldError("row", "must be an object")
+        findUnstorablePath(row)?.let { path ->
+            return createFieldError(path.joinToString("."), "holds a value that cannot be stored")
+        }
         val errors = schemas.getValue(schemaName).validate(row)
-        // Where a value may take several shapes, each one fails. The shape that was meant is the one whose constants
-        // match, and the deepest error says the most.
-        val otherShapes = errors.filter { it.keyword == "const" }.map { it.evaluationPath.parent.parent.parent }
-        val telling = errors.filter { error -> otherShapes.none(error.evaluationPath::startsWith) }
-            .ifEmpty { errors.filter { it.keyword == "const" } }
-            .maxByOrNull { pathOf(it).size }
-        return telling?.let { fieldFault(pathOf(it).joinToString("."), problemOf(it)) }
-            ?: unstorablePath(row)?.let { fieldFault(it.joinToString("."), "holds a value that cannot be stored") }
+        // A nullable object reports an error for each of its branches. The deepest one names the invalid field.
+        val mostSpecificError = errors.maxByOrNull { getErrorPath(it).size }
+        return mostSpecificError?.let { createFieldError(getErrorPath(it).joinToString("."), describeError(it)) }
     }
 
-    private fun pathOf(error: Error): List<Any> =
+    private fun getErrorPath(error: Error): List<Any> =
         List(error.instanceLocation.nameCount, error.instanceLocation::getElement) + listOfNotNull(error.property)
 
-    private fun problemOf(error: Error): String = when (error.keyword) {
+    private fun describeError(error: Error): String = when (error.keyword) {
         "required" -> "is missing"
         "additionalProperties" -> "is not a field that it knows"
         "minLength" -> "is empty"
@@ -44,17 +43,19 @@ class RowValidator {
         else -> "is not valid"
     }
 
-    /** JSON can say what PostgreSQL cannot hold: a NUL, half an emoji, the year zero. */
-    private fun unstorablePath(node: JsonNode): List<Any>? = when {
+    /** Finds a value that PostgreSQL rejects: a NUL, an unpaired surrogate, an infinite number or the year zero. */
+    private fun findUnstorablePath(node: JsonNode): List<Any>? = when {
         node.isTextual -> emptyList<Any>().takeUnless { isStorable(node.textValue()) }
 
+        node.isNumber -> emptyList<Any>().takeUnless { node.doubleValue().isFinite() }
+
         node.isArray -> node.withIndex().firstNotNullOfOrNull { (index, item) ->
-            unstorablePath(item)?.let { listOf(index) + it }
+            findUnstorablePath(item)?.let { listOf(index) + it }
         }
 
         else -> node.properties().firstNotNullOfOrNull { (name, value) ->
             val yearZero = isInstant(name) && value.asText().startsWith("0000")
-            if (yearZero || !isStorable(name)) listOf(name) else unstorablePath(value)?.let { listOf(name) + it }
+            if (yearZero || !isStorable(name)) listOf(name) else findUnstorablePath(value)?.let { listOf(name) + it }
         }
     }
 

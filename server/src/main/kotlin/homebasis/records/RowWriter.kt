@@ -2,64 +2,65 @@ package homebasis.records
 
 import com.fasterxml.jackson.databind.node.ObjectNode
 import homebasis.database.getUuid
-import homebasis.database.rows
+import homebasis.database.selectList
 import homebasis.http.json
 import org.jdbi.v3.core.Handle
 import java.util.UUID
 
 const val ERASED_ROWS = "erased_rows"
-val ERASED_SHAPE: Shape = Shape(ROW_SCHEMAS["erased"], except = "erased")
+val ERASED_COLUMNS: ColumnMapping = ColumnMapping(ROW_SCHEMAS["erased"], excludedField = "erased")
 
-/** Stores one revision of a property, with a few statements for each table however many rows there are. */
-class RowWriter(private val sql: Handle, private val property: PropertyKey, private val revision: Long) {
+/** Writes one revision of a property. The statement count depends on the number of tables, not of rows. */
+class RowWriter(private val handle: Handle, private val property: PropertyKey, private val revision: Long) {
     private val userId = "${property.userId}"
     private val propertyId = "${property.propertyId}"
 
-    fun write(versions: Collection<Row>) {
+    fun writeRows(versions: Collection<Row>) {
         for ((table, rows) in versions.groupBy(Row::table)) {
-            val (erased, whole) = rows.partition(Row::erased)
-            if (erased.isNotEmpty()) erase(table, erased)
-            if (whole.isEmpty()) continue
-            sql.upsert(table.sqlName, "id, user_id", whole.map { columnsOf(it, table.shape) })
-            table.lines?.let { replaceLines(it, whole) }
+            val (erasedRows, fullRows) = rows.partition(Row::erased)
+            if (erasedRows.isNotEmpty()) eraseRows(table, erasedRows)
+            if (fullRows.isEmpty()) continue
+            handle.upsert(table.sqlName, "id, user_id", fullRows.map { toRecord(it, table.columns) })
+            table.childTable?.let { replaceChildRows(it, fullRows) }
         }
     }
 
-    /** Removes every row of the property, and gives the ids of its documents. */
-    fun removeAll(): List<UUID> {
-        val mine = "WHERE property_id = ? AND user_id = ?"
-        val documentIds = sql.rows("SELECT id FROM documents $mine", property.propertyId, property.userId) { getUuid("id") }
+    /** Deletes every row of the property, and returns the ids of its documents. */
+    fun removeAllRows(): List<UUID> {
+        val propertyFilter = "WHERE property_id = ? AND user_id = ?"
+        val parameters = arrayOf(property.propertyId, property.userId)
+        val documentIds = handle.selectList("SELECT id FROM documents $propertyFilter", *parameters) { getUuid("id") }
         for (table in Table.entries.map(Table::sqlName) + ERASED_ROWS) {
-            sql.execute("DELETE FROM $table $mine", property.propertyId, property.userId)
+            handle.execute("DELETE FROM $table $propertyFilter", *parameters)
         }
-        sql.execute("UPDATE ledgers SET row_count = 0, document_bytes = 0 $mine", property.propertyId, property.userId)
+        handle.execute("UPDATE property_revisions SET row_count = 0, document_bytes = 0 $propertyFilter", *parameters)
         return documentIds
     }
 
-    private fun erase(table: Table, rows: List<Row>) {
-        delete(table.sqlName, "id", rows)
-        val remains = rows.map { columnsOf(it, ERASED_SHAPE).put("row_table", table.jsonName) }
-        sql.upsert(ERASED_ROWS, "id, user_id, row_table", remains)
+    private fun eraseRows(table: Table, rows: List<Row>) {
+        deleteRows(table.sqlName, "id", rows)
+        val records = rows.map { toRecord(it, ERASED_COLUMNS).put("row_table", table.jsonName) }
+        handle.upsert(ERASED_ROWS, "id, user_id, row_table", records)
     }
 
-    private fun replaceLines(lines: Lines, parents: List<Row>) {
-        delete(lines.sqlName, lines.parentColumn, parents)
+    private fun replaceChildRows(childTable: ChildTable, parents: List<Row>) {
+        deleteRows(childTable.sqlName, childTable.parentColumn, parents)
         val records = parents.flatMap { parent ->
-            parent.fields[lines.field].mapIndexed { position, line ->
-                lines.shape.toColumns(line)
+            parent.fields[childTable.field].mapIndexed { position, line ->
+                childTable.columns.toColumns(line)
                     .put("user_id", userId)
-                    .put(lines.parentColumn, "${parent.id}")
+                    .put(childTable.parentColumn, "${parent.id}")
                     .put("position", position)
             }
         }
-        sql.upsert(lines.sqlName, "${lines.parentColumn}, user_id, position", records)
+        handle.upsert(childTable.sqlName, "${childTable.parentColumn}, user_id, position", records)
     }
 
-    private fun columnsOf(row: Row, shape: Shape): ObjectNode =
-        shape.toColumns(row.fields).put("user_id", userId).put("property_id", propertyId).put("revision", revision)
+    private fun toRecord(row: Row, columns: ColumnMapping): ObjectNode =
+        columns.toColumns(row.fields).put("user_id", userId).put("property_id", propertyId).put("revision", revision)
 
-    private fun delete(table: String, idColumn: String, rows: List<Row>) {
+    private fun deleteRows(table: String, idColumn: String, rows: List<Row>) {
         val ids = rows.map(Row::id).toTypedArray()
-        sql.execute("DELETE FROM $table WHERE $idColumn = ANY(?::uuid[]) AND user_id = ?", ids, property.userId)
+        handle.execute("DELETE FROM $table WHERE $idColumn = ANY(?::uuid[]) AND user_id = ?", ids, property.userId)
     }
 }

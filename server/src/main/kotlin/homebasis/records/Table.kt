@@ -4,23 +4,23 @@ import com.fasterxml.jackson.databind.JsonNode
 import com.fasterxml.jackson.databind.PropertyNamingStrategies.SnakeCaseStrategy
 import homebasis.http.json
 
-/** Written by `npm run schema` from the app's own schemas. */
-val ROW_SCHEMAS: JsonNode = Shape::class.java.getResourceAsStream("/row-schemas.json").use(json::readTree)
+/** Generated from the app's zod schemas by `npm run schema`. */
+val ROW_SCHEMAS: JsonNode = ColumnMapping::class.java.getResourceAsStream("/row-schemas.json").use(json::readTree)
 
-/** The fields that a JSON Schema names, each of which has a column of the same name in snake case. */
-class Shape(val schema: JsonNode, except: String? = null) {
+/** Maps each property of a JSON Schema to the column with the same name in snake case. */
+class ColumnMapping(val schema: JsonNode, excludedField: String? = null) {
     val columnsByField: Map<String, String> =
-        schema["properties"].fieldNames().asSequence().filter { it != except }.associateWith(::snakeCase)
+        schema["properties"].fieldNames().asSequence().filter { it != excludedField }.associateWith(::toSnakeCase)
 }
 
-/** Lines that have a table of their own, but travel in a list inside their parent and are replaced with it. */
-class Lines(val field: String, val parentColumn: String, parentSchema: JsonNode) {
-    val sqlName: String = snakeCase(field)
-    val shape: Shape = Shape(parentSchema["properties"][field]["items"])
+/** Child rows with a table of their own. The API nests them in the parent's [field], and replaces them with it. */
+class ChildTable(val field: String, val parentColumn: String, parentSchema: JsonNode) {
+    val sqlName: String = toSnakeCase(field)
+    val columns: ColumnMapping = ColumnMapping(parentSchema["properties"][field]["items"])
 }
 
 /** The tables that sync with a property. */
-enum class Table(val jsonName: String, linesField: String? = null, linesParentColumn: String = "") {
+enum class Table(val jsonName: String, childField: String? = null, childParentColumn: String = "") {
     PROPERTIES("properties", "closingCosts", "property_id"),
     EXPENSES("expenses"),
     ADJUSTMENTS("adjustments"),
@@ -30,13 +30,13 @@ enum class Table(val jsonName: String, linesField: String? = null, linesParentCo
     CONFLICTS("conflicts"),
     ;
 
-    val sqlName: String = snakeCase(jsonName)
-    val shape: Shape = Shape(ROW_SCHEMAS[jsonName], except = linesField)
-    val lines: Lines? = linesField?.let { Lines(it, linesParentColumn, shape.schema) }
+    val sqlName: String = toSnakeCase(jsonName)
+    val columns: ColumnMapping = ColumnMapping(ROW_SCHEMAS[jsonName], excludedField = childField)
+    val childTable: ChildTable? = childField?.let { ChildTable(it, childParentColumn, columns.schema) }
 
     companion object {
-        fun named(jsonName: String?): Table? = entries.find { it.jsonName == jsonName }
+        fun findByJsonName(jsonName: String?): Table? = entries.find { it.jsonName == jsonName }
     }
 }
 
-private fun snakeCase(name: String): String = SnakeCaseStrategy.INSTANCE.translate(name)
+private fun toSnakeCase(name: String): String = SnakeCaseStrategy.INSTANCE.translate(name)

@@ -7,7 +7,7 @@ import java.net.URLDecoder
 class ServiceUrl(text: String, vararg schemes: String) {
     val scheme: String = text.substringBefore("://").also { require(it in schemes) }
 
-    // URL knows only the web's schemes, but unlike URI it reads host names with an underscore, as containers have.
+    // URL supports only known schemes, but unlike URI it parses host names with an underscore, common in containers.
     private val url = URI("http" + text.removePrefix(scheme)).toURL()
     private val credentials =
         url.userInfo?.split(':', limit = 2).orEmpty().map { URLDecoder.decode(it.replace("+", "%2B"), Charsets.UTF_8) }

@@ -18,7 +18,7 @@ CREATE TABLE sessions (
 );
 CREATE INDEX ON sessions (user_id);
 
-CREATE TABLE mail_proofs (
+CREATE TABLE mail_verifications (
   token_hash text PRIMARY KEY,
   code_hash text NOT NULL,
   purpose text NOT NULL,
@@ -26,15 +26,15 @@ CREATE TABLE mail_proofs (
   -- A sign-up attempt has no user yet, and has a password of its own.
   user_id uuid REFERENCES users ON DELETE CASCADE,
   password_hash text,
-  wrong_tries integer NOT NULL DEFAULT 0,
+  failed_attempts integer NOT NULL DEFAULT 0,
   expires_at timestamptz NOT NULL
 );
-CREATE INDEX ON mail_proofs (email);
-CREATE INDEX ON mail_proofs (user_id);
+CREATE INDEX ON mail_verifications (email);
+CREATE INDEX ON mail_verifications (user_id);
 
 -- Unlogged, so that counting a request never waits for the disk. A crash of PostgreSQL resets the counts.
 CREATE UNLOGGED TABLE rate_limits (
   key_hash text PRIMARY KEY,
-  used integer NOT NULL,
+  request_count integer NOT NULL,
   resets_at timestamptz NOT NULL
 );

@@ -1,5 +1,5 @@
--- Every key includes the user. Indexes start with their most telling column, so a query takes the right one
--- even before PostgreSQL has statistics. Enums and ranges are checked by row-schemas.json, not here.
+-- Every key includes the user. Indexes start with their most selective column, so the planner chooses the right one
+-- even without statistics. Enums and ranges are checked by row-schemas.json.
 
 CREATE TABLE settings (
   id uuid PRIMARY KEY REFERENCES users ON DELETE CASCADE,
@@ -12,8 +12,8 @@ CREATE TABLE settings (
   default_filing_status text NOT NULL
 );
 
--- One for each property, kept after "Delete forever": its latest revision and what it takes of the account's limits.
-CREATE TABLE ledgers (
+-- Each property's latest revision and quota usage. The row is kept after the property is erased.
+CREATE TABLE property_revisions (
   user_id uuid REFERENCES users ON DELETE CASCADE,
   property_id uuid,
   revision bigint NOT NULL,
@@ -29,10 +29,10 @@ CREATE TABLE cursors (
   property_id uuid NOT NULL,
   revision bigint NOT NULL,
   PRIMARY KEY (property_id, user_id, cursor),
-  FOREIGN KEY (user_id, property_id) REFERENCES ledgers ON DELETE CASCADE
+  FOREIGN KEY (user_id, property_id) REFERENCES property_revisions ON DELETE CASCADE
 );
 
--- Every change ever accepted, so that a repeat is known however late it comes.
+-- Every accepted change, so that a duplicate is detected however late it arrives.
 CREATE TABLE changes (
   user_id uuid REFERENCES users ON DELETE CASCADE,
   change_id uuid,
@@ -40,7 +40,7 @@ CREATE TABLE changes (
   replaces uuid,
   PRIMARY KEY (user_id, change_id)
 );
-CREATE INDEX ON changes (replaces, user_id) WHERE replaces IS NOT NULL;
+CREATE INDEX ON changes (replaces) WHERE replaces IS NOT NULL;
 
 -- The columns that the tables below share.
 CREATE TEMPORARY TABLE synced_row (
@@ -67,9 +67,9 @@ CREATE TABLE properties (
   history jsonb NOT NULL,
   created_at timestamptz NOT NULL,
   PRIMARY KEY (id, user_id),
-  FOREIGN KEY (user_id, property_id) REFERENCES ledgers ON DELETE CASCADE
+  FOREIGN KEY (user_id, property_id) REFERENCES property_revisions ON DELETE CASCADE
 );
-CREATE INDEX ON properties (property_id, user_id, revision);
+CREATE INDEX ON properties (property_id, revision);
 
 CREATE TABLE closing_costs (
   user_id uuid NOT NULL,
@@ -100,9 +100,9 @@ CREATE TABLE expenses (
   project_id uuid,
   import_id uuid,
   PRIMARY KEY (id, user_id),
-  FOREIGN KEY (user_id, property_id) REFERENCES ledgers ON DELETE CASCADE
+  FOREIGN KEY (user_id, property_id) REFERENCES property_revisions ON DELETE CASCADE
 );
-CREATE INDEX ON expenses (property_id, user_id, revision);
+CREATE INDEX ON expenses (property_id, revision);
 
 CREATE TABLE adjustments (
   LIKE synced_row,
@@ -112,18 +112,18 @@ CREATE TABLE adjustments (
   expense_id uuid,
   notes text,
   PRIMARY KEY (id, user_id),
-  FOREIGN KEY (user_id, property_id) REFERENCES ledgers ON DELETE CASCADE
+  FOREIGN KEY (user_id, property_id) REFERENCES property_revisions ON DELETE CASCADE
 );
-CREATE INDEX ON adjustments (property_id, user_id, revision);
+CREATE INDEX ON adjustments (property_id, revision);
 
 CREATE TABLE projects (
   LIKE synced_row,
   name text NOT NULL,
   notes text,
   PRIMARY KEY (id, user_id),
-  FOREIGN KEY (user_id, property_id) REFERENCES ledgers ON DELETE CASCADE
+  FOREIGN KEY (user_id, property_id) REFERENCES property_revisions ON DELETE CASCADE
 );
-CREATE INDEX ON projects (property_id, user_id, revision);
+CREATE INDEX ON projects (property_id, revision);
 
 CREATE TABLE documents (
   LIKE synced_row,
@@ -139,10 +139,10 @@ CREATE TABLE documents (
   -- Null until the file is stored.
   storage_path text,
   PRIMARY KEY (id, user_id),
-  FOREIGN KEY (user_id, property_id) REFERENCES ledgers ON DELETE CASCADE
+  FOREIGN KEY (user_id, property_id) REFERENCES property_revisions ON DELETE CASCADE
 );
-CREATE INDEX ON documents (property_id, user_id, revision);
-CREATE INDEX ON documents (property_id, user_id) WHERE storage_path IS NULL AND NOT deleted;
+CREATE INDEX ON documents (property_id, revision);
+CREATE INDEX ON documents (property_id) WHERE storage_path IS NULL AND NOT deleted;
 
 CREATE TABLE sale_estimates (
   LIKE synced_row,
@@ -152,9 +152,9 @@ CREATE TABLE sale_estimates (
   circumstances jsonb NOT NULL,
   created_at timestamptz NOT NULL,
   PRIMARY KEY (id, user_id),
-  FOREIGN KEY (user_id, property_id) REFERENCES ledgers ON DELETE CASCADE
+  FOREIGN KEY (user_id, property_id) REFERENCES property_revisions ON DELETE CASCADE
 );
-CREATE INDEX ON sale_estimates (property_id, user_id, revision);
+CREATE INDEX ON sale_estimates (property_id, revision);
 
 CREATE TABLE selling_expenses (
   user_id uuid NOT NULL,
@@ -175,21 +175,21 @@ CREATE TABLE conflicts (
   row_id uuid NOT NULL,
   loser jsonb NOT NULL,
   PRIMARY KEY (id, user_id),
-  FOREIGN KEY (user_id, property_id) REFERENCES ledgers ON DELETE CASCADE
+  FOREIGN KEY (user_id, property_id) REFERENCES property_revisions ON DELETE CASCADE
 );
-CREATE INDEX ON conflicts (property_id, user_id, revision);
-CREATE INDEX ON conflicts (row_id, user_id);
+CREATE INDEX ON conflicts (property_id, revision);
+CREATE INDEX ON conflicts (row_id);
 
--- What "Delete forever" leaves of a row of any table above.
+-- Tombstones of the rows erased from the tables above by "Delete forever".
 CREATE TABLE erased_rows (
   LIKE synced_row,
   row_table text NOT NULL,
   PRIMARY KEY (id, user_id, row_table),
-  FOREIGN KEY (user_id, property_id) REFERENCES ledgers ON DELETE CASCADE
+  FOREIGN KEY (user_id, property_id) REFERENCES property_revisions ON DELETE CASCADE
 );
-CREATE INDEX ON erased_rows (property_id, user_id, revision);
+CREATE INDEX ON erased_rows (property_id, revision);
 
--- Written with the deletion, so that a crash before the file is removed leaves nothing behind.
+-- Files to remove. Inserted in the transaction that deletes the document, so removal survives a crash.
 CREATE TABLE file_removals (
   user_id uuid REFERENCES users ON DELETE CASCADE,
   document_id uuid,

@@ -11,9 +11,9 @@ import java.net.InetSocketAddress
 private val ADDRESS_WITH_PORT = Regex("""^([\d.]+|\[.+]):\d+$""")
 
 @Singleton
-class ClientAddresses(private val settings: Settings) {
-    /** The nearest hop that is not one of our proxies. What lies beyond it in X-Forwarded-For is the client's own word. */
-    fun of(request: HttpRequest<*>): InetAddress {
+class ClientAddressResolver(private val settings: Settings) {
+    /** The nearest hop that is not in TRUSTED_PROXIES. Earlier X-Forwarded-For entries can be forged by the client. */
+    fun resolveAddress(request: HttpRequest<*>): InetAddress {
         var client = request.remoteAddress.address
         for (hop in request.headers.getAll("X-Forwarded-For").flatMap { it.split(',') }.asReversed()) {
             if (settings.trustedProxies.none { it.matches(InetSocketAddress(client, 0)) }) break
