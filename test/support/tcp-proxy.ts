@@ -5,46 +5,46 @@ import { LOOPBACK } from '../../dev/stack/ports';
 
 const POSTGRES_PORT = 5432;
 
-/** Stands between a client and the server at `targetUrl`. Its `url` is the same address, through the proxy. */
+/** Forwards TCP connections to `targetUrl`. The returned `url` is `targetUrl` with the proxy's host and port. */
 export async function startTcpProxy(targetUrl: string) {
   const target = new URL(targetUrl);
   const sockets = new Set<Socket>();
-  let state: 'open' | 'cut' | 'silent' = 'open';
+  let mode: 'forward' | 'reject' | 'drop' = 'forward';
 
-  function forward(from: Socket, to: Socket) {
-    sockets.add(from.setNoDelay());
-    from.on('data', (bytes) => state === 'open' && to.write(bytes));
-    from.on('error', () => to.destroy());
-    from.on('close', () => {
-      sockets.delete(from);
-      to.end();
+  function pipeSocket(source: Socket, destination: Socket) {
+    sockets.add(source.setNoDelay());
+    source.on('data', (bytes) => mode === 'forward' && destination.write(bytes));
+    source.on('error', () => destination.destroy());
+    source.on('close', () => {
+      sockets.delete(source);
+      destination.end();
     });
   }
 
   const server = createServer((client) => {
-    if (state === 'cut') return client.resetAndDestroy();
+    if (mode === 'reject') return client.resetAndDestroy();
     const upstream = connect(Number(target.port || POSTGRES_PORT), target.hostname);
-    forward(client, upstream);
-    forward(upstream, client);
+    pipeSocket(client, upstream);
+    pipeSocket(upstream, client);
   });
   await once(server.listen(0, LOOPBACK), 'listening');
 
-  function dropConnections(next: typeof state) {
-    state = next;
+  function closeConnections(nextMode: typeof mode) {
+    mode = nextMode;
     for (const socket of sockets) socket.destroy();
   }
 
   return {
     url: Object.assign(new URL(target), { host: `${LOOPBACK}:${(server.address() as AddressInfo).port}` }).href,
-    /** Breaks every connection, and each new one. */
-    cut: () => dropConnections('cut'),
-    /** Keeps connections open, and loses all that is sent on them. */
-    silence() {
-      state = 'silent';
+    /** Closes the open connections, and resets new ones. */
+    rejectConnections: () => closeConnections('reject'),
+    /** Keeps connections open, and discards their data. */
+    dropTraffic() {
+      mode = 'drop';
     },
-    mend: () => dropConnections('open'),
+    resumeForwarding: () => closeConnections('forward'),
     async stop() {
-      dropConnections('cut');
+      closeConnections('reject');
       await once(server.close(), 'close');
     },
   };
