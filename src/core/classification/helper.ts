@@ -30,7 +30,7 @@ export const HELPER_QUESTIONS: readonly HelperQuestion[] = [
     number: 2,
     question: 'Does it prolong the home’s life substantially?',
     meaning: `A main part of the home will now last many years longer. ${WHOLE_REMODEL}`,
-    yesExample: 'A whole new roof, furnace or set of pipes.',
+    yesExample: 'A whole new roof or furnace, or rebuilding after a storm or fire.',
     noExample: 'A furnace tune-up, or cleaning the gutters.',
   },
   {
@@ -46,7 +46,7 @@ export const HELPER_QUESTIONS: readonly HelperQuestion[] = [
     number: 4,
     question: 'Is it fixing or patching a part, so that it works as it did before?',
     meaning: 'Replacing a whole roof or furnace is a No. So is rebuilding after a storm, fire or flood.',
-    yesExample: 'Fixing a leak, patching shingles, or replacing a broken pane.',
+    yesExample: 'Fixing a leak, patching shingles, repainting or routine upkeep.',
     noExample: 'A whole new roof, even if the old one leaked.',
   },
   {

@@ -1,11 +1,6 @@
-import { BUILDING } from './catalog/building';
+import { ALL_SUBJECTS } from './catalog/all-subjects';
 import { CUE_WORDS, JOINT_WORDS, type Cue, type Joint } from './catalog/cues';
-import { FEES } from './catalog/fees';
-import { GROUNDS } from './catalog/grounds';
-import { NOT_COUNTED } from './catalog/not-counted';
-import type { Subject } from './catalog/subject';
-import { SYSTEMS } from './catalog/systems';
-import { UNDECIDED } from './catalog/undecided';
+import type { Nature, Subject } from './catalog/subject';
 
 /** A run of words between punctuation or joining words: "new deck" in "Stain for new deck". */
 export interface Phrase {
@@ -27,17 +22,16 @@ interface WordNode {
   next: Map<string, WordNode>;
 }
 
+const VERB_LIKE_NATURES: readonly Nature[] = ['part', 'movable', 'doubtful', 'running_cost'];
+
 const VOCABULARY = buildVocabulary([
-  ...[...BUILDING, ...SYSTEMS, ...GROUNDS, ...FEES, ...UNDECIDED, ...NOT_COUNTED].map((subject): [Term, string] => [
-    subject,
-    subject.words,
-  ]),
+  ...ALL_SUBJECTS.map((subject): [Term, string] => [subject, subject.words]),
   ...(Object.entries(CUE_WORDS) as [Cue, string][]),
   ...Object.entries(JOINT_WORDS).map(([joint, words]): [Term, string] => [{ joint: joint as Joint }, words]),
 ]);
 
 export function readTitle(title: string): Phrase[] {
-  const words = wordsOf(title);
+  const words = tokenizeTitle(title);
   let phrase = emptyPhrase(null);
   const phrases = [phrase];
   for (let index = 0; index < words.length;) {
@@ -57,25 +51,38 @@ export function isSetting(subject: Subject): boolean {
 }
 
 function addSubject(phrase: Phrase, subject: Subject): void {
+  const previous = phrase.head;
   phrase.subjects.push(subject);
-  if (phrase.head !== null && isSetting(subject) && !isSetting(phrase.head)) return;
-  phrase.head = subject;
-  phrase.unknownBeforeHead ||= phrase.unknownAfterHead;
+  if (previous !== null && !canReplaceHead(subject, previous)) return;
+  // A name that precedes another subject may be a verb: "sealcoat driveway", "drain water heater", "demo deck".
+  if (previous?.nature === 'upkeep' && subject.nature !== 'trade') phrase.cues.add('care');
+  const mayFollowVerb = previous !== null && VERB_LIKE_NATURES.includes(previous.nature);
+  phrase.unknownBeforeHead ||= phrase.unknownAfterHead || mayFollowVerb;
   phrase.unknownAfterHead = false;
+  phrase.head = subject;
+}
+
+function canReplaceHead(subject: Subject, head: Subject): boolean {
+  // A trade after goods or upkeep ends a business name: "Front Range Roofing", "Moss Construction".
+  if (subject.nature === 'trade' && (head.nature === 'movable' || head.nature === 'upkeep')) return true;
+  return !isSetting(subject) || isSetting(head);
 }
 
 function emptyPhrase(joint: Joint | null): Phrase {
   return { joint, subjects: [], head: null, cues: new Set(), unknownBeforeHead: false, unknownAfterHead: false };
 }
 
-/** Lower-case words with `|` for punctuation. Sizes, dates and model numbers say nothing, and are dropped. */
-function wordsOf(title: string): string[] {
+/** Lower-case words with `|` for punctuation. Sizes, dates and model numbers are dropped. */
+function tokenizeTitle(title: string): string[] {
   const plain = title
     .normalize('NFKD')
     .toLowerCase()
     .replace(/\s+/g, ' ')
     .replace(/[\u0300-\u036f'’]/g, '')
+    // A phone number marks a card statement's merchant name, as the business cue "inc" does.
+    .replace(/\b\d{3}-\d{3}-?\d{4}\b/g, ' inc ')
     .replace(/\ba[/.]c\b/g, 'ac')
+    .replace(/\blevel \d/g, '')
     .replace(/\bre[- ](?=[a-z]{2})/g, 're')
     .replace(/\bbuilt[- ]in(s?)\b(?! (?:an?|the|\d+)\b)/g, 'builtin$1')
     .replace(/\b(payment|draw|installment|phase|part) #?\d+(?: of \d+)?/g, 'payment')

@@ -31,13 +31,13 @@ export const RULINGS = {
   casualty: ruling(
     'improvement',
     PUB_523,
-    'The IRS counts putting storm, fire or flood damage right. Any insurance payout is then subtracted.',
+    'The IRS counts repairing storm, fire or flood damage. Any insurance payout is then subtracted.',
   ),
   fee: ruling('improvement', PUB_523, 'The IRS counts the fees that building or improving a home requires.'),
   repair: ruling(
     'repair',
     PUB_523,
-    'The IRS does not count fixes that keep a home in working order, unless they are part of an extensive remodel.',
+    'The IRS does not count fixes, unless they are part of an extensive remodel or follow a storm, fire or flood.',
   ),
   painting: ruling(
     'repair',

@@ -5,10 +5,18 @@ import { suggestForTitle, type Suggestion } from './suggest';
 
 const NEVER_COUNTED: readonly Ruling[] = ['own_labor', 'movable', 'running_cost'];
 
-/** What the IRS's text says of the work, where that is not the helper's result. Null where they agree. */
-export function secondOpinion(answers: HelperAnswers, title: string): Guidance | null {
-  const lawful = lawfulGuidance(answers, suggestForTitle(title));
+/** The IRS guidance for the work if it contradicts the helper's result, and null otherwise. */
+export function getSecondOpinion(answers: HelperAnswers, title: string, isCasualty: boolean = false): Guidance | null {
+  const lawful = isCasualty ? RULINGS.casualty : lawfulGuidance(answers, suggestForTitle(title));
   return lawful !== null && contradicts(lawful, helperResult(answers).classification) ? lawful : null;
+}
+
+/** True if the work would count only as a casualty repair, which none of the five questions asks about. */
+export function canBeCasualty(answers: HelperAnswers, title: string): boolean {
+  const suggestion = suggestForTitle(title);
+  if (suggestion !== null && NEVER_COUNTED.includes(suggestion.ruling)) return false;
+  const outcomes = [helperResult(answers), lawfulGuidance(answers, suggestion)];
+  return outcomes.every((outcome) => outcome?.classification !== 'improvement');
 }
 
 /** What the IRS's text says of the work, going by its title and by whether it was part of a remodel. */

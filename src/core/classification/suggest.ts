@@ -1,5 +1,6 @@
 import type { Category } from '../records/expense';
 import type { Subject } from './catalog/subject';
+import { isListItem } from './phrase-predicates';
 import { readTitle, type Phrase } from './read-title';
 import { ruleOnTitle, type Finding } from './rule-on-title';
 import { RULINGS, type Guidance, type Ruling } from './rulings';
@@ -10,8 +11,8 @@ export type Offset = 'energy_credit' | 'insurance_payout';
 export interface Suggestion extends Guidance {
   category: Category;
   ruling: Ruling;
-  /** The places in the home that such work fills, for telling when it replaces earlier work. */
-  fills: readonly string[];
+  /** The building components that the work installs, used to detect when it replaces earlier work. */
+  components: readonly string[];
   offset: Offset | null;
 }
 
@@ -25,17 +26,20 @@ export function suggestForTitle(title: string): Suggestion | null {
     ...guidanceFor(finding, category),
     category,
     ruling: finding.ruling,
-    fills: placesFilled(finding, phrases),
+    components: getComponents(finding, phrases),
     offset: offsetFor(finding),
   };
 }
 
-const CLEAR_FROM_A_PAYEE: readonly Ruling[] = ['running_cost', 'movable', 'upkeep', 'store'];
+const CONCLUSIVE_PAYEE_RULINGS: readonly Ruling[] = ['running_cost', 'movable', 'upkeep', 'store'];
 
 /** A payee's name tells the trade, but not whether the job was an improvement or a repair. */
 export function suggestForMerchant(payee: string): Suggestion | null {
   const suggestion = suggestForTitle(payee);
-  if (suggestion === null || CLEAR_FROM_A_PAYEE.includes(suggestion.ruling)) return suggestion;
+  if (suggestion === null) return null;
+  // The ruling must come from a subject ("Pest Control"), not from a cue that any firm may use ("Plumbing Service").
+  const isFromSubject = readTitle(payee).some(({ head }) => head?.nature === suggestion.ruling);
+  if (isFromSubject && CONCLUSIVE_PAYEE_RULINGS.includes(suggestion.ruling)) return suggestion;
   return { ...suggestion, ...RULINGS.unclear, ruling: 'unclear', offset: null };
 }
 
@@ -46,16 +50,16 @@ function guidanceFor({ ruling, subject }: Finding, category: Category): Guidance
   return { classification: 'improvement', guidance: `The IRS lists ${name} as adding to a home’s basis.`, source };
 }
 
-/** A remodel fills its room too, so "tile for kitchen remodel" goes when the kitchen does. */
-function placesFilled({ ruling, subject }: Finding, phrases: readonly Phrase[]): readonly string[] {
+/** A remodel includes its room's components, so "tile for kitchen remodel" is replaced along with the kitchen. */
+function getComponents({ ruling, subject }: Finding, phrases: readonly Phrase[]): readonly string[] {
   if (ruling !== 'remodel' && phrases.some(({ cues }) => cues.has('fix'))) return [];
   const heads =
     ruling === 'remodel' || ruling === 'improvement' ? phrases.filter(isWholeJob).map(({ head }) => head) : [];
-  return [...new Set([subject, ...heads].flatMap((each) => each?.fills ?? []))];
+  return [...new Set([subject, ...heads].flatMap((each) => each?.components ?? []))];
 }
 
-function isWholeJob({ joint, cues }: Phrase): boolean {
-  return joint === 'item' || cues.has('remodel');
+function isWholeJob(phrase: Phrase): boolean {
+  return isListItem(phrase) || phrase.cues.has('remodel');
 }
 
 function offsetFor({ ruling, subject }: Finding): Offset | null {

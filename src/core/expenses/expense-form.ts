@@ -131,7 +131,8 @@ export function expenseFormSchema(
           replacedDate: isReplaced
             ? read('replacedDate', typedReplacedDate(plain.date, limits).safeParse(replacedDate))
             : null,
-          projectId: projectId === NEW_PROJECT ? null : projectId,
+          // A restored draft or a link can name a project that no longer exists.
+          projectId: projects.some(({ id }) => id === projectId) ? projectId : null,
         },
         newProjectName:
           projectId === NEW_PROJECT ? read('newProjectName', typedProjectName.safeParse(newProjectName)) : null,

@@ -26,9 +26,9 @@ export interface ProjectSummary {
   countedCents: number;
 }
 
-/** "Deposit" alone says nothing of the work, and "Deposit for New roof" does. */
+/** The text to classify: "Deposit" alone does not identify the work, and "Deposit (New roof)" does. */
 export function describeWork(title: string, projectName: string | null | undefined): string {
-  return projectName ? `${title} for ${projectName}` : title;
+  return projectName ? `${title} (${projectName})` : title;
 }
 
 /** The latest job first, after any that has no expenses yet. */
@@ -66,7 +66,7 @@ export function projectLines({ paidCents, moneyBackCents, countedCents }: Projec
   ];
   return [
     ...(moneyBackCents > 0 ? arithmetic : []),
-    line('note', 'Counted in the basis', countedCents, 'Its improvements that are still part of the home.'),
+    line('note', 'In your basis', countedCents, 'Its improvements that are still part of the home.'),
   ];
 }
 

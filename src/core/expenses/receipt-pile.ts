@@ -15,9 +15,15 @@ export function receiptsAfter(receipt: DocumentRow, pile: readonly DocumentRow[]
   return pile.filter((other) => other.id !== receipt.id && oldestFirst(receipt, other) < 0);
 }
 
-export function attachReceipt(receipt: DocumentRow, expense: Expense, documents: readonly DocumentRow[]): Result<Edit> {
-  const hasRoom = documents.filter(({ expenseId }) => expenseId === expense.id).length < MAX_DOCUMENTS_PER_EXPENSE;
-  if (hasRoom) return success(attachEdit(receipt, expense.id));
+/** `extraFileCount` is the number of new files that are attached in the same write. */
+export function attachReceipt(
+  receipt: DocumentRow,
+  expense: Expense,
+  documents: readonly DocumentRow[],
+  extraFileCount: number = 0,
+): Result<Edit> {
+  const attachedCount = documents.filter(({ expenseId }) => expenseId === expense.id).length;
+  if (attachedCount + extraFileCount < MAX_DOCUMENTS_PER_EXPENSE) return success(attachEdit(receipt, expense.id));
   return failure(
     'full',
     `“${expense.title}” already has ${MAX_DOCUMENTS_PER_EXPENSE} documents, the most it can hold.`,

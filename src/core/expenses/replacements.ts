@@ -1,23 +1,26 @@
+import { createComponentMatcher } from '../classification/component-matcher';
 import { suggestForTitle } from '../classification/suggest';
-import { yearOf, type PartialDate } from '../dates';
+import { addMonths, firstDayOf, type PartialDate } from '../dates';
 import { standingOf, type Expense } from '../records/expense';
 import type { Fields } from '../records/fields';
 import type { PropertyRecords } from '../records/property-records';
 import { byDate, describeWork } from './projects';
 
-/** Payments in the same or the next calendar year are taken for one job: a deposit, and then the balance. */
-const FEWEST_YEARS_APART = 2;
+/** Expenses closer together than this are payments for one job. The window is longer if either is an installment. */
+const SAME_JOB_MONTHS = 6;
+const SAME_JOB_INSTALLMENT_MONTHS = 24;
+const INSTALLMENT_PATTERN = /\b(?:deposit|payment|pmt|draw|installment|balance|final|phase)\b/i;
 
 /** An improvement that may no longer be part of the home. */
 export interface Replacement {
   old: Fields<Expense>;
-  /** The work that may have taken its place. */
+  /** The work that may have replaced it. */
   by: { title: string; date: PartialDate };
 }
 
 /**
- * What to ask about when an improvement is logged [Pub. 523: one that is no longer part of the home leaves its basis].
- * Old records are entered in any order, so the one being logged may itself be the one that was replaced.
+ * The candidates to ask about when `logged` is saved, largest amount first [Pub. 523: an improvement that is no longer
+ * part of the home leaves its basis]. Records are entered in any order, so `logged` may itself be a candidate.
  */
 export function findReplacements(
   logged: Fields<Expense>,
@@ -25,20 +28,39 @@ export function findReplacements(
 ): Replacement[] {
   if (logged.classification !== 'improvement' || logged.moneyBack) return [];
   const projectNames = new Map<string | null, string>(projects.map(({ id, name }) => [id, name]));
-  const placesOf = ({ title, projectId }: Fields<Expense>): readonly string[] =>
-    suggestForTitle(describeWork(title, projectNames.get(projectId)))?.fills ?? [];
-  const places = placesOf(logged);
-  if (places.length === 0) return [];
+  const getDescription = ({ title, projectId }: Fields<Expense>): string =>
+    describeWork(title, projectNames.get(projectId));
+  const components = suggestForTitle(getDescription(logged))?.components ?? [];
+  if (components.length === 0) return [];
 
-  const yearsAfter = (other: Expense): number => yearOf(other.date) - yearOf(logged.date);
-  const alike = expenses
-    .filter((other) => other.classification === 'improvement' && Math.abs(yearsAfter(other)) >= FEWEST_YEARS_APART)
-    .filter((other) => other.id !== logged.id && (other.projectId === null || other.projectId !== logged.projectId))
-    .filter((other) => placesOf(other).some((place) => places.includes(place)))
+  const isSameJob = createSameJobPredicate(logged);
+  const hasSameComponent = createComponentMatcher(components);
+  const similar = expenses
+    .filter((other) => other.classification === 'improvement' && hasSameComponent(getDescription(other)))
+    .filter((other) => !isSameJob(other))
     .sort(byDate);
-  const earlier = alike.filter((other) => yearsAfter(other) < 0).map((old) => ({ old, by: logged }));
-  const successor = alike.find((other) => yearsAfter(other) > 0 && !other.moneyBack);
-  return [...earlier, ...(successor ? [{ old: logged, by: successor }] : [])].filter(
-    ({ old }) => standingOf(old) === 'improvement',
-  );
+  const candidates: Replacement[] = similar
+    .filter((other) => byDate(other, logged) < 0)
+    .map((old) => ({ old, by: logged }));
+  const successor = similar.find((other) => byDate(other, logged) > 0 && !other.moneyBack);
+  if (successor) candidates.push({ old: logged, by: successor });
+  return candidates
+    .filter(({ old }) => standingOf(old) === 'improvement')
+    .sort((a, b) => b.old.amountCents - a.old.amountCents);
+}
+
+function createSameJobPredicate(logged: Fields<Expense>): (other: Expense) => boolean {
+  const getWindow = (months: number): { start: string; end: string } => ({
+    start: addMonths(firstDayOf(logged.date), -months),
+    end: addMonths(firstDayOf(logged.date), months),
+  });
+  const installmentWindow = getWindow(SAME_JOB_INSTALLMENT_MONTHS);
+  const defaultWindow = INSTALLMENT_PATTERN.test(logged.title) ? installmentWindow : getWindow(SAME_JOB_MONTHS);
+  return ({ id, projectId, title, date }) => {
+    if (id === logged.id || (projectId !== null && projectId === logged.projectId)) return true;
+    // "2019" and "2019-11-03" have no known order.
+    if (date.startsWith(logged.date) || logged.date.startsWith(date)) return true;
+    const { start, end } = INSTALLMENT_PATTERN.test(title) ? installmentWindow : defaultWindow;
+    return start < firstDayOf(date) && firstDayOf(date) < end;
+  };
 }

@@ -1,13 +1,15 @@
-import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { StyleSheet, type ScrollView } from 'react-native';
 
 import { helperResult, nextHelperQuestion, NO_ANSWERS } from '../../core/classification/helper';
-import { secondOpinion } from '../../core/classification/second-opinion';
+import { canBeCasualty, getSecondOpinion } from '../../core/classification/second-opinion';
 import { STANDING_LABELS, type Classification, type HelperAnswers } from '../../core/records/expense';
 import { Button, type ButtonProps } from '../../ui/button';
 import { Dialog } from '../../ui/dialog';
+import { Checkbox } from '../../ui/fields/checkbox';
 import { Column } from '../../ui/layout';
 import { Disclaimer } from '../../ui/notice';
+import { useAnnouncement } from '../../ui/use-announcement';
 import { HelperOutcome } from './helper-outcome';
 import { QuestionStep } from './question-step';
 
@@ -19,55 +21,68 @@ interface HelperDialogProps {
 }
 
 export function HelperDialog({ description, onApply, onDismiss }: HelperDialogProps): ReactNode {
-  const [steps, setSteps] = useState<HelperAnswers[]>([]);
-  const answers = steps.at(-1) ?? NO_ANSWERS;
+  const scrollRef = useRef<ScrollView>(null);
+  const [history, setHistory] = useState<HelperAnswers[]>([]);
+  const [isCasualty, setIsCasualty] = useState(false);
+  const answers = history.at(-1) ?? NO_ANSWERS;
   const question = nextHelperQuestion(answers);
   const result = helperResult(answers);
-  const lawful = secondOpinion(answers, description);
+  const lawful = getSecondOpinion(answers, description, isCasualty);
+  useAnnouncement(question?.question ?? lawful?.guidance ?? result.explanation);
+  useEffect(() => {
+    scrollRef.current?.scrollTo({ y: 0, animated: false });
+  }, [history]);
 
-  function choices(): ButtonProps[] {
+  function goBack(): void {
+    setIsCasualty(false);
+    setHistory(history.slice(0, -1));
+  }
+
+  function getButtons(): ButtonProps[] {
     if (question) {
-      const answer = (yes: boolean) => () => setSteps([...steps, { ...answers, [question.key]: yes }]);
+      const recordAnswer = (answer: boolean): void => setHistory([...history, { ...answers, [question.key]: answer }]);
       return [
-        { label: 'Yes', onPress: answer(true) },
-        { label: 'No', onPress: answer(false) },
+        { label: 'Yes', onPress: () => recordAnswer(true) },
+        { label: 'No', onPress: () => recordAnswer(false) },
       ];
     }
-    const apply = (): void => onApply(result.classification, answers);
-    if (!lawful) return [{ kind: 'filled', label: 'Apply', onPress: apply }];
+    const applyResult = (): void => onApply(result.classification, answers);
+    if (!lawful) return [{ kind: 'filled', label: 'Apply', onPress: applyResult }];
     return [
       {
         kind: 'filled',
         label: `Use ${STANDING_LABELS[lawful.classification]}`,
         onPress: () => onApply(lawful.classification, answers),
       },
-      { label: `Apply ${STANDING_LABELS[result.classification]}`, onPress: apply },
+      { label: `Apply ${STANDING_LABELS[result.classification]}`, onPress: applyResult },
     ];
   }
 
+  const isFirstStep = history.length === 0;
+  // The result's main button takes the key of the last answer's button (Yes 0, No 1), so that it inherits keyboard focus.
+  const keyOffset = answers.partOfRemodel === false ? 1 : 0;
   const actions = (
     <>
-      <Button
-        kind="text"
-        label={steps.length === 0 ? 'Cancel' : 'Back'}
-        onPress={steps.length === 0 ? onDismiss : () => setSteps(steps.slice(0, -1))}
-      />
-      {/* Keyed by place, so that the keyboard's focus stays on a button from one step to the next. */}
-      {choices().map((choice, place) => (
-        <Button key={place} {...choice} style={styles.choice} />
+      <Button kind="text" label={isFirstStep ? 'Cancel' : 'Back'} onPress={isFirstStep ? onDismiss : goBack} />
+      {getButtons().map((button, index) => (
+        <Button key={index + keyOffset} {...button} />
       ))}
     </>
   );
   return (
-    <Dialog title="Help me decide" onDismiss={onDismiss} actions={actions}>
-      <Column aria-live="polite">
+    <Dialog title="Help me decide" onDismiss={onDismiss} actions={actions} scrollRef={scrollRef}>
+      <Column role="status" style={question && styles.question}>
         {question ? <QuestionStep question={question} /> : <HelperOutcome result={result} lawful={lawful} />}
       </Column>
+      {!question && canBeCasualty(answers, description) && (
+        <Checkbox label="It repaired damage from a storm, fire or flood" value={isCasualty} onChange={setIsCasualty} />
+      )}
       <Disclaimer />
     </Dialog>
   );
 }
 
 const styles = StyleSheet.create({
-  choice: { flexGrow: 1 },
+  // About the height of the longer questions on a phone, so that Yes and No stay under the finger between steps.
+  question: { minHeight: 360 },
 });

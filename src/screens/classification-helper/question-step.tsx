@@ -17,9 +17,9 @@ export function QuestionStep({ question }: { question: HelperQuestion }): ReactN
         <Text>{question.meaning}</Text>
       </Column>
       <Card gap="sm">
-        <Example lead="A Yes: " example={question.yesExample} />
+        <Example lead="Yes, for example: " example={question.yesExample} />
         <Divider />
-        <Example lead="A No: " example={question.noExample} />
+        <Example lead="No, for example: " example={question.noExample} />
       </Card>
     </>
   );

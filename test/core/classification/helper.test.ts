@@ -4,7 +4,7 @@ import {
   nextHelperQuestion,
   NO_ANSWERS,
 } from '../../../src/core/classification/helper';
-import { secondOpinion } from '../../../src/core/classification/second-opinion';
+import { canBeCasualty, getSecondOpinion } from '../../../src/core/classification/second-opinion';
 
 /** Goes through the helper with a letter for each of the five questions, as in "ynnyn". */
 function answering(letters: string) {
@@ -59,7 +59,7 @@ test.each([
 ])('“%s” answered %s gives %s, where Publication 523 gives %s', (title, letters, result, lawful) => {
   const { answers } = answering(letters);
   expect(helperResult(answers).classification).toBe(result);
-  expect(secondOpinion(answers, title)).toMatchObject({ classification: lawful, source: 'IRS Publication 523' });
+  expect(getSecondOpinion(answers, title)).toMatchObject({ classification: lawful, source: 'IRS Publication 523' });
 });
 
 test.each([
@@ -70,5 +70,15 @@ test.each([
   ['AC compressor', 'nynnn'],
   ['', 'nnnyn'],
 ])('“%s” answered %s needs no second opinion', (title, letters) => {
-  expect(secondOpinion(answering(letters).answers, title)).toBeNull();
+  expect(getSecondOpinion(answering(letters).answers, title)).toBeNull();
+});
+
+test.each([
+  ['Roof repair', 'nnnyn', true],
+  ['', 'nnnnn', true],
+  ['Storm damage repair', 'nnnyn', false],
+  ['Sofa', 'nnnyn', false],
+  ['Deck', 'ynnnn', false],
+])('for “%s” answered %s, asking about a casualty is %s', (title, letters, expected) => {
+  expect(canBeCasualty(answering(letters).answers, title)).toBe(expected);
 });

@@ -6,7 +6,7 @@ const TODAY = '2026-03-10';
 const plain = expenseDateLimits(aHome({ property: aProperty({ purchaseDate: '2010-06-15' }) }), TODAY);
 
 function widowed(date: string, title: SpouseDeath['title'] = 'joint') {
-  const history = { ...PLAIN_HISTORY, spouseDeath: { date, title, valueCents: dollars(700_000) } };
+  const history = { ...PLAIN_HISTORY, spouseDeath: { date, title, valueCents: dollars(700_000), remarried: false } };
   return expenseDateLimits(aHome({ property: aProperty({ history }) }), TODAY);
 }
 

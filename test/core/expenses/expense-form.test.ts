@@ -63,6 +63,10 @@ test('text left in a field that is no longer shown is neither checked nor saved'
   expect(filled({ ...hidden, replaced: true, classification: 'repair' }).data).toMatchObject(expected);
 });
 
+test('a project that no longer exists is not saved', () => {
+  expect(filled({ projectId: aProject().id }).data?.fields.projectId).toBeNull();
+});
+
 test('an expense comes back from the form as it went in', () => {
   const expense = anExpense({
     date: '2012',

@@ -4,7 +4,7 @@ import { anExpense, aProject } from '../../support/records';
 
 const oldKitchen = aProject({ name: 'Kitchen remodel' });
 
-function askedAbout(logged: Partial<Expense>, ...others: Partial<Expense>[]) {
+function listCandidates(logged: Partial<Expense>, ...others: Partial<Expense>[]) {
   const expenses = others.map((fields) => anExpense({ date: '2011', ...fields }));
   const found = findReplacements(anExpense({ date: '2020-05', ...logged }), { expenses, projects: [oldKitchen] });
   return found.map(({ old, by }) => `${old.title} until ${by.date}`);
@@ -20,7 +20,7 @@ test.each([
   ['Hardwood floors', 'Carpet'],
   ['Kitchen remodel', 'Granite countertops'],
 ])('“%s” asks about an earlier “%s”', (title, earlier) => {
-  expect(askedAbout({ title }, { title: earlier })).toEqual([`${earlier} until 2020-05`]);
+  expect(listCandidates({ title }, { title: earlier })).toEqual([`${earlier} until 2020-05`]);
 });
 
 test.each<[string, Partial<Expense>, Partial<Expense>]>([
@@ -31,10 +31,27 @@ test.each<[string, Partial<Expense>, Partial<Expense>]>([
   ['a roof that was only mended after a storm', { title: 'Storm damage roof repair' }, {}],
   ['anything, for a refund', { moneyBack: true }, {}],
   ['what is already replaced', {}, { replacedDate: '2015' }],
-  ['last December’s deposit', {}, { date: '2019-12-01' }],
+  ['a payment five months earlier', {}, { date: '2019-12-01' }],
+  ['a deposit a year earlier', {}, { title: 'New roof deposit', date: '2019-05' }],
+  ['work in an unknown month of the same year', { date: '2020-11' }, { date: '2020' }],
   ['the same project', { projectId: oldKitchen.id }, { projectId: oldKitchen.id }],
 ])('nothing is asked about %s', (_, logged, other) => {
-  expect(askedAbout(logged, other)).toEqual([]);
+  expect(listCandidates(logged, other)).toEqual([]);
+});
+
+test('a roof lost within a year is asked about', () => {
+  expect(listCandidates({ title: 'New roof after hail' }, { date: '2019-08' })).toEqual(['New roof until 2020-05']);
+});
+
+test('the largest candidate comes first', () => {
+  const floors = [
+    { title: 'Carpet', amountCents: 100 },
+    { title: 'Vinyl plank', amountCents: 200 },
+  ];
+  expect(listCandidates({ title: 'Hardwood floors' }, ...floors)).toEqual([
+    'Vinyl plank until 2020-05',
+    'Carpet until 2020-05',
+  ]);
 });
 
 test('every payment and return of an earlier project is offered', () => {
@@ -44,7 +61,9 @@ test('every payment and return of an earlier project is offered', () => {
     { title: 'Tile', projectId },
     { title: 'Unused boxes', projectId, moneyBack: true },
   ];
-  expect(askedAbout({ title: 'Kitchen renovation' }, ...job)).toEqual(job.map(({ title }) => `${title} until 2020-05`));
+  expect(listCandidates({ title: 'Kitchen renovation' }, ...job)).toEqual(
+    job.map(({ title }) => `${title} until 2020-05`),
+  );
 });
 
 test('an old roof logged after its successors is itself asked about', () => {
@@ -52,5 +71,5 @@ test('an old roof logged after its successors is itself asked about', () => {
     { title: 'Metal roof', date: '2025' },
     { title: 'Reroof', date: '2018' },
   ];
-  expect(askedAbout({ title: 'New roof', date: '2011' }, ...later)).toEqual(['New roof until 2018']);
+  expect(listCandidates({ title: 'New roof', date: '2011' }, ...later)).toEqual(['New roof until 2018']);
 });

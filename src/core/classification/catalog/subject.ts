@@ -30,12 +30,12 @@ export interface Subject {
   words: string;
   /** The IRS's own name for it and the text that has it, where the IRS names it as adding to basis. */
   listed?: readonly [name: string, source: string];
-  /** The places that it fills in a home. New work in one of them may replace the earlier work there. */
-  fills?: readonly string[];
+  /** The building components that it installs. Later work on the same component may replace it. */
+  components?: readonly string[];
   /** Such work often earned a tax credit or a rebate. */
   energy?: boolean;
-  /** An unknown word before it is a make or a kind, as in "Amana furnace", and not a business, as in "Acme Fence". */
-  branded?: boolean;
+  /** Movable goods share the name, so an unknown modifier makes even a new one uncertain: "new filing cabinets". */
+  ambiguous?: boolean;
 }
 
 export function subjects(nature: Nature, entries: readonly Omit<Subject, 'nature'>[]): Subject[] {
