@@ -1,25 +1,41 @@
-import { useMemo, type ReactNode } from 'react';
+import { useMemo, useRef, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
+import type { LayoutChangeEvent, TextInput } from 'react-native';
 
 import { completeContractor, knownContractors } from '../../core/expenses/contractors';
 import { Chip } from '../../ui/chip';
 import { TextField } from '../../ui/fields/text-field';
-import { Column, Row } from '../../ui/layout';
+import { Column, Row, useIsWide } from '../../ui/layout';
 import { usePropertyRecords } from '../shared/app-context';
-import type { ExpenseForm } from './use-expense-editor';
+import type { ExpenseEditor } from './use-expense-editor';
 
-export function ContractorField({ form }: { form: ExpenseForm }): ReactNode {
+/** Must be a direct child of the editor's ScrollView, so that its layout `y` is a scroll offset. */
+export function ContractorField({ editor: { form, scrollRef } }: { editor: ExpenseEditor }): ReactNode {
   const { expenses } = usePropertyRecords();
+  const isWide = useIsWide();
+  const inputRef = useRef<TextInput>(null);
   const { field, fieldState } = useController({ control: form.control, name: 'contractor' });
-  const known = useMemo(() => (fieldState.isDirty ? knownContractors(expenses) : []), [expenses, fieldState.isDirty]);
-  const completions = completeContractor(field.value, known);
+  const contractors = useMemo(
+    () => (fieldState.isDirty ? knownContractors(expenses) : []),
+    [expenses, fieldState.isDirty],
+  );
+  const completions = completeContractor(field.value, contractors);
+
+  // A phone keeps only the input above the keyboard, which would hide the completions below it.
+  function revealCompletions({ nativeEvent }: LayoutChangeEvent): void {
+    if (isWide || completions.length === 0 || !inputRef.current?.isFocused()) return;
+    scrollRef.current?.scrollTo({ y: nativeEvent.layout.y });
+  }
+
   return (
-    <Column gap="sm">
+    <Column gap="sm" onLayout={revealCompletions}>
       <TextField
+        ref={inputRef}
         label="Contractor"
-        placeholder="Optional: who you paid"
+        placeholder="Optional"
         autoCapitalize="words"
         autoComplete="off"
+        autoCorrect={false}
         value={field.value}
         onChangeText={field.onChange}
         error={fieldState.error?.message}

@@ -1,55 +1,46 @@
 import { useEffect, type ReactNode } from 'react';
 import { Controller } from 'react-hook-form';
 
-import { Button } from '../../ui/button';
-import { FormDate, FormMoney, FormText } from '../../ui/form/form-fields';
-import { Notice } from '../../ui/notice';
+import { FormText } from '../../ui/form/form-fields';
+import { Column } from '../../ui/layout';
 import { AttachArea } from '../attachments/attach-area';
-import { useToday } from '../shared/app-context';
-import { ClassificationFields } from './classification-fields';
+import { RestoredDraftNotice } from '../shared/restored-draft-notice';
+import { AmountAndDateFields } from './amount-and-date-fields';
+import { CategoryField, ClassificationField } from './classification-fields';
 import { ContractorField } from './contractor-field';
 import { MoreDetails } from './more-details';
 import { OffsetOffer } from './offsets';
 import { TitleField } from './title-field';
 import type { ExpenseEditor } from './use-expense-editor';
 
-/** The whole form but its footer, for the editor and for the receipt pile. */
-export function ExpenseFields({ editor, autoFocus }: { editor: ExpenseEditor; autoFocus: boolean }): ReactNode {
+interface ExpenseFieldsProps {
+  editor: ExpenseEditor;
+  autoFocus: boolean;
+  /** Set after "Save and add another". */
+  lastSavedTitle?: string;
+}
+
+/** The form without its footer, shared by the editor and the receipt pile. The most used fields come first. */
+export function ExpenseFields({ editor, autoFocus, lastSavedTitle }: ExpenseFieldsProps): ReactNode {
   const { form } = editor;
   const { control } = form;
-  const today = useToday();
 
-  // A saved date can become wrong, as when the purchase date is corrected.
+  // A saved date can become invalid, as when the purchase date is corrected.
   useEffect(() => {
     if (form.getValues('date') !== '') void form.trigger(['date', 'replacedDate']);
   }, [form]);
 
   return (
     <>
-      {editor.restored && (
-        <Notice message="Here is what you had typed. It is not saved yet.">
-          <Button label="Start over" onPress={editor.discardDraft} />
-        </Notice>
-      )}
-      <TitleField form={form} autoFocus={autoFocus && !editor.restored} />
-      <FormMoney
-        control={control}
-        name="amount"
-        label="Amount"
-        enterKeyHint="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => form.setFocus('date')}
-      />
-      <FormDate
-        control={control}
-        name="date"
-        label="Date"
-        hint="If it was long ago, the year is enough."
-        today={today}
-        selectTextOnFocus
-      />
-      <ClassificationFields form={form} />
-      <OffsetOffer editor={editor} />
+      {editor.restored && <RestoredDraftNotice onStartOver={editor.discardDraft} />}
+      <Column>
+        <TitleField form={form} autoFocus={autoFocus && !editor.restored} lastSavedTitle={lastSavedTitle} />
+        <AmountAndDateFields form={form} />
+      </Column>
+      <Column gap="sm">
+        <ClassificationField form={form} />
+        <OffsetOffer editor={editor} />
+      </Column>
       <Controller
         control={control}
         name="attachments"
@@ -57,7 +48,8 @@ export function ExpenseFields({ editor, autoFocus }: { editor: ExpenseEditor; au
           <AttachArea saved={editor.documents} value={value} onChange={onChange} onBusyChange={editor.setAttaching} />
         )}
       />
-      <ContractorField form={form} />
+      <CategoryField form={form} />
+      <ContractorField editor={editor} />
       <FormText control={control} name="notes" label="Notes" placeholder="Optional" multiline />
       <MoreDetails editor={editor} />
       {editor.dialogs}

@@ -1,8 +1,9 @@
 import { useLocalSearchParams } from 'expo-router';
-import { useRef, type ReactNode } from 'react';
-import type { ScrollView } from 'react-native';
+import { useState, type ReactNode } from 'react';
 
+import { Button } from '../../ui/button';
 import { SaveBar } from '../../ui/form/save-bar';
+import { useToast } from '../../ui/toast';
 import { usePropertyRecords, useToday } from '../shared/app-context';
 import { Screen } from '../shared/screen';
 import { useGoBack } from '../shared/use-go-back';
@@ -10,7 +11,7 @@ import { useOpenedRow } from '../shared/use-opened-row';
 import { NotFoundScreen } from '../shell/not-found-screen';
 import { DeleteExpense } from './delete-expense';
 import { ExpenseFields } from './expense-fields';
-import { useExpenseEditor, type EditorStart } from './use-expense-editor';
+import { useExpenseEditor, type EditorOptions } from './use-expense-editor';
 
 type Params = { expenseId: string; title?: string; projectId?: string; documentId?: string };
 
@@ -27,37 +28,56 @@ export function ExpenseScreen(): ReactNode {
   return <Editor key={receipt?.id} opened={null} preset={{ title, projectId, date }} receipt={receipt} />;
 }
 
-function Editor(start: EditorStart): ReactNode {
-  const editor = useExpenseEditor(start);
-  const { form, opened } = editor;
+function Editor(options: EditorOptions): ReactNode {
+  const editor = useExpenseEditor(options);
+  const { form, opened, scrollRef } = editor;
   const goBack = useGoBack();
-  const scrollRef = useRef<ScrollView>(null);
+  const toast = useToast();
+  const [lastSavedTitle, setLastSavedTitle] = useState<string>();
+  const canAddAnother = !opened && !options.receipt;
 
+  function saveAndLeave(): void {
+    editor.save(() => {
+      toast('Expense saved.');
+      editor.leave();
+    });
+  }
+
+  // Confirmed in the form, because a toast would be hidden by the keyboard or cover the next field.
   function saveAndAddAnother(): void {
-    editor.save(({ date, projectId }) => {
+    editor.save(({ title, date, projectId }) => {
+      setLastSavedTitle(title);
       form.setFocus('title');
       editor.startAnother({ date, projectId });
       scrollRef.current?.scrollTo({ y: 0, animated: false });
     });
   }
 
+  // The footer holds two buttons, so that it stays one row above the keyboard. A third goes in the title bar.
+  const secondaryAction = canAddAnother
+    ? { also: { label: 'Save and add another', onPress: saveAndAddAnother } }
+    : { onCancel: goBack };
   return (
     <Screen
       title={opened ? 'Edit expense' : 'New expense'}
       scrollRef={scrollRef}
-      actions={opened && <DeleteExpense expense={opened} editor={editor} />}
+      actions={
+        <>
+          {opened && <DeleteExpense expense={opened} editor={editor} />}
+          {canAddAnother && <Button kind="text" label="Cancel" onPress={goBack} />}
+        </>
+      }
       footer={
         <SaveBar
           control={form.control}
           schema={editor.schema}
           {...editor.saving}
-          onSave={() => editor.save(() => editor.leave())}
-          onCancel={goBack}
-          also={opened || start.receipt ? undefined : { label: 'Save and add another', onPress: saveAndAddAnother }}
+          {...secondaryAction}
+          onSave={saveAndLeave}
         />
       }
     >
-      <ExpenseFields editor={editor} autoFocus={!opened} />
+      <ExpenseFields editor={editor} autoFocus={!opened} lastSavedTitle={lastSavedTitle} />
     </Screen>
   );
 }

@@ -19,16 +19,16 @@ import type { ExpenseEditor } from './use-expense-editor';
 const OFFERS: Record<Offset, { question: string; advice: string; answer: string }> = {
   energy_credit: {
     question: 'Did you get a tax credit or rebate?',
-    advice: 'Enter the full cost here. The credit is then taken off your basis.',
+    advice: 'Enter the full cost above. The credit comes off your basis.',
     answer: 'Record the credit',
   },
   insurance_payout: {
     question: 'Did insurance pay for any of it?',
-    advice: 'Enter the full cost here. The payout is then taken off your basis.',
+    advice: 'Enter the full cost above. The payout comes off your basis.',
     answer: 'Record the payout',
   },
 };
-const SAVES_FIRST = ' Adding one saves this expense first.';
+const SAVES_FIRST = ' This expense is saved first.';
 
 export function useTiedAdjustments({ opened }: ExpenseEditor): Adjustment[] {
   return usePropertyRecords().adjustments.filter(({ expenseId }) => expenseId === opened?.id);
@@ -50,7 +50,8 @@ export function OffsetOffer({ editor }: { editor: ExpenseEditor }): ReactNode {
   const { suggestion, classification } = useChoices(editor.form);
   const tied = useTiedAdjustments(editor);
   const add = useAddOffset(editor);
-  const offset = suggestion?.offset;
+  // A repair that the owner classifies as an improvement is often a casualty that the title does not mention.
+  const offset = suggestion?.ruling === 'repair' ? 'insurance_payout' : suggestion?.offset;
   if (!offset || classification !== 'improvement' || tied.some(({ kind }) => kind === offset)) return null;
   const { question, advice, answer } = OFFERS[offset];
   return (

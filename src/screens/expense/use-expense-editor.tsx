@@ -1,5 +1,6 @@
-import { useMemo, useRef, useState, type ReactNode } from 'react';
+import { useMemo, useRef, useState, type ReactNode, type RefObject } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
+import { Keyboard, type ScrollView } from 'react-native';
 import * as z from 'zod';
 
 import { expenseDateLimits } from '../../core/expenses/expense-date';
@@ -13,7 +14,6 @@ import { expenseSaveEdits, planExpenseSave, type ExpenseSave } from '../../core/
 import type { Replacement } from '../../core/expenses/replacements';
 import type { DocumentRow } from '../../core/records/document';
 import type { Expense } from '../../core/records/expense';
-import { useToast } from '../../ui/toast';
 import {
   attachmentEdits,
   attachmentsSchema,
@@ -27,17 +27,17 @@ import { useDraftForm } from '../shared/use-draft-form';
 import { useLeaveGuard, type LeaveGuard } from '../shared/use-leave-guard';
 import { ReplacementDialog } from './replacement-dialog';
 
-/** The id is part of the draft, so that saving a draft twice can only ever make one expense. */
-type Carried = { id: string; attachments: Attachments };
-export type EditorValues = ExpenseValues & Carried;
-export type ExpenseForm = UseFormReturn<EditorValues, unknown, ExpenseEntry & Carried>;
-type AfterSave = (saved: ExpenseSave['expense']) => void;
+const attachmentsFieldSchema = z.object({ attachments: attachmentsSchema });
 
-export interface EditorStart {
+type EditorValues = ExpenseValues & { attachments: Attachments };
+export type ExpenseForm = UseFormReturn<EditorValues, unknown, ExpenseEntry & { attachments: Attachments }>;
+type SavedCallback = (saved: ExpenseSave['expense']) => void;
+
+export interface EditorOptions {
   /** The expense as it was when the editor opened. Null for a new one. */
   opened: Expense | null;
   preset?: Partial<Expense>;
-  /** A saved document that a new expense takes as its own. */
+  /** A saved document to attach to the new expense. */
   receipt?: DocumentRow;
 }
 
@@ -45,75 +45,79 @@ export interface ExpenseEditor extends Pick<LeaveGuard, 'leave'> {
   opened: Expense | null;
   form: ExpenseForm;
   schema: z.ZodType;
+  scrollRef: RefObject<ScrollView | null>;
   documents: readonly DocumentRow[];
   restored: boolean;
   saving: Pick<Action, 'busy' | 'failure'>;
   dialogs: ReactNode;
-  save(afterSave: AfterSave): void;
+  save(onSaved: SavedCallback): void;
   startAnother(preset: Partial<Expense>): void;
   discardDraft(): void;
   setAttaching(attaching: boolean): void;
 }
 
-export function useExpenseEditor({ opened, preset = {}, receipt }: EditorStart): ExpenseEditor {
+export function useExpenseEditor({ opened, preset = {}, receipt }: EditorOptions): ExpenseEditor {
   const account = useAccount();
   const records = usePropertyRecords();
   const services = useServices();
   const today = useToday();
-  const toast = useToast();
   const action = useAction();
-  const savedId = useRef<string>(null);
+  const scrollRef = useRef<ScrollView>(null);
+  // Not stored in the draft: browser tabs share drafts, and two expenses with one id would overwrite each other.
+  const [expenseId, setExpenseId] = useState(() => opened?.id ?? services.newId());
+  const savedIdRef = useRef<string>(null);
   const [attaching, setAttaching] = useState(false);
-  const [asking, setAsking] = useState<{ plan: ExpenseSave; afterSave: AfterSave } | null>(null);
+  const [pendingSave, setPendingSave] = useState<{ plan: ExpenseSave; onSaved: SavedCallback } | null>(null);
 
-  const schema = useMemo(() => {
-    const carried = z.object({ id: z.string(), attachments: attachmentsSchema });
-    return expenseFormSchema(expenseDateLimits(records, today), records.projects).and(carried);
-  }, [records, today]);
-  const startFrom = (expense: Partial<Expense>): { values: EditorValues; changeId?: string } => ({
-    values: { ...expenseValuesOf(expense), id: expense.id ?? services.newId(), attachments: NO_ATTACHMENTS },
-    changeId: expense.changeId,
-  });
-  const [start] = useState(() => startFrom(opened ?? preset));
+  const schema = useMemo(
+    () => expenseFormSchema(expenseDateLimits(records, today), records.projects).and(attachmentsFieldSchema),
+    [records, today],
+  );
+  const initial = createEditorValues(opened ?? preset);
   const draftKey = opened ? `expense/${opened.id}` : `expense/new/${receipt?.id ?? records.property.id}`;
-  const draft = useDraftForm({ draftKey, schema, initial: start.values, changeId: start.changeId });
+  const draft = useDraftForm({ draftKey, schema, initial, changeId: opened?.changeId });
   const { form } = draft;
   const discardFiles = (): void => void discardAttachments(account.files, form.getValues('attachments'));
   const guard = useLeaveGuard(draft, discardFiles);
-  const documents = records.documents.filter(({ id, expenseId }) => id === receipt?.id || expenseId === opened?.id);
+  const documents = records.documents.filter((row) => row.id === receipt?.id || row.expenseId === opened?.id);
 
-  async function write(plan: ExpenseSave, replaced: readonly Replacement[], afterSave: AfterSave): Promise<void> {
+  async function writeExpense(
+    plan: ExpenseSave,
+    replaced: readonly Replacement[],
+    onSaved: SavedCallback,
+  ): Promise<void> {
     const { id, propertyId } = plan.expense;
-    if (savedId.current === id) return;
+    if (savedIdRef.current === id) return;
     const attachments = form.getValues('attachments');
-    const taken = documents.filter((row) => row.expenseId !== id && !attachments.removedIds.includes(row.id));
+    const receipts = documents.filter((row) => row.expenseId !== id && !attachments.removedIds.includes(row.id));
     const edits = [
-      ...expenseSaveEdits(plan, replaced, taken),
+      ...expenseSaveEdits(plan, replaced, receipts),
       ...attachmentEdits(attachments, documents, { propertyId, expenseId: id }),
     ];
     if (!(await action.run(() => account.save(edits)))) return;
-    savedId.current = id;
-    toast('Expense saved.');
-    afterSave(plan.expense);
+    savedIdRef.current = id;
+    onSaved(plan.expense);
   }
 
-  function save(afterSave: AfterSave): void {
-    if (opened && !draft.changed) return afterSave(opened);
+  function save(onSaved: SavedCallback): void {
+    if (opened && !draft.changed) return onSaved(opened);
     void form.handleSubmit(async (entry) => {
-      const base = { importId: null, ...opened, id: entry.id, changeId: draft.openedChangeId };
+      const base = { importId: null, ...opened, id: expenseId, changeId: draft.openedChangeId };
       const plan = planExpenseSave(entry, base, records, services.newId());
-      if (plan.mayReplace.length > 0) setAsking({ plan, afterSave });
-      else await write(plan, [], afterSave);
+      if (plan.mayReplace.length === 0) return writeExpense(plan, [], onSaved);
+      Keyboard.dismiss();
+      setPendingSave({ plan, onSaved });
     })();
   }
 
-  const question = asking && (
+  const replacementDialog = pendingSave && (
     <ReplacementDialog
-      candidates={asking.plan.mayReplace}
-      onDismiss={() => setAsking(null)}
+      candidates={pendingSave.plan.mayReplace}
+      expenseId={expenseId}
+      onDismiss={() => setPendingSave(null)}
       onAnswer={(replaced) => {
-        setAsking(null);
-        void write(asking.plan, replaced, asking.afterSave);
+        setPendingSave(null);
+        void writeExpense(pendingSave.plan, replaced, pendingSave.onSaved);
       }}
     />
   );
@@ -121,17 +125,25 @@ export function useExpenseEditor({ opened, preset = {}, receipt }: EditorStart):
     opened,
     form,
     schema,
+    scrollRef,
     documents,
     restored: draft.restored,
     saving: { busy: action.busy || attaching, failure: action.failure },
-    dialogs: guard.dialog ?? question,
+    dialogs: guard.dialog ?? replacementDialog,
     save,
     leave: guard.leave,
     setAttaching,
-    startAnother: (next) => draft.clear(startFrom(next)),
+    startAnother: (nextPreset) => {
+      setExpenseId(services.newId());
+      draft.clear({ values: createEditorValues(nextPreset) });
+    },
     discardDraft: () => {
       discardFiles();
-      draft.clear(start);
+      draft.clear({ values: initial, changeId: opened?.changeId });
     },
   };
+}
+
+function createEditorValues(expense: Partial<Expense>): EditorValues {
+  return { ...expenseValuesOf(expense), attachments: NO_ATTACHMENTS };
 }

@@ -4,15 +4,14 @@ import type { ReactNode } from 'react';
 import { oldestFirst } from '../../core/documents/document-owners';
 import type { Project } from '../../core/records/project';
 import { Column } from '../../ui/layout';
-import { ListRow, RowGroup } from '../../ui/list-row';
 import { Heading, Text } from '../../ui/text';
 import { AddDocuments } from '../attachments/add-documents';
-import { Thumbnail } from '../attachments/thumbnail';
+import { DocumentListRow } from '../receipts/document-list-row';
 import { usePropertyRecords } from '../shared/app-context';
 
 export function ProjectDocuments({ project: { id, propertyId } }: { project: Project }): ReactNode {
   const router = useRouter();
-  const papers = usePropertyRecords()
+  const documents = usePropertyRecords()
     .documents.filter(({ projectId }) => projectId === id)
     .sort(oldestFirst);
   return (
@@ -21,18 +20,13 @@ export function ProjectDocuments({ project: { id, propertyId } }: { project: Pro
         <Heading>Documents</Heading>
         <Text variant="secondary">The contract, plans and permits. Each receipt goes with its own expense.</Text>
       </Column>
-      {papers.length > 0 && (
-        <RowGroup>
-          {papers.map((paper) => (
-            <ListRow
-              key={paper.id}
-              title={paper.name}
-              trailing={<Thumbnail document={paper} size={48} />}
-              onPress={() => router.push(`/homes/${propertyId}/viewer/${paper.id}`)}
-            />
-          ))}
-        </RowGroup>
-      )}
+      {documents.map((document) => (
+        <DocumentListRow
+          key={document.id}
+          document={document}
+          onPress={() => router.push(`/homes/${propertyId}/viewer/${document.id}`)}
+        />
+      ))}
       <AddDocuments propertyId={propertyId} projectId={id} />
     </Column>
   );

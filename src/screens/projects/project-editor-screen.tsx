@@ -6,6 +6,7 @@ import type { Project } from '../../core/records/project';
 import { FormText } from '../../ui/form/form-fields';
 import { SaveBar } from '../../ui/form/save-bar';
 import { useAccount, usePropertyRecords, useServices } from '../shared/app-context';
+import { RestoredDraftNotice } from '../shared/restored-draft-notice';
 import { Screen } from '../shared/screen';
 import { useAction } from '../shared/use-action';
 import { useDraftForm } from '../shared/use-draft-form';
@@ -48,6 +49,7 @@ function Editor({ opened }: { opened?: Project }): ReactNode {
       title={opened ? 'Edit project' : 'New project'}
       footer={<SaveBar control={control} schema={projectFormSchema} {...progress} onSave={save} onCancel={goBack} />}
     >
+      {draft.restored && <RestoredDraftNotice />}
       <FormText
         control={control}
         name="name"

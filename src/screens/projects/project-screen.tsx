@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useLocalSearchParams, useRouter } from 'expo-router';
 import Link from 'lucide-react-native/icons/link';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -18,6 +17,7 @@ import { ExpenseRow } from '../dashboard/expense-row';
 import { useAccount, usePropertyRecords } from '../shared/app-context';
 import { ExpensePicker } from '../shared/expense-picker';
 import { Screen } from '../shared/screen';
+import { VirtualList } from '../shared/virtual-list';
 import { NotFoundScreen } from '../shell/not-found-screen';
 import { ProjectActions } from './project-actions';
 import { ProjectDocuments } from './project-documents';
@@ -75,13 +75,12 @@ export function ProjectScreen(): ReactNode {
         />
       }
     >
-      <FlashList
+      <VirtualList
         data={expenses}
         keyExtractor={({ id }) => id}
         ListHeaderComponent={header}
         ListFooterComponent={footer}
         contentContainerStyle={styles.list}
-        maintainVisibleContentPosition={{ disabled: true }}
         renderItem={({ item, index }) => (
           <ExpenseRow
             expense={item}

@@ -1,28 +1,27 @@
-import { FlashList } from '@shopify/flash-list';
 import { useRouter } from 'expo-router';
 import { useMemo, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { receiptPile } from '../../core/expenses/receipt-pile';
 import type { DocumentRow } from '../../core/records/document';
 import { countOf } from '../../core/text';
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
-import { Column, Divider } from '../../ui/layout';
+import { Column } from '../../ui/layout';
 import { Heading, Text } from '../../ui/text';
 import { SPACE } from '../../ui/theme';
-import { Touchable } from '../../ui/touchable';
 import { AddDocuments } from '../attachments/add-documents';
-import { Thumbnail } from '../attachments/thumbnail';
 import { usePropertyRecords } from '../shared/app-context';
 import { Screen } from '../shared/screen';
+import { VirtualList } from '../shared/virtual-list';
+import { DocumentListRow } from './document-list-row';
 
 export function PileScreen(): ReactNode {
   const router = useRouter();
   const records = usePropertyRecords();
   const pile = useMemo(() => receiptPile(records), [records]);
   const [first] = pile;
-  const open = ({ id, propertyId }: DocumentRow): void => router.push(`/homes/${propertyId}/receipts/${id}`);
+  const openReceipt = ({ id, propertyId }: DocumentRow): void => router.push(`/homes/${propertyId}/receipts/${id}`);
   const header = (
     <Column style={styles.header}>
       {first ? (
@@ -42,20 +41,17 @@ export function PileScreen(): ReactNode {
     <Screen
       title="Receipt pile"
       scroll={false}
-      footer={first && <Button kind="filled" label="Go through the pile" onPress={() => open(first)} />}
+      footer={first && <Button kind="filled" label="Go through the pile" onPress={() => openReceipt(first)} />}
     >
-      <FlashList
+      <VirtualList
         data={pile}
         keyExtractor={({ id }) => id}
         ListHeaderComponent={header}
-        ItemSeparatorComponent={Divider}
         contentContainerStyle={styles.list}
-        maintainVisibleContentPosition={{ disabled: true }}
         renderItem={({ item }) => (
-          <Touchable onPress={() => open(item)} style={styles.row}>
-            <Thumbnail document={item} size={56} />
-            <Text>{item.name}</Text>
-          </Touchable>
+          <View style={styles.row}>
+            <DocumentListRow document={item} onPress={() => openReceipt(item)} />
+          </View>
         )}
       />
     </Screen>
@@ -65,5 +61,5 @@ export function PileScreen(): ReactNode {
 const styles = StyleSheet.create({
   list: { padding: SPACE.md, paddingTop: SPACE.sm },
   header: { paddingBottom: SPACE.sm },
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md, paddingVertical: SPACE.sm },
+  row: { paddingBottom: SPACE.sm },
 });

@@ -1,6 +1,6 @@
 import { useLocalSearchParams, useRouter } from 'expo-router';
 import Paperclip from 'lucide-react-native/icons/paperclip';
-import { useMemo, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { attachReceipt, receiptPile, receiptsAfter } from '../../core/expenses/receipt-pile';
@@ -13,6 +13,7 @@ import { PageBody } from '../../ui/page';
 import { Text } from '../../ui/text';
 import { RADIUS, SPACE } from '../../ui/theme';
 import { useToast } from '../../ui/toast';
+import { newDocumentEdit } from '../attachments/attachments';
 import { DocumentPreview } from '../attachments/document-preview';
 import { ExpenseFields } from '../expense/expense-fields';
 import { useExpenseEditor } from '../expense/use-expense-editor';
@@ -22,6 +23,9 @@ import { Screen } from '../shared/screen';
 import { useOpenedRow } from '../shared/use-opened-row';
 import { PileScreen } from './pile-screen';
 
+/** Below this height, as with the keyboard open on a small phone, the preview is hidden to leave room for a field. */
+const MIN_HEIGHT_WITH_PREVIEW = 340;
+
 /** One receipt of the pile, beside the form that makes an expense of it. */
 export function ReceiptScreen(): ReactNode {
   const { documentId } = useLocalSearchParams<{ documentId: string }>();
@@ -29,18 +33,19 @@ export function ReceiptScreen(): ReactNode {
   const pile = useMemo(() => receiptPile(records), [records]);
   const receipt = useOpenedRow(pile, documentId);
   return receipt ? (
-    <Step key={receipt.id} receipt={receipt} following={receiptsAfter(receipt, pile)} />
+    <ReceiptStep key={receipt.id} receipt={receipt} following={receiptsAfter(receipt, pile)} />
   ) : (
     <PileScreen />
   );
 }
 
-function Step({ receipt, following }: { receipt: DocumentRow; following: readonly DocumentRow[] }): ReactNode {
+function ReceiptStep({ receipt, following }: { receipt: DocumentRow; following: readonly DocumentRow[] }): ReactNode {
   const router = useRouter();
   const account = useAccount();
   const records = usePropertyRecords();
   const toast = useToast();
-  const wide = useIsWide();
+  const isWide = useIsWide();
+  const [isShort, setIsShort] = useState(false);
   const editor = useExpenseEditor({ opened: null, receipt });
 
   function goToNext(): void {
@@ -49,9 +54,22 @@ function Step({ receipt, following }: { receipt: DocumentRow; following: readonl
     else router.dismissTo(pileAddress);
   }
 
-  async function attachTo(expense: Expense): Promise<Result> {
-    const edit = attachReceipt(receipt, expense, records.documents);
-    const saved = edit.ok ? await account.save([edit.value]) : edit;
+  function saveAndContinue(): void {
+    editor.save(() => {
+      // The next receipt confirms the save, and a toast would cover its fields.
+      if (following.length === 0) toast('Expense saved.');
+      editor.leave(goToNext);
+    });
+  }
+
+  async function attachToExpense(expense: Expense): Promise<Result> {
+    // Files added to the form, such as a second page, go with the receipt.
+    const { added } = editor.form.getValues('attachments');
+    const fileEdits = added.map((file) =>
+      newDocumentEdit(file, { propertyId: expense.propertyId, expenseId: expense.id }),
+    );
+    const edit = attachReceipt(receipt, expense, records.documents, added.length);
+    const saved = edit.ok ? await account.save([edit.value, ...fileEdits]) : edit;
     if (saved.ok) {
       toast(`Attached to “${expense.title}”.`);
       editor.discardDraft();
@@ -67,7 +85,7 @@ function Step({ receipt, following }: { receipt: DocumentRow; following: readonl
       {...editor.saving}
       label={following.length > 0 ? 'Save and next' : 'Save'}
       cancelLabel="Skip"
-      onSave={() => editor.save(() => editor.leave(goToNext))}
+      onSave={saveAndContinue}
       onCancel={goToNext}
     />
   );
@@ -78,19 +96,22 @@ function Step({ receipt, following }: { receipt: DocumentRow; following: readonl
   );
   return (
     <Screen title="Receipt" width="wide" scroll={false} actions={progress}>
-      <View style={[styles.panes, wide && styles.sideBySide]}>
-        <View style={wide ? styles.paperBeside : styles.paperAbove}>
+      <View
+        style={[styles.panes, isWide && styles.sideBySide]}
+        onLayout={({ nativeEvent }) => setIsShort(nativeEvent.layout.height < MIN_HEIGHT_WITH_PREVIEW)}
+      >
+        <View style={isWide ? styles.previewBeside : [styles.previewAbove, isShort && styles.hidden]}>
           <DocumentPreview document={receipt} />
         </View>
         <View style={styles.form}>
-          <PageBody footer={footer}>
+          <PageBody footer={footer} scrollRef={editor.scrollRef}>
             <ExpensePicker
               icon={Paperclip}
               label="Attach to a saved expense"
               expenses={records.expenses}
-              onPick={attachTo}
+              onPick={attachToExpense}
             />
-            <ExpenseFields editor={editor} autoFocus={wide} />
+            <ExpenseFields editor={editor} autoFocus={isWide} />
           </PageBody>
         </View>
       </View>
@@ -102,8 +123,9 @@ const styles = StyleSheet.create({
   progress: { paddingHorizontal: SPACE.md - SPACE.xs },
   panes: { flex: 1 },
   sideBySide: { flexDirection: 'row' },
-  paperAbove: { flex: 2, overflow: 'hidden' },
-  paperBeside: { flex: 4, overflow: 'hidden', borderRadius: RADIUS.card, margin: SPACE.md, marginTop: SPACE.sm },
-  // With the keyboard up, the receipt gives way until a field and the footer fit.
+  hidden: { display: 'none' },
+  previewAbove: { flex: 2, overflow: 'hidden' },
+  previewBeside: { flex: 4, overflow: 'hidden', borderRadius: RADIUS.card, margin: SPACE.md, marginTop: SPACE.sm },
+  // With the keyboard open, the preview shrinks so that a field and the footer fit.
   form: { flex: 3, minHeight: 240 },
 });

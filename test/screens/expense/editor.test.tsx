@@ -1,6 +1,14 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 
-import { aDocument, aHome, aHomeWithRoof, anAdjustment, anExpense, dollars } from '../../support/records';
+import {
+  aDocument,
+  aHome,
+  aHomeWithRoof,
+  anAdjustment,
+  anExpense,
+  aSaleEstimate,
+  dollars,
+} from '../../support/records';
 import { press, renderApp, type } from '../../support/render-app';
 import { pickedPhoto } from '../../support/stand-in-pickers';
 import { fillIn, openAt } from './open-editor';
@@ -89,6 +97,42 @@ describe('a new expense', () => {
     expect(expenses).toMatchObject([{ title: 'New roof', amountCents: dollars(20_000), classification: 'unsure' }]);
     expect(documents).toMatchObject([{ name: 'roofer', expenseId: expenses[0]!.id }]);
     expect(await device.account.files.read(documents[0]!)).toMatchObject({ ok: true });
+  });
+
+  test('shows its effect on the basis before it is saved', async () => {
+    await openAt('/expenses/new');
+    await fillIn(ROOF);
+    expect(screen.getByText('Basis +$20,000')).toBeOnTheScreen();
+  });
+
+  test('asks for the month when its year straddles a sale', async () => {
+    await openAt('/expenses/new', aHome({ saleEstimates: [aSaleEstimate({ saleDate: '2024-06-01' })] }));
+    await fillIn({ ...ROOF, Date: '2024' });
+    expect(screen.getByText(/^Was this before or after the sale on Jun 1, 2024\? Add the month/)).toBeOnTheScreen();
+    expect(saveButton()).toBeDisabled();
+  });
+
+  test('is confirmed in the form after “Save and add another”', async () => {
+    await openAt('/expenses/new');
+    await fillIn(ROOF);
+    await press('Save and add another');
+    expect(screen.getByText('Saved “New roof”.')).toBeOnTheScreen();
+  });
+
+  test('replaces only the checked one of several earlier floors', async () => {
+    const expenses = ['Bedroom carpet', 'Den carpet'].map((title) => anExpense({ title, date: '2012' }));
+    const app = await openAt('/expenses/new', aHome({ expenses }));
+    await fillIn({ Title: 'Hardwood floors', Amount: '5,000', Date: '2020' });
+    await press('Save');
+    await press(/Den carpet/, 'checkbox');
+    await press('Yes, replaced');
+    expect(app.expenses().filter(({ replacedDate }) => replacedDate !== null)).toMatchObject([{ title: 'Den carpet' }]);
+  });
+
+  test('asks about insurance when a repair is classified as an improvement', async () => {
+    await openAt('/expenses/new?title=Roof%20repair');
+    await press('Improvement', 'radio');
+    expect(screen.getByText('Did insurance pay for any of it?')).toBeOnTheScreen();
   });
 
   test('asks before it is thrown away', async () => {
@@ -194,6 +238,14 @@ describe('the helper', () => {
     expect(app.expenses()).toMatchObject([
       { classification: 'repair', helperAnswers: { addsValue: false, restoresCondition: true, partOfRemodel: false } },
     ]);
+  });
+
+  test('leads with Improvement for storm damage that the title does not mention', async () => {
+    await openAt('/expenses/new?title=Roof%20repair');
+    await answer('Help me decide', 'No', 'No', 'No', 'Yes', 'No');
+    await press(/storm, fire or flood/, 'checkbox');
+    await press('Use Improvement');
+    expect(screen.getByRole('radio', { name: 'Improvement' })).toBeChecked();
   });
 
   test.each([

@@ -110,6 +110,17 @@ describe('the receipt pile', () => {
     expect(screen.getByLabelText('Title')).toHaveDisplayValue('');
   });
 
+  test('attaches a second page along with the receipt', async () => {
+    const [roof, receipt] = [anExpense(), aDocument()];
+    const app = await openAt(`/receipts/${receipt.id}`, aHome({ expenses: [roof], documents: [receipt] }));
+    app.pickers.willPick(pickedPhoto('page two.jpg'));
+    await press('Take photo');
+    await screen.findByText('page two');
+    await press('Attach to a saved expense');
+    await press(/New roof/, 'radio');
+    expect(app.device.home().documents.map(({ expenseId }) => expenseId)).toEqual([roof.id, roof.id]);
+  });
+
   test('does not add a 21st document to an expense', async () => {
     const [roof, receipt] = [anExpense(), aDocument()];
     const twenty = Array.from({ length: 20 }, () => aDocument({ expenseId: roof.id }));

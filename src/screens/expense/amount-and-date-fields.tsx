@@ -1,0 +1,53 @@
+import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import { Platform, useWindowDimensions, type DimensionValue, type ViewStyle } from 'react-native';
+
+import { FormDate, FormMoney } from '../../ui/form/form-fields';
+import { Row } from '../../ui/layout';
+import { useToday } from '../shared/app-context';
+import type { ExpenseForm } from './use-expense-editor';
+
+const AMOUNT_MIN_WIDTH = 132;
+const DATE_MIN_WIDTH = 180;
+
+/** Side by side where both fit at the user's text size, and stacked otherwise. */
+export function AmountAndDateFields({ form }: { form: ExpenseForm }): ReactNode {
+  const { control } = form;
+  const today = useToday();
+  const { fontScale } = useWindowDimensions();
+  const [moneyBack, estimated] = useWatch({ control, name: ['moneyBack', 'estimated'] });
+  return (
+    <Row wrap gap="md" align="flex-start">
+      <FormMoney
+        control={control}
+        name="amount"
+        label="Amount"
+        hint={getAmountHint(moneyBack, estimated)}
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => form.setFocus('date')}
+        style={getColumnStyle(AMOUNT_MIN_WIDTH, fontScale)}
+      />
+      <FormDate
+        control={control}
+        name="date"
+        label="Date"
+        hint="Or just the year"
+        today={today}
+        selectTextOnFocus
+        style={getColumnStyle(DATE_MIN_WIDTH, fontScale)}
+      />
+    </Row>
+  );
+}
+
+function getAmountHint(moneyBack: boolean, estimated: boolean): string {
+  if (moneyBack) return 'What you got back';
+  return estimated ? 'Your best estimate' : 'With sales tax';
+}
+
+function getColumnStyle(minWidth: number, fontScale: number): ViewStyle {
+  // Browsers report a `fontScale` of 1, and apply the user's text size to rem units instead.
+  const flexBasis = Platform.OS === 'web' ? (`${minWidth / 16}rem` as DimensionValue) : minWidth * fontScale;
+  return { flexBasis, flexGrow: 1, flexShrink: 1 };
+}
