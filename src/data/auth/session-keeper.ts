@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import type { StoreApi } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
 
@@ -6,7 +7,6 @@ import type { Tokens } from '../api/replies';
 import { openAccount, type OpenAccount } from '../open-account';
 import type { DataServices } from '../services/data-services';
 import type { SessionState } from '../session';
-import { createSerialQueue } from '../store/serial-queue';
 import { createConnection, type Connection } from './connection';
 import { currentSignIn, endSignIn, startSignIn, type SignIn, type SignInStore } from './sign-in-store';
 
@@ -31,7 +31,7 @@ export function createSessionKeeper(
   store: SignInStore,
   state: StoreApi<SessionState>,
 ): SessionKeeper {
-  const inTurn = createSerialQueue();
+  const runExclusive = pLimit(1);
   let active: ActiveSession | null = null;
   let closed = false;
 
@@ -80,7 +80,7 @@ export function createSessionKeeper(
     );
   }
 
-  const follow = (): Promise<Result> => inTurn(followStored);
+  const follow = (): Promise<Result> => runExclusive(followStored);
   store.subscribe(() => void follow());
 
   return {
@@ -90,7 +90,7 @@ export function createSessionKeeper(
       const stored = await startSignIn(store, { ...tokens, id: services.newId(), refusal: null });
       return stored.ok ? follow() : stored;
     },
-    clear: (session, reason) => inTurn(() => wipe(session, reason)),
+    clear: (session, reason) => runExclusive(() => wipe(session, reason)),
     async close() {
       closed = true;
       await follow();

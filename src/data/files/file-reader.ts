@@ -1,12 +1,16 @@
+import pLimit from 'p-limit';
+
 import { failure, success, type Result } from '../../core/result';
 import type { AccountFiles, KeptFile } from '../account';
 import type { AccountContext } from '../account-context';
 import { getFile } from '../api/calls';
 import type { FileAddress, FileFolder } from '../services/data-services';
-import { createSerialQueue } from '../store/serial-queue';
 import { attemptStorage } from '../store/storage-failure';
 import { describeFile } from './describe-file';
 import type { KeptFiles } from './kept-files';
+
+/** Browsers open at most six connections to a server, and downloads must leave some for sync. */
+const MAX_CONCURRENT_DOWNLOADS = 3;
 
 const DAMAGED = failure('damaged', 'The file did not arrive whole. Check your connection and try again.');
 const DELETED = failure('document_deleted', 'This document has been deleted.');
@@ -20,9 +24,8 @@ export function createFileReader(
   folder: FileFolder,
   keptFiles: KeptFiles,
 ): Pick<AccountFiles, 'read' | 'locate'> {
-  const underWay = new Map<string, Promise<Download>>();
-  // Browsers open six connections to a server, and a grid of thumbnails must leave some for sync.
-  let lanes = [createSerialQueue(), createSerialQueue(), createSerialQueue()] as const;
+  const inFlightDownloads = new Map<string, Promise<Download>>();
+  const limitDownloads = pLimit(MAX_CONCURRENT_DOWNLOADS);
 
   async function isIntact(bytes: Uint8Array, { sizeBytes, sha256 }: KeptFile): Promise<boolean> {
     const actual = await describeFile(services, bytes);
@@ -37,20 +40,18 @@ export function createFileReader(
     return success({ bytes, kept: await keptFiles.keepDownload(file.id, bytes) });
   }
 
-  function download(file: KeptFile): Promise<Download> {
-    const shared = underWay.get(file.id);
+  function downloadFile(file: KeptFile): Promise<Download> {
+    const shared = inFlightDownloads.get(file.id);
     if (shared) return shared;
-    const [inTurn, ...others] = lanes;
-    lanes = [...others, inTurn];
-    const started = inTurn(() => downloadAndStore(file)).finally(() => underWay.delete(file.id));
-    underWay.set(file.id, started);
+    const started = limitDownloads(() => downloadAndStore(file)).finally(() => inFlightDownloads.delete(file.id));
+    inFlightDownloads.set(file.id, started);
     return started;
   }
 
   async function read(file: KeptFile): Promise<Result<Uint8Array>> {
     const local = await attemptStorage(() => folder.read(file.id));
     if (local.ok && local.value && (await isIntact(local.value, file))) return success(local.value);
-    const downloaded = await download(file);
+    const downloaded = await downloadFile(file);
     return downloaded.ok ? success(downloaded.value.bytes) : downloaded;
   }
 
@@ -63,7 +64,7 @@ export function createFileReader(
   async function locate(file: KeptFile): Promise<Result<FileAddress>> {
     const local = await locateOnDevice(file);
     if (local.ok) return local;
-    const downloaded = await download(file);
+    const downloaded = await downloadFile(file);
     if (!downloaded.ok) return downloaded;
     return downloaded.value.kept.ok ? locateOnDevice(file) : downloaded.value.kept;
   }

@@ -1,9 +1,9 @@
+import pLimit from 'p-limit';
 import type * as z from 'zod';
 
 import { failure, success, type Failure, type Result } from '../../core/result';
 import type { Journal } from '../services/data-services';
 import { formatEntry, parseEntry, type Entry } from './entry-format';
-import { createSerialQueue } from './serial-queue';
 import { attemptStorage } from './storage-failure';
 import { StagedCollection, type Transaction, type Write } from './transaction';
 
@@ -26,7 +26,7 @@ export class JournalStore<Shape> {
   private readonly journal: Journal;
   private readonly schemas: Schemas<Shape>;
   private readonly listeners: Listener<Shape>[] = [];
-  private readonly inTurn = createSerialQueue();
+  private readonly runExclusive = pLimit(1);
   private stopWatching: (() => void) | null;
   private position = 0;
   private writeCount = 0;
@@ -53,7 +53,7 @@ export class JournalStore<Shape> {
 
   /** Reads what other tabs have written. */
   catchUp(): Promise<Result> {
-    return this.inTurn(() => this.readNewEntries());
+    return this.runExclusive(() => this.readNewEntries());
   }
 
   /** `plan` runs again if another tab wrote first. It may give a failure, and then nothing is written. */
@@ -76,14 +76,14 @@ export class JournalStore<Shape> {
   }
 
   close(): Promise<void> {
-    return this.inTurn(async () => {
+    return this.runExclusive(async () => {
       this.stopWatching?.();
       this.stopWatching = null;
     });
   }
 
   private commit(makeEntry: () => Result<Entry>): Promise<Result> {
-    return this.inTurn(async () => {
+    return this.runExclusive(async () => {
       while (this.stopWatching) {
         const made = makeEntry();
         if (!made.ok) return made;

@@ -1,6 +1,7 @@
+import pLimit from 'p-limit';
+
 import type { Result } from '../../core/result';
 import type { DataServices } from '../services/data-services';
-import { createSerialQueue } from '../store/serial-queue';
 
 const FIRST_RETRY_MS = 2_000;
 const LONGEST_RETRY_MS = 5 * 60_000;
@@ -19,7 +20,7 @@ export function createRetryingTask(
   services: Pick<DataServices, 'setTimer'>,
   work: () => Promise<Result>,
 ): RetryingTask {
-  const inTurn = createSerialQueue();
+  const runExclusive = pLimit(1);
   let waiting: Promise<Result> | null = null;
   let cancelRetry: (() => void) | undefined;
   let failureCount = 0;
@@ -38,19 +39,19 @@ export function createRetryingTask(
   }
 
   function run(): Promise<Result> {
-    waiting ??= inTurn(attempt);
+    waiting ??= runExclusive(attempt);
     return waiting;
   }
 
   function nudge(): void {
-    void inTurn(async () => {
+    void runExclusive(async () => {
       if (failureCount === 0) void run();
     });
   }
 
   function stop(): Promise<void> {
     stopped = true;
-    return inTurn(async () => cancelRetry?.());
+    return runExclusive(async () => cancelRetry?.());
   }
 
   return { run, nudge, stop };
