@@ -1,40 +1,45 @@
-// Runs published examples through the functions that the screens call. docs/tax-rules.md describes the file.
+// Runs published examples through the functions that the screens call. docs/tax-rules.md describes the file format.
 import { readFileSync } from 'node:fs';
 import { resolve } from 'node:path';
 
 import * as z from 'zod';
 
-import { exampleFigures, type ExampleFigures } from './tax-examples/example-figures';
-import { factsSchema } from './tax-examples/facts';
+import { calculateFigures, type ExampleFigures } from './tax-examples/example-figures';
+import { factsSchema, listUnknownFacts } from './tax-examples/facts';
 
-const fileSchema = z.array(z.object({ id: z.string(), facts: z.record(z.string(), z.unknown()) }));
+const idSchema = z.object({ id: z.union([z.string(), z.number()]) });
+const entrySchema = idSchema.extend({ facts: z.record(z.string(), z.unknown()) });
 
-function main(path: string | undefined): void {
-  if (path === undefined) throw new Error('Name a file: npm run -s tax-examples -- FILE');
-  const text = new TextDecoder().decode(readFileSync(resolve(process.env.INIT_CWD ?? '.', path)));
-  const examples = fileSchema.parse(JSON.parse(text, (_name, value: unknown) => value ?? undefined));
-  const figures = examples.map(({ id, facts }) => [id, figuresOrComplaint(id, facts)]);
-  console.log(JSON.stringify(Object.fromEntries(figures), null, 2));
+function main(filePath: string | undefined): void {
+  if (filePath === undefined) throw new Error('Missing argument. Usage: npm run -s tax-examples -- FILE');
+  const text = new TextDecoder().decode(readFileSync(resolve(process.env.INIT_CWD ?? '.', filePath)));
+  // The reviver makes a null fact equivalent to an omitted one.
+  const entries = z.array(z.unknown()).parse(JSON.parse(text, (_key, value: unknown) => value ?? undefined));
+  console.log(JSON.stringify(Object.fromEntries(entries.map(evaluateEntry)), null, 2));
 }
 
-function figuresOrComplaint(id: string, facts: Record<string, unknown>): ExampleFigures {
-  const unknown = Object.keys(facts).filter((name) => !(name in factsSchema.shape));
-  if (unknown.length > 0) console.error(`${id}: worked out without the unknown facts ${unknown.join(', ')}`);
+/** An invalid entry yields `{ error }` in place of its figures, and does not affect the other entries. */
+function evaluateEntry(entry: unknown, index: number): [id: string, figures: ExampleFigures] {
+  const id = String(idSchema.safeParse(entry).data?.id ?? `entry at index ${index}`);
   try {
-    return exampleFigures(factsSchema.parse(facts));
+    const { facts } = entrySchema.parse(entry);
+    const unknownFacts = listUnknownFacts(facts);
+    if (unknownFacts.length > 0) console.error(`${id}: ignored unknown facts: ${unknownFacts.join(', ')}`);
+    return [id, calculateFigures(factsSchema.parse(facts))];
   } catch (error) {
-    complain(id, error);
-    return {};
+    const message = formatError(error);
+    console.error(`${id}: ${message}`);
+    return [id, { error: message }];
   }
 }
 
-function complain(subject: string, error: unknown): void {
-  console.error(`${subject}: ${error instanceof z.ZodError ? z.prettifyError(error) : (error as Error).message}`);
-  process.exitCode = 1;
+function formatError(error: unknown): string {
+  return error instanceof z.ZodError ? z.prettifyError(error) : (error as Error).message;
 }
 
 try {
   main(process.argv[2]);
 } catch (error) {
-  complain('tax-examples', error);
+  console.error(`tax-examples: ${formatError(error)}`);
+  process.exitCode = 1;
 }

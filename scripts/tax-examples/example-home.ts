@@ -1,15 +1,17 @@
 import { randomUUID } from 'node:crypto';
 
 import type { BasisRecords } from '../../src/core/basis/adjustment-effects';
-import { adjustmentSchema } from '../../src/core/records/adjustment';
+import type { CalendarDate } from '../../src/core/dates';
+import { adjustmentSchema, type Adjustment } from '../../src/core/records/adjustment';
 import { expenseSchema } from '../../src/core/records/expense';
 import { FORMAT_VERSION, type Version } from '../../src/core/records/fields';
 import { propertySchema } from '../../src/core/records/property';
 import { MAX_SHARE_TERM, PLAIN_HISTORY, type Acquisition, type Share } from '../../src/core/records/property-history';
-import { datesOf } from './example-dates';
-import { ADJUSTMENT_FACTS, type AdjustmentFact, type Facts } from './facts';
+import { span, without } from '../../src/core/sale/periods';
+import { resolveDates } from './example-dates';
+import { ADJUSTMENT_FACTS, getSpouseFacts, hasFormerSpouse, type AdjustmentFact, type Facts } from './facts';
 
-export function newRow(): Version & { id: string } {
+export function createRowMetadata(): Version & { id: string } {
   const updatedAt = new Date().toISOString();
   return {
     id: randomUUID(),
@@ -21,8 +23,9 @@ export function newRow(): Version & { id: string } {
   };
 }
 
-/** What the example says that the basis starts from, if it says. */
-export function statedPriceCents(facts: Facts): number | undefined {
+/** The starting basis, or undefined if the example states none. */
+export function getStatedPriceCents(facts: Facts): number | undefined {
+  if (isInherited(facts) && facts.value_at_death !== undefined) return facts.value_at_death;
   const beforeDepreciation =
     facts.adjusted_basis === undefined ? undefined : facts.adjusted_basis + (facts.depreciation ?? 0);
   return (
@@ -36,9 +39,9 @@ export function statedPriceCents(facts: Facts): number | undefined {
 }
 
 /** The rows that an owner with these facts would have saved. */
-export function homeOf(facts: Facts, purchasePriceCents: number): BasisRecords {
-  const { purchaseDate, deathDate, saleDate } = datesOf(facts);
-  const row = newRow();
+export function buildHome(facts: Facts, purchasePriceCents: number): BasisRecords {
+  const { purchaseDate, deathDate, saleDate } = resolveDates(facts);
+  const row = createRowMetadata();
   const property = propertySchema.parse({
     ...row,
     createdAt: row.updatedAt,
@@ -51,7 +54,7 @@ export function homeOf(facts: Facts, purchasePriceCents: number): BasisRecords {
     filingStatus: facts.filing_status ?? 'single',
     primaryResidence: true,
     history: {
-      acquisition: acquisitionOf(facts, deathDate !== null),
+      acquisition: buildAcquisition(facts),
       share: fractionOf(facts.ownership_share ?? 1),
       spouseDeath: deathDate && {
         date: deathDate,
@@ -62,20 +65,35 @@ export function homeOf(facts: Facts, purchasePriceCents: number): BasisRecords {
     },
   });
 
-  // A basis "before death" already holds the earlier work, so any other amount came later.
-  const date = facts.basis_before_death === undefined ? (deathDate ?? saleDate) : saleDate;
-  const dated = (amountCents: number): object => ({ ...newRow(), propertyId: row.id, date, amountCents, notes: null });
-  const amounts = [
-    ...Object.entries(ADJUSTMENT_FACTS).map(([name, kind]) => ({ kind, cents: facts[name as AdjustmentFact] })),
-    { kind: 'unit_depreciation', cents: facts.separate_part?.depreciation },
-  ];
+  // `basis_before_death` already includes earlier amounts, so any others are dated after the death.
+  const isBeforeDeath = deathDate !== null && facts.basis_before_death === undefined;
+  const entry = { propertyId: row.id, date: isBeforeDeath ? deathDate : saleDate, notes: null };
+  const improvement = { ...createRowMetadata(), ...entry, ...IMPROVEMENT, amountCents: facts.improvements };
   return {
     property,
-    expenses: facts.improvements ? [expenseSchema.parse({ ...dated(facts.improvements), ...IMPROVEMENT })] : [],
-    adjustments: amounts.flatMap(({ kind, cents }) =>
-      cents ? adjustmentSchema.parse({ ...dated(cents), kind, expenseId: null }) : [],
-    ),
+    expenses: facts.improvements ? [expenseSchema.parse(improvement)] : [],
+    adjustments: buildAdjustments(facts, entry),
   };
+}
+
+function buildAdjustments(facts: Facts, entry: Pick<Adjustment, 'propertyId' | 'date' | 'notes'>): Adjustment[] {
+  const amounts = [
+    ...Object.entries(ADJUSTMENT_FACTS).map(([name, kind]) => ({ kind, amountCents: facts[name as AdjustmentFact] })),
+    { kind: 'unit_depreciation', amountCents: facts.separate_part?.depreciation },
+  ];
+  return amounts
+    .filter(({ amountCents }) => amountCents !== undefined)
+    .map((amount) => {
+      const date = amount.kind === 'depreciation' ? (findLastRentalDate(facts) ?? entry.date) : entry.date;
+      return adjustmentSchema.parse({ ...createRowMetadata(), ...entry, ...amount, date, expenseId: null });
+    });
+}
+
+/** The end of the last period owned but not used. It places depreciation relative to May 6, 1997 and to a death. */
+function findLastRentalDate(facts: Facts): CalendarDate | undefined {
+  if (facts.used === undefined || facts.basis_before_death !== undefined) return undefined;
+  const { purchaseDate, saleDate } = resolveDates(facts);
+  return without(span(purchaseDate, saleDate), facts.used).at(-1)?.toDate;
 }
 
 const IMPROVEMENT = {
@@ -91,7 +109,7 @@ const IMPROVEMENT = {
   importId: null,
 };
 
-function acquisitionOf(facts: Facts, spouseDied: boolean): Acquisition {
+function buildAcquisition(facts: Facts): Acquisition {
   const bought = PLAIN_HISTORY.acquisition;
   if (facts.donor_basis !== undefined) {
     const isSale = facts.below_value_price_paid !== undefined;
@@ -104,11 +122,17 @@ function acquisitionOf(facts: Facts, spouseDied: boolean): Acquisition {
       annualExclusionCents: facts.annual_exclusion ?? null,
     };
   }
-  if (spouseDied) return bought;
-  if (facts.value_at_death !== undefined) return { ...bought, kind: 'inherited' };
-  const earlierOwnerSinceDate = typeof facts.spouse === 'object' ? facts.spouse.owned?.[0]?.fromDate : undefined;
-  const fromExSpouse = earlierOwnerSinceDate !== undefined && facts.filing_status !== 'married_joint';
-  return fromExSpouse ? { ...bought, kind: 'divorce', earlierOwnerSinceDate } : bought;
+  if (isInherited(facts)) return { ...bought, kind: 'inherited' };
+  if (!hasFormerSpouse(facts)) return bought;
+  return { ...bought, kind: 'divorce', earlierOwnerSinceDate: getSpouseFacts(facts).owned?.[0]?.fromDate ?? null };
+}
+
+/** True when ownership begins at a death, as opposed to a step-up on a home that was already the owner's. */
+function isInherited(facts: Facts): boolean {
+  const { purchaseDate, deathDate } = resolveDates(facts);
+  const hasValue = facts.value_at_death !== undefined;
+  if (deathDate === null) return hasValue;
+  return deathDate <= purchaseDate && (hasValue || getSpouseFacts(facts).owned?.[0] !== undefined);
 }
 
 /** The simplest fraction that the decimal stands for, so that 0.3333333 is a third. */

@@ -3,12 +3,16 @@ import * as z from 'zod';
 import type { AdjustmentKind } from '../../src/core/records/adjustment';
 import { calendarDate } from '../../src/core/records/fields';
 import { filingStatusSchema } from '../../src/core/records/filing-status';
+import { spouseDeathSchema } from '../../src/core/records/property-history';
+import { isMarriedStatus } from '../../src/core/sale/household';
 import { merged } from '../../src/core/sale/periods';
 
 const inCents = z.number().transform((dollars) => Math.round(dollars * 100));
 
 const periods = z
-  .array(z.tuple([calendarDate, calendarDate]))
+  .array(
+    z.tuple([calendarDate, calendarDate]).refine(([from, to]) => from <= to, 'Expected [from, to] with from <= to'),
+  )
   .transform((pairs) => merged(pairs.map(([fromDate, toDate]) => ({ fromDate, toDate }))));
 
 export const ADJUSTMENT_FACTS = {
@@ -30,7 +34,7 @@ const adjustmentShape = Object.fromEntries(Object.keys(ADJUSTMENT_FACTS).map((na
 const personSchema = z
   .object({
     meets_tests: z.boolean(),
-    owned: periods,
+    owned: periods.refine((owned) => owned.length <= 1, 'Ownership with gaps is not modeled'),
     used: periods,
     extended_duty: periods,
     prior_exclusion_sale_date: calendarDate,
@@ -52,7 +56,7 @@ export const factsSchema = personSchema
     closing_costs: inCents,
     improvements: inCents,
     ...(adjustmentShape as Record<AdjustmentFact, typeof inCents>),
-    title: z.enum(['joint', 'community']),
+    title: spouseDeathSchema.shape.title,
     basis_before_death: inCents,
     value_at_death: inCents,
     donor_basis: inCents,
@@ -74,3 +78,23 @@ export const factsSchema = personSchema
 
 export type PersonFacts = z.infer<typeof personSchema>;
 export type Facts = z.infer<typeof factsSchema>;
+
+/** The keys of `facts` and `facts.spouse` that the schema ignores. */
+export function listUnknownFacts(facts: Record<string, unknown>): string[] {
+  const spouseKeys = typeof facts.spouse === 'object' ? Object.keys(facts.spouse ?? {}) : [];
+  return [
+    ...Object.keys(facts).filter((key) => !(key in factsSchema.shape)),
+    ...spouseKeys.filter((key) => !(key in personSchema.shape)).map((key) => `spouse.${key}`),
+  ];
+}
+
+/** Empty unless the example describes the spouse separately. */
+export function getSpouseFacts(facts: Facts): PersonFacts {
+  return typeof facts.spouse === 'object' ? facts.spouse : {};
+}
+
+/** A living spouse of an unmarried filer is a former spouse. */
+export function hasFormerSpouse(facts: Facts): boolean {
+  const isMarried = isMarriedStatus(facts.filing_status ?? 'single');
+  return typeof facts.spouse === 'object' && !isMarried && facts.spouse_death_date === undefined;
+}
