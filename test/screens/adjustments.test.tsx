@@ -62,6 +62,22 @@ test('a year that straddles a spouse’s death is asked about', async () => {
   expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
 });
 
+test('work saved earlier with only the year of the death leads to its editor', async () => {
+  const kitchen = anExpense({ title: 'Kitchen', date: '2020' });
+  await openAdjustments({ expenses: [kitchen], spouseDeath: died('2020-03-01', 760_000) });
+  await press(/^Was “Kitchen” before or after/);
+  await type('Date', '9/2020');
+  await press('Save');
+  // Half of 408,000, half of 760,000, and all of the later 20,000.
+  expect(basis()).toHaveTextContent(/\$604,000/);
+});
+
+test('a suggestion in the empty list opens the editor with its kind', async () => {
+  await openAdjustments();
+  await press(/^Special assessment/);
+  expect(screen.getByLabelText('Kind: Special assessment')).toBeOnTheScreen();
+});
+
 test('a payout tied to a repair points out that putting damage right counts', async () => {
   const repair = anExpense({ title: 'Ceiling', classification: 'repair' });
   await openAdjustments({ expenses: [repair] }, `/new?kind=insurance_payout&expenseId=${repair.id}`);

@@ -1,6 +1,6 @@
 import { act, screen } from 'expo-router/testing-library';
 
-import { aHome, aHomeWithRoof, anExpense, aSaleEstimate, dollars } from '../support/records';
+import { aHome, aHomeWithRoof, anExpense, aProperty, aSaleEstimate, dollars } from '../support/records';
 import { press, renderApp, type } from '../support/render-app';
 import { answer, choose, enterPrice, enterTimeAway, expectTaxable, result, TWO_OF_FIVE } from './sale-steps';
 
@@ -85,6 +85,45 @@ test('a wrong date is named beside its field, also when another field made it wr
   expect(screen.getByText('The end must come after the start.')).toBeOnTheScreen();
   await type('From', '1/2011');
   expect(screen.queryByText('The end must come after the start.')).toBeNull();
+});
+
+test('the footer shows no figure before the questions have been passed', async () => {
+  await openSale();
+  await type('Sale price', '800,000');
+  expect(screen.queryByHintText('Scrolls to the full result')).toBeNull();
+});
+
+test('the footer follows the price of a saved estimate', async () => {
+  await openSale(homeWithEstimate());
+  await type('Sale price', '900,000');
+  expect(screen.getByHintText('Scrolls to the full result')).toHaveTextContent('Taxable gain$182,000');
+});
+
+test.each([
+  ['in a care home', /^In a care home/, '1/2022'],
+  ['while an ex-spouse lived there', /^An ex-spouse/, '1/2019'],
+])('time %s counts toward the two years', async (_name, reason, fromDate) => {
+  await openSale(homeWithEstimate());
+  await enterTimeAway(reason, fromDate);
+  expect(twoOfFive()).toHaveTextContent(/Your dates show that you meet this/);
+  expectTaxable('$82,000');
+});
+
+test('a spouse with other dates shares the owner’s time away, unless they stayed', async () => {
+  await openSale(aHome({ ...homeWithEstimate(), property: aProperty({ filingStatus: 'married_joint' }) }));
+  await enterTimeAway(/^A second home/, '1/2021');
+  await answer(/spouse’s dates/);
+  await type('Date your spouse moved in', '1/2012');
+  expectTaxable('$332,000');
+
+  await press('My spouse stayed there while I was away', 'checkbox');
+  expectTaxable('$82,000');
+});
+
+test('an invalid income keeps the result on the screen', async () => {
+  await openSale(homeWithEstimate());
+  await type('Your income that year', 'plenty');
+  expectTaxable('$82,000');
 });
 
 test('an installment sale gets a referral in place of a figure', async () => {

@@ -161,7 +161,7 @@ const SITUATIONS: [string, string, Owner, Step[]][] = [
     '25. a mortgage payoff entered as a selling expense',
     '$82,000',
     {},
-    [sell, fill('Other', '250,000'), fill('What was it for?', 'Mortgage payoff')],
+    [sell, pick('Add a line', /^Other/), fill('Other', '250,000'), fill('What was it for?', 'Mortgage payoff')],
   ],
 ];
 

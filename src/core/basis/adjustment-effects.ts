@@ -1,9 +1,9 @@
 import { firstDayOf, yearOf, type CalendarDate, type PartialDate } from '../dates';
-import type { Adjustment } from '../records/adjustment';
+import type { Adjustment, AdjustmentKind } from '../records/adjustment';
 import type { Expense } from '../records/expense';
 import type { Property } from '../records/property';
 import type { PropertyRecords } from '../records/property-records';
-import { ADJUSTMENT_KINDS } from './adjustment-kinds';
+import { ADJUSTMENT_KINDS, isPurchaseAdjustment } from './adjustment-kinds';
 import { whyLeftOut, type BasisEffect } from './expense-effect';
 import { precedes, stepUpOf, stepUpReason, survivingCents } from './step-up';
 
@@ -29,11 +29,11 @@ export function adjustmentEffects(records: BasisRecords, saleDate?: CalendarDate
   );
   return records.adjustments.map((adjustment) => {
     const expense = tied.get(adjustment.expenseId) ?? null;
-    return { adjustment, expense, ...adjustmentEffect(records.property, adjustment, expense, saleDate) };
+    return { adjustment, expense, ...getAdjustmentEffect(records.property, adjustment, expense, saleDate) };
   });
 }
 
-export function adjustmentEffect(
+export function getAdjustmentEffect(
   property: Property,
   adjustment: AdjustmentFacts,
   expense: Expense | null,
@@ -42,17 +42,18 @@ export function adjustmentEffect(
   const { sign, tie } = ADJUSTMENT_KINDS[adjustment.kind];
   const stepUp = stepUpOf(property, saleDate);
   const followsExpense = tie === 'credit' && adjustment.expenseId !== null;
-  const effectiveDate = followsExpense && expense ? expense.date : adjustment.date;
-  const leftOut = followsExpense
+  const ownDate = isPurchaseAdjustment(adjustment.kind) ? property.purchaseDate : adjustment.date;
+  const effectiveDate = followsExpense && expense ? expense.date : ownDate;
+  const omissionReason = followsExpense
     ? whyCreditIsLeftOut(expense, saleDate)
-    : whyAdjustmentIsLeftOut(adjustment, property, saleDate);
-  const beforeStepUpCents = leftOut === null ? sign * adjustment.amountCents : 0;
+    : findOmissionReason(adjustment.kind, effectiveDate, property, saleDate);
+  const beforeStepUpCents = omissionReason === null ? sign * adjustment.amountCents : 0;
   const direction = sign > 0 ? 'It adds to the basis.' : 'It lowers the basis.';
   return {
     effectiveDate,
     beforeStepUpCents,
     countedCents: survivingCents(beforeStepUpCents, effectiveDate, stepUp),
-    reason: leftOut ?? (precedes(effectiveDate, stepUp) ? stepUpReason(stepUp) : direction),
+    reason: omissionReason ?? (precedes(effectiveDate, stepUp) ? stepUpReason(stepUp) : direction),
   };
 }
 
@@ -62,18 +63,20 @@ function whyCreditIsLeftOut(expense: Expense | null, saleDate?: CalendarDate): s
   return whyLeftOut(expense, saleDate) === null ? null : 'The work that it was for is not in the basis.';
 }
 
-function whyAdjustmentIsLeftOut(
-  { kind, date }: AdjustmentFacts,
+function findOmissionReason(
+  kind: AdjustmentKind,
+  date: PartialDate,
   property: Property,
   saleDate?: CalendarDate,
 ): string | null {
-  const { sign, hint } = ADJUSTMENT_KINDS[kind];
+  const { sign, hint, tie } = ADJUSTMENT_KINDS[kind];
   if (sign === 0) return hint;
   if (kind === 'seller_paid_points' && property.purchaseDate < FIRST_DAY_OF_SELLER_POINTS_RULE) {
     return 'Seller-paid points do not lower the basis of a home bought before 1991.';
   }
   if (saleDate === undefined) return null;
-  // The last year's depreciation, or a payout still expected, is often dated after the closing.
-  const isLater = sign < 0 ? yearOf(date) > yearOf(saleDate) : firstDayOf(date) > saleDate;
-  return isLater ? 'It is dated after the sale.' : null;
+  // Depreciation is often dated at the end of the sale year. A credit, casualty loss or payout can settle a year later.
+  const lastDecreaseYear = yearOf(saleDate) + (tie === undefined ? 0 : 1);
+  const isAfterSale = sign < 0 ? yearOf(date) > lastDecreaseYear : firstDayOf(date) > saleDate;
+  return isAfterSale ? 'It is dated after the sale.' : null;
 }

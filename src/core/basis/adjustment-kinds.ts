@@ -121,6 +121,11 @@ export const ADJUSTMENT_KINDS: Record<AdjustmentKind, AdjustmentKindInfo> = {
 
 export const LAST_DAY_OF_EXCLUDABLE_DEPRECIATION = '1997-05-06';
 
+/** These kinds belong to the purchase, whatever date their record has. */
+export function isPurchaseAdjustment(kind: AdjustmentKind): boolean {
+  return kind === 'seller_paid_points' || kind === 'seller_credit' || kind === 'postponed_gain';
+}
+
 export function isDepreciation(kind: AdjustmentKind): boolean {
   return kind === 'depreciation' || kind === 'unit_depreciation' || kind === 'unclaimed_depreciation';
 }

@@ -100,8 +100,9 @@ export const CLOSING_COSTS: CostCatalog<ClosingCostKind> = {
     [/\b(back|delinquent|sellers) (\w+ ){0,2}(tax|lien|bill|dues|debt)/, 'seller_debts'],
     [/\bescrow (agent|company|fee|service|charge)/, 'settlement'],
     [/\b(escrows?|impounds?|reserves)\b/, 'escrow_deposit'],
-    [/\bpre ?paids?\b|\b(interest|dues|warranty|rent)\b|\b(property|real estate|school) tax/, 'prepaid'],
-    [/\b(home ?owners?|home|hazard|fire|flood) (insurance|premium)/, 'prepaid'],
+    [/\bpre ?paids?\b|\b(interest|dues|warranty|rent)\b|\b(hoa|condo) fees?\b/, 'prepaid'],
+    [/\b(property|real estate|school|county|city|town) tax(es)?\b(?! stamps)/, 'prepaid'],
+    [/\b(home ?owners?|home|hazard|fire|flood) (insurance|premium)|^insurance( premium)?$/, 'prepaid'],
     [/\b(loans?|lenders?|mortgage|origination|points?|underwriting|application|pmi|mip|assumption)\b/, 'loan_fees'],
     [
       /\b(appraisal|credit (report|check)|flood|tax (service|monitoring|status)|funding fee|rate lock|refinanc)/,

@@ -15,7 +15,7 @@ export const TITLE_KINDS: Record<SpouseDeath['title'], { label: string; hint: st
   },
   community: {
     label: 'It was community property',
-    hint: 'Usual in AZ, CA, ID, LA, NV, NM, TX, WA and WI. The whole home takes its value on that day.',
+    hint: 'The whole home takes its value on that day.',
     share: WHOLE,
   },
   spouse_alone: {

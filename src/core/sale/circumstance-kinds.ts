@@ -7,7 +7,7 @@ interface Wording {
 
 export const ABSENCE_REASONS: Record<Absence['reason'], Wording> = {
   rented: { label: 'Rented out', hint: 'Tenants had the whole home.' },
-  elsewhere: { label: 'A second home, or empty', hint: 'The main home was somewhere else.' },
+  elsewhere: { label: 'A second home, or empty', hint: 'You had moved out, or your main home was somewhere else.' },
   temporary: {
     label: 'Away for work or health',
     hint: 'A temporary move for a job, for health or after something unforeseen.',

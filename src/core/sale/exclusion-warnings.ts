@@ -9,7 +9,7 @@ import { TWO_YEARS_IN_DAYS } from './test-period';
 // The regulations and Pub. 523 open the five years a day apart, and a closing can slip.
 const CLOSE_CALL_DAYS = 5;
 
-export function exclusionWarnings(property: Property, sale: SaleTiming, exclusion: Exclusion): Remark[] {
+export function listExclusionWarnings(property: Property, sale: SaleTiming, exclusion: Exclusion): Remark[] {
   const warnings: Remark[] = [];
   if (filingStatusAt(property, sale.saleDate) !== property.filingStatus) {
     warnings.push({
@@ -22,7 +22,7 @@ export function exclusionWarnings(property: Property, sale: SaleTiming, exclusio
     warnings.push({
       key: 'unconfirmed',
       title: 'No exclusion is applied',
-      text: 'You have not confirmed that you owned it and lived there for two of the five years before the sale.',
+      text: 'You have not confirmed that you owned it and lived there for two of the five years before the sale. If you lived there for less, give your dates: part of the exclusion may still apply.',
     });
   }
   if (exclusion.barredBy !== null) return warnings;
@@ -39,6 +39,13 @@ export function exclusionWarnings(property: Property, sale: SaleTiming, exclusio
     }
   }
   const deathDate = widowedSince(property, sale.saleDate);
+  if (property.filingStatus === 'qualifying_surviving_spouse' && property.history.spouseDeath === null) {
+    warnings.push({
+      key: 'death-not-recorded',
+      title: 'Your spouse’s death is not recorded',
+      text: 'It may raise both your basis and your exclusion. Answer Yes to “Has a spouse died?”',
+    });
+  }
   if (deathDate !== null && sale.saleDate <= addYears(deathDate, 2) && !exclusion.survivingSpouse) {
     warnings.push({
       key: 'no-joint-limit',

@@ -1,7 +1,7 @@
 import { prorate } from '../basis/share';
 import { addYears, type CalendarDate } from '../dates';
 import type { Property } from '../records/property';
-import { filingStatusAt, householdAt, membersOf, widowedSince, type Household, type Person } from './household';
+import { filingStatusAt, buildHousehold, membersOf, widowedSince, type Household, type Person } from './household';
 import type { Period } from './periods';
 import type { Sale } from './sale-result';
 import { daysOwned, daysSinceRecentSale, daysUsed, testPeriod, TWO_YEARS_IN_DAYS } from './test-period';
@@ -38,7 +38,7 @@ export interface Exclusion {
 
 /** Pub. 523, Worksheet 1. On a joint return each spouse has a limit, with the other's ownership (§121(b)(2)). */
 export function exclusionFor(property: Property, { saleDate, ownershipUseMet, circumstances }: SaleTiming): Exclusion {
-  const household = householdAt(property, circumstances, saleDate);
+  const household = buildHousehold(property, circumstances, saleDate);
   const period = testPeriod(household, saleDate);
   const ownedDays = daysOwned(household, period);
   const deathDate = widowedSince(property, saleDate);

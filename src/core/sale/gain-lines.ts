@@ -1,5 +1,6 @@
 import { lineIf } from '../basis/basis-lines';
 import { formatShare, isWhole } from '../basis/share';
+import { formatMoney } from '../money';
 import { countOf } from '../text';
 import type { WorksheetLine } from '../worksheet';
 import type { GainTerms } from './gain';
@@ -13,8 +14,8 @@ export function gainLines(priceCents: number, gain: Gain, terms: GainTerms, limi
     plainLine('amount-realized', gain.amountRealizedCents),
     basisLine(gain, terms),
     ...gainOrLossLines(gain, terms),
-    ...separateUnitLines(gain),
-    ...unexcludableLines(gain, terms),
+    ...buildSeparateUnitLines(gain),
+    ...buildUnexcludableLines(gain, terms),
     { ...plainLine('exclusion-limit', gain.exclusionLimitCents), explanation: limitReason },
     plainLine('exclusion-applied', gain.excludedCents),
     plainLine('taxable-gain', gain.taxableCents),
@@ -51,9 +52,10 @@ function gainOrLossLines(gain: Gain, { share }: GainTerms): WorksheetLine[] {
   ];
 }
 
-function separateUnitLines({ separateUnit, homeGainCents, gainCents }: Gain): WorksheetLine[] {
+function buildSeparateUnitLines({ separateUnit, homeGainCents, gainCents }: Gain): WorksheetLine[] {
   if (separateUnit === null) return [];
   const source = '26 CFR 1.121-1(e)';
+  const unitBasisCents = separateUnit.amountRealizedCents - separateUnit.gainCents;
   const lossCents = 0 - Math.min(0, separateUnit.gainCents, homeGainCents);
   return [
     ...lineIf(lossCents > 0 && gainCents + lossCents > 0, {
@@ -69,13 +71,14 @@ function separateUnitLines({ separateUnit, homeGainCents, gainCents }: Gain): Wo
       label: 'Taxed for the separate unit',
       role: 'note',
       amountCents: separateUnit.taxableCents,
-      explanation: 'The exclusion covers only the part that you lived in. This part of the gain goes on Form 4797.',
+      explanation: `The exclusion covers only the part that you lived in. The unit goes on Form 4797, with ${formatMoney(separateUnit.amountRealizedCents)} realized and a basis of ${formatMoney(unitBasisCents)}.`,
       source,
     },
   ];
 }
 
-function unexcludableLines(gain: Gain, { nonqualified }: GainTerms): WorksheetLine[] {
+function buildUnexcludableLines(gain: Gain, { nonqualified }: GainTerms): WorksheetLine[] {
+  const netGain = formatMoney(gain.homeGainCents - gain.depreciationGainCents);
   return [
     ...lineIf(gain.depreciationGainCents > 0, {
       key: 'depreciation-gain',
@@ -90,7 +93,7 @@ function unexcludableLines(gain: Gain, { nonqualified }: GainTerms): WorksheetLi
       label: 'Taxed for time not your main home',
       role: 'note',
       amountCents: gain.nonqualifiedGainCents,
-      explanation: `Of the ${countOf(nonqualified.ownedDays, 'day')} that you owned it, ${countOf(nonqualified.days, 'is', 'are')} “nonqualified use”: time since 2009 when it was not your main home. That share of the gain, after depreciation, cannot be excluded.`,
+      explanation: `Time since 2009 when it was not your main home is “nonqualified use.” Its share of the gain after depreciation cannot be excluded: ${netGain} × ${nonqualified.days.toLocaleString('en-US')} ÷ ${countOf(nonqualified.ownedDays, 'day')} owned.`,
       source: 'Pub. 523, Worksheet 3, section B',
     }),
   ];

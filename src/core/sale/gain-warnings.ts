@@ -1,14 +1,13 @@
-import type { BasisRecords } from '../basis/adjustment-effects';
-import { isDepreciation } from '../basis/adjustment-kinds';
-import { firstDayOf, formatDate } from '../dates';
-import type { SaleCircumstances } from '../records/sale-circumstances';
-import { countOf } from '../text';
+import { ACQUISITION_KINDS } from '../basis/acquisition-kinds';
+import { formatDate, type CalendarDate } from '../dates';
+import type { Property } from '../records/property';
 import { firstLongTermDate, type Holding } from './holding-period';
+import { isRentedAtSale } from './household';
 import type { Gain, Remark, Sale } from './sale-result';
 
-export function gainWarnings(records: BasisRecords, sale: Sale, gain: Gain, holding: Holding): Remark[] {
+export function listGainWarnings(property: Property, sale: Sale, gain: Gain, holding: Holding): Remark[] {
   const warnings: Remark[] = [];
-  if (gain.homeGainCents < 0) warnings.push(lossWarning(sale));
+  if (gain.homeGainCents < 0) warnings.push(createLossWarning(sale));
   if (gain.separateUnit && gain.separateUnit.gainCents < 0) {
     warnings.push({
       key: 'unit-loss',
@@ -17,18 +16,7 @@ export function gainWarnings(records: BasisRecords, sale: Sale, gain: Gain, hold
     });
   }
   if (!holding.longTerm && holding.sinceDate !== null && gain.taxableCents > 0) {
-    warnings.push({
-      key: 'short-term',
-      title: 'This is a short-term gain',
-      text: `After a year or less, gain is taxed like wages. The lower long-term rates start on ${formatDate(firstLongTermDate(holding.sinceDate))}.`,
-    });
-  }
-  if (hadBusinessUse(sale.circumstances) && !records.adjustments.some(({ kind }) => isDepreciation(kind))) {
-    warnings.push({
-      key: 'no-depreciation',
-      title: 'No depreciation is recorded',
-      text: 'A rental or a home office usually brings depreciation, which lowers the basis even if you never claimed it. Without it the taxable gain may be too low.',
-    });
+    warnings.push(createShortTermWarning(property, holding.sinceDate));
   }
   if (gain.sellingExpensesCents > sale.salePriceCents / 5) {
     warnings.push({
@@ -37,31 +25,27 @@ export function gainWarnings(records: BasisRecords, sale: Sale, gain: Gain, hold
       text: 'They are over a fifth of the price. Check that they leave out any mortgage payoff, which never counts.',
     });
   }
-  const laterCount = records.expenses.filter(
-    ({ classification, date }) => classification === 'improvement' && firstDayOf(date) > sale.saleDate,
-  ).length;
-  if (laterCount > 0) {
-    warnings.push({
-      key: 'after-sale',
-      title: `${countOf(laterCount, 'improvement is', 'improvements are')} dated after the sale`,
-      text: 'Only work up to the sale date is in this estimate’s basis.',
-    });
-  }
   return warnings;
 }
 
-function hadBusinessUse({ homeOffice, separateUnit, residence }: SaleCircumstances): boolean {
-  return homeOffice || separateUnit !== null || residence.absences.some(({ reason }) => reason === 'rented');
+function createShortTermWarning({ history: { acquisition } }: Property, sinceDate: CalendarDate): Remark {
+  const lacksEarlierDate =
+    ACQUISITION_KINDS[acquisition.kind].earlierOwnerSinceDate !== null && acquisition.earlierOwnerSinceDate === null;
+  const advice = lacksEarlierDate
+    ? ' The earlier owner’s years may count as yours: add the date they got it under Edit property.'
+    : '';
+  return {
+    key: 'short-term',
+    title: 'This is a short-term gain',
+    text: `After a year or less, gain is taxed like wages. The lower long-term rates start on ${formatDate(firstLongTermDate(sinceDate))}.${advice}`,
+  };
 }
 
-function lossWarning({ circumstances, saleDate }: Sale): Remark {
-  const rentedAtSale = circumstances.residence.absences.some(
-    ({ reason, toDate }) => reason === 'rented' && (toDate ?? saleDate) >= saleDate,
-  );
+function createLossWarning(sale: Sale): Remark {
   return {
     key: 'loss',
     title: 'A loss on your own home cannot be deducted',
-    text: rentedAtSale
+    text: isRentedAtSale(sale)
       ? 'It is rented out at the sale, though, so the fall in value since it became a rental may be deductible. Ask a tax professional.'
       : 'It brings no tax, and it does not lower the tax on your other income.',
   };

@@ -21,7 +21,7 @@ export interface GainTerms {
 }
 
 /** Pub. 523, Worksheets 2 and 3: depreciation comes off first, then nonqualified use, then the limit applies. */
-export function gainAt(salePriceCents: number, terms: GainTerms): Gain {
+export function calculateGain(salePriceCents: number, terms: GainTerms): Gain {
   const { basis, share, nonqualified, limitCents } = terms;
   const sellingExpensesCents = terms.sellingExpenses.reduce(
     (total, line) => total + sellingExpenseCents(line, salePriceCents),
@@ -32,7 +32,7 @@ export function gainAt(salePriceCents: number, terms: GainTerms): Gain {
   const basisUsedCents = Math.min(basis.adjustedBasisCents, Math.max(basis.basisForLossCents, amountRealizedCents));
   const gainCents = shareOf(amountRealizedCents - basisUsedCents, share);
 
-  const separateUnit = separateUnitGain(amountRealizedCents, basisUsedCents, terms);
+  const separateUnit = calculateUnitGain(amountRealizedCents, basisUsedCents, terms);
   const homeGainCents = gainCents - (separateUnit?.gainCents ?? 0);
   const positiveCents = Math.max(0, homeGainCents);
   const depreciationGainCents = Math.min(positiveCents, shareOf(terms.depreciation.barredCents, share));
@@ -40,6 +40,8 @@ export function gainAt(salePriceCents: number, terms: GainTerms): Gain {
   const nonqualifiedGainCents =
     nonqualified.days > 0 ? prorate(netGainCents, nonqualified.days, nonqualified.ownedDays) : 0;
   const excludedCents = Math.min(limitCents, netGainCents - nonqualifiedGainCents);
+  const homeTaxableCents = positiveCents - excludedCents;
+  const homeSection1250Cents = Math.min(homeTaxableCents, shareOf(terms.depreciation.claimedCents, share));
 
   return {
     sellingExpensesCents,
@@ -52,18 +54,20 @@ export function gainAt(salePriceCents: number, terms: GainTerms): Gain {
     nonqualifiedGainCents,
     exclusionLimitCents: limitCents,
     excludedCents,
-    taxableCents: positiveCents - excludedCents + (separateUnit?.taxableCents ?? 0),
+    taxableCents: homeTaxableCents + (separateUnit?.taxableCents ?? 0),
+    section1250GainCents: homeSection1250Cents + (separateUnit?.depreciationGainCents ?? 0),
   };
 }
 
 // 26 CFR 1.121-1(e): a part outside the dwelling that fails the use test is a sale of its own.
-function separateUnitGain(realizedCents: number, basisCents: number, terms: GainTerms): Gain['separateUnit'] {
+function calculateUnitGain(realizedCents: number, basisCents: number, terms: GainTerms): Gain['separateUnit'] {
   const { separateUnit: unit, depreciation, share } = terms;
   if (unit === null) return null;
   const costCents = unit.costCents ?? shareOf(basisCents + depreciation.totalCents, unit.share);
   const unitBasisCents = Math.min(basisCents, Math.max(0, costCents - depreciation.unitCents));
-  const gainCents = shareOf(shareOf(realizedCents, unit.share) - unitBasisCents, share);
+  const unitRealizedCents = shareOf(realizedCents, unit.share);
+  const gainCents = shareOf(unitRealizedCents - unitBasisCents, share);
   const taxableCents = Math.max(0, gainCents);
   const depreciationGainCents = Math.min(taxableCents, shareOf(depreciation.unitCents, share));
-  return { gainCents, taxableCents, depreciationGainCents };
+  return { amountRealizedCents: shareOf(unitRealizedCents, share), gainCents, taxableCents, depreciationGainCents };
 }

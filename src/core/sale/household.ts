@@ -2,7 +2,8 @@ import { yearOf, type CalendarDate } from '../dates';
 import type { FilingStatus } from '../records/filing-status';
 import type { Property } from '../records/property';
 import type { Absence, Residence, SaleCircumstances } from '../records/sale-circumstances';
-import { earlierOf, span, without, type Period } from './periods';
+import { earlierOf, laterOf, span, without, type Period } from './periods';
+import type { Sale } from './sale-result';
 
 export interface Person {
   /** When it was really their main home. */
@@ -34,13 +35,22 @@ export function filingStatusAt(property: Property, saleDate: CalendarDate): Fili
   return yearOf(saleDate) - yearOf(deathDate) > yearsOpen ? 'single' : filingStatus;
 }
 
-export function spouseMatters(property: Property, saleDate: CalendarDate): boolean {
-  return property.filingStatus === 'married_joint' || widowedSince(property, saleDate) !== null;
+/** Includes a separate return, where a spouse's residence and duty still count (§121(b)(5)(C)(i), (d)(9)(A)). */
+export function hasCurrentOrLateSpouse(property: Property, saleDate: CalendarDate): boolean {
+  return isMarriedStatus(property.filingStatus) || widowedSince(property, saleDate) !== null;
 }
 
-export function householdAt(property: Property, circumstances: SaleCircumstances, saleDate: CalendarDate): Household {
+export function isMarriedStatus(filingStatus: FilingStatus): boolean {
+  return filingStatus === 'married_joint' || filingStatus === 'married_separate';
+}
+
+export function buildHousehold(
+  property: Property,
+  circumstances: SaleCircumstances,
+  saleDate: CalendarDate,
+): Household {
   const { purchaseDate, primaryResidence, history } = property;
-  const hasSpouse = spouseMatters(property, saleDate);
+  const hasSpouse = hasCurrentOrLateSpouse(property, saleDate);
   const spouseResidence = hasSpouse ? circumstances.spouseResidence : null;
   const spouseSinceDate = earlierOf(spouseResidence?.ownedSinceDate ?? purchaseDate, purchaseDate);
   const exSpouseSinceDate = history.acquisition.kind === 'divorce' ? history.acquisition.earlierOwnerSinceDate : null;
@@ -51,7 +61,7 @@ export function householdAt(property: Property, circumstances: SaleCircumstances
   const spouse = timeline(
     spouseResidence
       ? { ...spouseResidence, absences: [...spouseResidence.absences, ...rentals] }
-      : circumstances.residence,
+      : inferSpouseResidence(property, circumstances.residence, saleDate),
     spouseSinceDate,
     widowedSince(property, saleDate) ?? saleDate,
   );
@@ -67,6 +77,30 @@ export function householdAt(property: Property, circumstances: SaleCircumstances
         }
       : null,
   };
+}
+
+/** Defaults to the owner's dates, but starts no earlier than the end of a previous spouse's time in the home. */
+function inferSpouseResidence(property: Property, owner: Residence, saleDate: CalendarDate): Residence {
+  const death = property.history.spouseDeath;
+  const previousSpouseEndDates = owner.absences
+    .filter(({ reason }) => reason === 'ex_spouse')
+    .map(({ toDate }) => toDate ?? saleDate);
+  if (death?.remarried && death.date <= saleDate) previousSpouseEndDates.push(death.date);
+  return {
+    movedInDate: previousSpouseEndDates.reduce(laterOf, owner.movedInDate ?? property.purchaseDate),
+    absences: owner.absences.map(toSpouseAbsence),
+  };
+}
+
+/** The owner's absence as it applies to a spouse who left too. §121(d)(3)(B) credits an ex-spouse's use to the owner only. */
+export function toSpouseAbsence(absence: Absence): Absence {
+  return absence.reason === 'ex_spouse' ? { ...absence, reason: 'elsewhere' } : absence;
+}
+
+export function isRentedAtSale({ circumstances, saleDate }: Sale): boolean {
+  return circumstances.residence.absences.some(
+    ({ reason, toDate }) => reason === 'rented' && (toDate ?? saleDate) >= saleDate,
+  );
 }
 
 export function membersOf({ owner, spouse }: Household): Person[] {

@@ -1,11 +1,11 @@
 import { formatMoney, MAX_AMOUNT_CENTS } from '../money';
-import { gainAt, type GainTerms } from './gain';
+import { calculateGain, type GainTerms } from './gain';
 import { lastTrue } from './last-true';
 import type { Gain, Remark } from './sale-result';
 import { estimateTax, type Taxpayer } from './tax-estimate';
 
 export function taxFreePriceAid(terms: GainTerms): Remark[] {
-  const isTaxFree = (dollars: number): boolean => gainAt(dollars * 100, terms).taxableCents === 0;
+  const isTaxFree = (dollars: number): boolean => calculateGain(dollars * 100, terms).taxableCents === 0;
   const mostDollars = MAX_AMOUNT_CENTS / 100;
   if (isTaxFree(mostDollars)) return [];
   return [

@@ -4,17 +4,31 @@ import type { Property } from '../records/property';
 import { typedDateOf } from '../typed-date';
 import { EXCLUSION_PER_PERSON_CENTS } from './exclusion';
 import type { Holding } from './holding-period';
-import { filingStatusAt } from './household';
+import { filingStatusAt, isMarriedStatus, isRentedAtSale } from './household';
 import type { Form8949, Gain, Reporting, Sale } from './sale-result';
 
-export function reportingOf(property: Property, sale: Sale, gain: Gain, holding: Holding): Reporting {
-  return { key: 'reporting', ...dutyToReport(property, sale, gain), form8949: form8949(property, sale, gain, holding) };
+export function getReporting(property: Property, sale: Sale, gain: Gain, holding: Holding): Reporting {
+  const duty = getReportingDuty(property, sale, gain);
+  const depreciationNote =
+    holding.longTerm && gain.section1250GainCents > 0
+      ? ` Of the gain, ${formatMoney(gain.section1250GainCents)} comes from depreciation: Schedule D calls it “unrecaptured section 1250 gain.”`
+      : '';
+  return {
+    key: 'reporting',
+    ...duty,
+    text: duty.text + depreciationNote,
+    form8949: form8949(property, sale, gain, holding),
+  };
 }
 
 // Pub. 523, Reporting Gain or Loss on Your Home Sale; Instructions for Form 1099-S, Exceptions.
-function dutyToReport(property: Property, sale: Sale, gain: Gain): Pick<Reporting, 'required' | 'title' | 'text'> {
+function getReportingDuty(property: Property, sale: Sale, gain: Gain): Pick<Reporting, 'required' | 'title' | 'text'> {
   const { received1099S } = sale.circumstances;
   const title = 'This sale has to be reported';
+  if (isRentedAtSale(sale)) {
+    const text = 'A home that is rented out when it is sold normally goes on Form 4797 in place of Form 8949.';
+    return { required: 'yes', title, text };
+  }
   if (gain.separateUnit) {
     return { required: 'yes', title, text: 'The separate unit goes on Form 4797, and your own part on Form 8949.' };
   }
@@ -24,9 +38,9 @@ function dutyToReport(property: Property, sale: Sale, gain: Gain): Pick<Reportin
   if (received1099S) {
     return { required: 'yes', title, text: 'With a Form 1099-S it goes on Form 8949, even though no tax is due.' };
   }
-  const people = filingStatusAt(property, sale.saleDate).startsWith('married') ? 2 : 1;
+  const sellerCount = isMarriedStatus(filingStatusAt(property, sale.saleDate)) ? 2 : 1;
   const formCanBeWaived =
-    sale.salePriceCents <= people * EXCLUSION_PER_PERSON_CENTS &&
+    sale.salePriceCents <= sellerCount * EXCLUSION_PER_PERSON_CENTS &&
     gain.exclusionLimitCents >= EXCLUSION_PER_PERSON_CENTS;
   if (received1099S === null && !formCanBeWaived) {
     return {

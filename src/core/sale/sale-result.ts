@@ -27,13 +27,20 @@ export interface Gain {
   basisUsedCents: number;
   /** Negative for a loss. It includes a separate unit's part. */
   gainCents: number;
-  separateUnit: { gainCents: number; taxableCents: number; depreciationGainCents: number } | null;
+  separateUnit: {
+    amountRealizedCents: number;
+    gainCents: number;
+    taxableCents: number;
+    depreciationGainCents: number;
+  } | null;
   homeGainCents: number;
   depreciationGainCents: number;
   nonqualifiedGainCents: number;
   exclusionLimitCents: number;
   excludedCents: number;
   taxableCents: number;
+  /** The part of `taxableCents` that is unrecaptured §1250 gain, taxed at up to 25% (§1(h)(6)). */
+  section1250GainCents: number;
 }
 
 /** The tax that the sale adds to the year's bill. */

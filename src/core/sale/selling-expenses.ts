@@ -7,7 +7,7 @@ export const SELLING_EXPENSES: CostCatalog<SellingExpenseKind> = {
   kinds: {
     commission: {
       label: 'Agent commission',
-      hint: 'All that you pay to the agents on both sides.',
+      hint: 'For both sides’ agents.',
       statementNames: ['Real estate commission', 'Broker fees'],
       counts: true,
     },
@@ -67,11 +67,13 @@ export const SELLING_EXPENSES: CostCatalog<SellingExpenseKind> = {
     },
   },
   wordings: [
+    [/\b(pay ?offs?|(paid|paying) off)\b/, 'mortgage_payoff'],
+    [/\b(transfer|conveyance|excise|deed) tax|\bstamps?\b/, 'transfer_tax'],
+    [/\b(property|real estate|school|county|city|town) tax/, 'owner_bills'],
+    [/\b(dues|(hoa|condo) fees?|moving|movers?|utilities|water bill)\b/, 'owner_bills'],
     [/\b(commissions?|realtor|broker|brokerage)\b/, 'commission'],
     [/\b(buyers?|concessions?|seller credit)\b/, 'buyer_costs'],
-    [/\b(pay ?offs?|(paid|paying) off|mortgages?|mtg|heloc|home equity|loans?|liens?)\b/, 'mortgage_payoff'],
-    [/\b(transfer|conveyance|excise|deed) tax|\bstamps?\b/, 'transfer_tax'],
-    [/\b(property|real estate|county|school) tax|\b(dues|moving|movers?|utilities|water bill)\b/, 'owner_bills'],
+    [/\b(mortgages?|mtg|heloc|home equity|loans?|liens?)\b/, 'mortgage_payoff'],
     [/\b(stag(ing|er)|advertis|marketing|photo)/, 'staging'],
     [/\b((re)?paint|repair|clean|fix(ing|es)?\b|handyman)/, 'fix_up'],
     [/\b(attorneys?|lawyers?|legal|deed prep\w*)\b/, 'legal'],

@@ -19,7 +19,7 @@ export function estimateTax(gain: Gain, taxpayer: Taxpayer): TaxEstimate | null 
   const { saleYear, filingStatus, longTerm, incomeCents, stateRateBasisPoints } = taxpayer;
   if (incomeCents === null) return null;
   const { year, bands } = ratesFor(saleYear, filingStatus);
-  const taxWith = (gainCents: number, depreciationCents: number): number =>
+  const calculateYearTax = (gainCents: number, depreciationCents: number): number =>
     incomeTaxCents(
       {
         totalCents: Math.max(0, incomeCents + gainCents - bands.standardDeductionCents),
@@ -28,8 +28,7 @@ export function estimateTax(gain: Gain, taxpayer: Taxpayer): TaxEstimate | null 
       },
       bands,
     );
-  const depreciationCents = gain.depreciationGainCents + (gain.separateUnit?.depreciationGainCents ?? 0);
-  const addedCents = taxWith(gain.taxableCents, depreciationCents) - taxWith(0, 0);
+  const addedCents = calculateYearTax(gain.taxableCents, gain.section1250GainCents) - calculateYearTax(0, 0);
 
   // What the sale adds to this tax is the same whatever part of the other income is from investments.
   const overThresholdCents = incomeCents + gain.taxableCents - INVESTMENT_TAX_THRESHOLD_CENTS[filingStatus];

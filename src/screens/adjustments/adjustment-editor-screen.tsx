@@ -9,6 +9,7 @@ import { AttachArea } from '../attachments/attach-area';
 import { attachmentEdits, discardAttachments } from '../attachments/attachments';
 import { useAccount, usePropertyRecords, useServices, useToday } from '../shared/app-context';
 import { DeleteButton } from '../shared/delete-button';
+import { RestoredDraftNotice } from '../shared/restored-draft-notice';
 import { Screen } from '../shared/screen';
 import { useAction } from '../shared/use-action';
 import { useDraftForm } from '../shared/use-draft-form';
@@ -80,6 +81,7 @@ function Editor({ draftKey, saved, initial }: EditorProps): ReactNode {
   );
   return (
     <Screen title={saved ? 'Edit adjustment' : 'New adjustment'} footer={footer}>
+      {draft.restored && <RestoredDraftNotice />}
       <AdjustmentFields control={control} />
       <AdjustmentPreview control={control} schema={schema} />
       <AttachArea

@@ -18,8 +18,10 @@ import { Text } from '../../ui/text';
 import { usePropertyRecords, useToday } from '../shared/app-context';
 import { expenseOption } from '../shared/expense-option';
 import type { AdjustmentForm, TypedAdjustment } from './adjustment-form';
+import { COMMON_KINDS } from './common-kinds';
 
-const KINDS = adjustmentKindSchema.options.map((value) => ({ value, ...ADJUSTMENT_KINDS[value] }));
+const ORDERED_KINDS = new Set([...COMMON_KINDS.map(({ kind }) => kind), ...adjustmentKindSchema.options]);
+const KINDS = Array.from(ORDERED_KINDS, (value) => ({ value, ...ADJUSTMENT_KINDS[value] }));
 
 const TIE_HINTS = {
   credit: 'If that work is ever replaced, the credit leaves the basis with it.',

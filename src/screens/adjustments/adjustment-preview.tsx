@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useWatch, type Control } from 'react-hook-form';
 import type * as z from 'zod';
 
-import { adjustmentEffect } from '../../core/basis/adjustment-effects';
+import { getAdjustmentEffect } from '../../core/basis/adjustment-effects';
 import { ADJUSTMENT_KINDS } from '../../core/basis/adjustment-kinds';
 import { formatMoney } from '../../core/money';
 import { Notice } from '../../ui/notice';
@@ -20,7 +20,7 @@ export function AdjustmentPreview({ control, schema }: AdjustmentPreviewProps): 
   const fields = schema.safeParse(useWatch({ control })).data?.fields;
   if (fields === undefined) return null;
   const expense = expenses.find(({ id }) => id === fields.expenseId) ?? null;
-  const { countedCents, reason } = adjustmentEffect(property, fields, expense);
+  const { countedCents, reason } = getAdjustmentEffect(property, fields, expense);
   const change = `This ${countedCents > 0 ? 'raises' : 'lowers'} your basis by ${formatMoney(Math.abs(countedCents))}.`;
   const outcome = countedCents === 0 ? 'This does not change your basis.' : change;
   return (

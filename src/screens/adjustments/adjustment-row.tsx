@@ -35,12 +35,16 @@ export function AdjustmentRow({ effect, documentCount, onPress }: AdjustmentRowP
   const direction = countedCents > 0 ? RAISES : LOWERS;
   return (
     <Touchable onPress={onPress} style={styles.row}>
-      <Row wrap justify="space-between">
-        <Text strong>{ADJUSTMENT_KINDS[adjustment.kind].label}</Text>
+      <Row wrap align="flex-start">
+        <Text strong style={styles.title}>
+          {ADJUSTMENT_KINDS[adjustment.kind].label}
+        </Text>
         <Money cents={adjustment.amountCents} />
       </Row>
-      <Text variant="secondary">{details.filter(Boolean).join(' · ')}</Text>
-      <Badge {...(countedCents === 0 ? NOT_COUNTED : direction)} />
+      <Row wrap justify="space-between">
+        <Text variant="secondary">{details.filter(Boolean).join(' · ')}</Text>
+        <Badge {...(countedCents === 0 ? NOT_COUNTED : direction)} />
+      </Row>
       {Math.abs(countedCents) !== adjustment.amountCents && <Text variant="secondary">{reason}</Text>}
     </Touchable>
   );
@@ -48,4 +52,5 @@ export function AdjustmentRow({ effect, documentCount, onPress }: AdjustmentRowP
 
 const styles = StyleSheet.create({
   row: { gap: SPACE.xs, padding: SPACE.md, borderRadius: 0 },
+  title: { flexGrow: 1, flexBasis: '60%' },
 });

@@ -3,39 +3,55 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useMemo, type ReactNode } from 'react';
 
 import { adjustedBasis } from '../../core/basis/adjusted-basis';
+import { ADJUSTMENT_KINDS } from '../../core/basis/adjustment-kinds';
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
-import { RowGroup } from '../../ui/list-row';
+import { ListRow, RowGroup } from '../../ui/list-row';
 import { FigureCard, Worksheet } from '../../ui/worksheet';
 import { usePropertyRecords } from '../shared/app-context';
 import { IncompleteNotice } from '../shared/incomplete-notice';
 import { Screen } from '../shared/screen';
 import { SpouseDeathRow } from '../spouse-death/spouse-death-row';
 import { AdjustmentRow } from './adjustment-row';
+import { COMMON_KINDS } from './common-kinds';
 
 export function AdjustmentsScreen(): ReactNode {
   const router = useRouter();
   const records = usePropertyRecords();
   const basis = useMemo(() => adjustedBasis(records), [records]);
   const newestFirst = [...basis.adjustments].sort((a, b) => (a.adjustment.date < b.adjustment.date ? 1 : -1));
-  const edit = (id: string): void => router.push(`/homes/${records.property.id}/adjustments/${id}`);
+  const openEditor = (path: string): void => router.push(`/homes/${records.property.id}/adjustments/${path}`);
   return (
     <Screen
       title="Adjustments"
-      footer={<Button kind="filled" icon={Plus} label="Add adjustment" onPress={() => edit('new')} />}
+      footer={<Button kind="filled" icon={Plus} label="Add adjustment" onPress={() => openEditor('new')} />}
     >
       {newestFirst.length === 0 ? (
-        <EmptyState
-          drawing="receipt"
-          title="No adjustments yet"
-          message="Energy credits, insurance payouts and depreciation lower your basis, and special assessments raise it."
-        />
+        <>
+          <EmptyState
+            drawing="receipt"
+            title="No adjustments yet"
+            message="A few things besides improvements raise or lower your basis."
+          />
+          <RowGroup>
+            {COMMON_KINDS.map(({ kind, question }) => (
+              <ListRow
+                key={kind}
+                title={ADJUSTMENT_KINDS[kind].label}
+                detail={question}
+                onPress={() => openEditor(`new?kind=${kind}`)}
+              />
+            ))}
+          </RowGroup>
+        </>
       ) : (
         <RowGroup>
           {newestFirst.map((effect) => {
             const { id } = effect.adjustment;
             const documentCount = records.documents.filter(({ adjustmentId }) => adjustmentId === id).length;
-            return <AdjustmentRow key={id} effect={effect} documentCount={documentCount} onPress={() => edit(id)} />;
+            return (
+              <AdjustmentRow key={id} effect={effect} documentCount={documentCount} onPress={() => openEditor(id)} />
+            );
           })}
         </RowGroup>
       )}

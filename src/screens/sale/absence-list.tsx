@@ -10,7 +10,7 @@ import { FormDate, FormSelect } from '../../ui/form/form-fields';
 import { Column } from '../../ui/layout';
 import { SPACE, useColors } from '../../ui/theme';
 import { useToday } from '../shared/app-context';
-import type { SalePartProps } from './use-sale-reading';
+import type { SalePartProps } from './use-sale-form';
 
 const REASONS = absenceSchema.shape.reason.options.map((value) => ({ value, ...ABSENCE_REASONS[value] }));
 

@@ -10,8 +10,8 @@ import { Heading, Text } from '../../ui/text';
 import { AbsenceList } from './absence-list';
 import { DepreciationPrompt } from './depreciation-prompt';
 import { HouseholdQuestions } from './household-questions';
-import { Question } from './question';
-import type { SalePartProps } from './use-sale-reading';
+import { FormQuestion } from './question';
+import type { SalePartProps } from './use-sale-form';
 
 export function QuestionsCard({ control }: SalePartProps): ReactNode {
   const wasRented = useWatch({ control, name: 'owner.absences' }).some(({ reason }) => reason === 'rented');
@@ -19,31 +19,27 @@ export function QuestionsCard({ control }: SalePartProps): ReactNode {
     <Card>
       <Column gap="none">
         <Heading>A few questions</Heading>
-        <Text variant="secondary">For most owners every answer is No. A Yes can change the tax a great deal.</Text>
+        <Text variant="secondary">Most owners answer No to all. A Yes can change the tax a great deal.</Text>
       </Column>
-      <Question
+      <FormQuestion
         control={control}
         name="wasAway"
         label="Was it ever rented out, a second home or empty?"
-        hint="Also say Yes if you moved out, or were away on duty or in care. Vacations do not count."
+        hint="Include time since moving out, on duty or in care."
       >
         <AbsenceList control={control} person="owner" />
         {wasRented && <DepreciationPrompt use="rental" />}
-      </Question>
-      <Question
-        control={control}
-        name="homeOffice"
-        label="Did you claim a home office?"
-        hint="Also say Yes if you rented out a room while you lived there."
-      >
+      </FormQuestion>
+      <FormQuestion control={control} name="homeOffice" label="Did you claim a home office?" hint="Or rent out a room.">
         <DepreciationPrompt use="office" />
-      </Question>
-      <Question
+      </FormQuestion>
+      <FormQuestion
         control={control}
         name="hasUnit"
         label="Is part of it a separate rental or business unit?"
-        hint="Such as half of a duplex. Say No if that part was your own home for two of the past five years."
+        hint="Such as half of a duplex."
       >
+        <Text variant="secondary">Answer No if that part was your own home for two of the past five years.</Text>
         <FormText
           control={control}
           name="unitShare"
@@ -57,16 +53,16 @@ export function QuestionsCard({ control }: SalePartProps): ReactNode {
           hint="Its part of your basis before depreciation, if that is more or less than its share."
         />
         <DepreciationPrompt use="unit" />
-      </Question>
+      </FormQuestion>
       <HouseholdQuestions control={control} />
-      <Question
+      <FormQuestion
         control={control}
         name="isSpecial"
         label="Is anything else unusual?"
-        hint="A like-kind exchange, a foreclosure, payment in installments, land sold apart, or a co-owner’s death."
+        hint="An exchange, a foreclosure, installments, land sold apart, or a co-owner’s death."
       >
         <SpecialSales control={control} />
-      </Question>
+      </FormQuestion>
     </Card>
   );
 }

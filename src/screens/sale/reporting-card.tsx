@@ -7,7 +7,7 @@ import { FormChoice } from '../../ui/form/form-fields';
 import { Card, Row } from '../../ui/layout';
 import { Heading, Text } from '../../ui/text';
 import { RemarkText } from './remark-text';
-import type { SalePartProps } from './use-sale-reading';
+import type { SalePartProps } from './use-sale-form';
 
 export function ReportingCard({ control, reporting }: SalePartProps & { reporting: Reporting }): ReactNode {
   return (
@@ -34,9 +34,10 @@ const Form1099SQuestion = memo(function Form1099SQuestion({ control }: SalePartP
     <FormChoice
       control={control}
       name="received1099S"
-      label="Did the closing agent issue a Form 1099-S?"
+      label="Did you get a Form 1099-S?"
+      hint="The closing agent issues it."
       layout="chips"
-      options={[{ value: null, label: 'Not known yet' }, ...NO_OR_YES]}
+      options={[{ value: null, label: 'Not sure' }, ...NO_OR_YES]}
     />
   );
 });

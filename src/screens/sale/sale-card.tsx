@@ -1,31 +1,37 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
-import { FILING_STATUS_LABELS } from '../../core/records/filing-status';
-import { optionsOf } from '../../ui/fields/choice';
-import { Select } from '../../ui/fields/select';
+import { isWhole } from '../../core/basis/share';
 import { FormDate, FormMoney } from '../../ui/form/form-fields';
-import { Card } from '../../ui/layout';
+import { Card, Row } from '../../ui/layout';
 import { Heading } from '../../ui/text';
-import { useToday } from '../shared/app-context';
-import { usePropertyChange } from './use-property-change';
-import type { SalePartProps } from './use-sale-reading';
+import { usePropertyRecords, useToday } from '../shared/app-context';
+import { SellingExpenseFields } from './selling-expense-fields';
+import type { SalePartProps } from './use-sale-form';
 
 export function SaleCard({ control }: SalePartProps): ReactNode {
   const today = useToday();
-  const { property, change, failure } = usePropertyChange();
+  const { share } = usePropertyRecords().property.history;
+  const priceHint = isWhole(share) ? 'A guess will do.' : 'For the whole home.';
   return (
     <Card>
       <Heading>If you sell</Heading>
-      <FormMoney control={control} name="salePrice" label="Sale price" hint="A guess will do. You can try others." />
-      <FormDate control={control} name="saleDate" label="Sale date" hint="The day of the closing." today={today} />
-      <Select
-        label="Filing status"
-        hint="For the year of the sale. A change is saved with this home."
-        options={optionsOf(FILING_STATUS_LABELS)}
-        value={property.filingStatus}
-        error={failure ?? undefined}
-        onChange={(filingStatus) => change({ filingStatus })}
-      />
+      <Row wrap gap="md" align="flex-start">
+        <FormMoney control={control} name="salePrice" label="Sale price" hint={priceHint} style={styles.field} />
+        <FormDate
+          control={control}
+          name="saleDate"
+          label="Sale date"
+          hint="The day of the closing."
+          today={today}
+          style={styles.field}
+        />
+      </Row>
+      <SellingExpenseFields control={control} />
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  field: { flexGrow: 1, flexShrink: 1, flexBasis: 240 },
+});

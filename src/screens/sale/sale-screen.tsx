@@ -1,65 +1,94 @@
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
+import { StyleSheet, type ScrollView } from 'react-native';
 
 import { SaveBar } from '../../ui/form/save-bar';
-import { Row, useIsWide } from '../../ui/layout';
+import { Column, Row, useIsWide } from '../../ui/layout';
 import { PageBody } from '../../ui/page';
+import { SPACE } from '../../ui/theme';
 import { ExclusionCard } from './exclusion-card';
+import { LiveEstimateProvider } from './live-estimate';
 import { QuestionsCard } from './questions-card';
+import { ResultLink } from './result-link';
 import { SaleCard } from './sale-card';
 import { SaleOutcome } from './sale-outcome';
 import { SavedEstimates } from './saved-estimates';
-import { SellingExpensesCard } from './selling-expenses-card';
 import { useSaleForm } from './use-sale-form';
 
 export function SaleScreen(): ReactNode {
   const saleForm = useSaleForm();
-  const wide = useIsWide();
-  const { form, schema, changed, opened, saving, save } = saleForm;
+  const isWide = useIsWide();
+  const { form, schema, opened, saving, save } = saleForm;
   const { control } = form;
+  const sections = {
+    inputs: (
+      <>
+        <SaleCard control={control} />
+        <QuestionsCard control={control} />
+        <ExclusionCard control={control} />
+      </>
+    ),
+    results: (
+      <>
+        <SaleOutcome form={form} />
+        <SavedEstimates saleForm={saleForm} />
+      </>
+    ),
+    saveBar: (
+      <SaveBar
+        control={control}
+        schema={schema}
+        label="Save estimate"
+        busy={saving.busy}
+        failure={saving.failure}
+        onSave={() => void save(opened)}
+      />
+    ),
+  };
+  return (
+    <LiveEstimateProvider control={control}>
+      {isWide ? <TwoColumnLayout {...sections} /> : <OneColumnLayout {...sections} isSaved={opened !== null} />}
+    </LiveEstimateProvider>
+  );
+}
 
-  const questions = (
-    <>
-      <SaleCard control={control} />
-      <SellingExpensesCard control={control} />
-      <QuestionsCard control={control} />
-      <ExclusionCard control={control} />
-    </>
-  );
-  const outcome = (
-    <>
-      <SaleOutcome form={form} />
-      <SavedEstimates saleForm={saleForm} />
-    </>
-  );
+type LayoutProps = Record<'inputs' | 'results' | 'saveBar', ReactNode>;
+
+function OneColumnLayout({ inputs, results, saveBar, isSaved }: LayoutProps & { isSaved: boolean }): ReactNode {
+  const scrollRef = useRef<ScrollView>(null);
+  const resultsOffset = useRef(0);
+  const scrollToResults = (): void => scrollRef.current?.scrollTo({ y: resultsOffset.current });
   const footer = (
-    <SaveBar
-      control={control}
-      schema={schema}
-      label="Save estimate"
-      busy={saving.busy}
-      failure={saving.failure}
-      onSave={() => void save(opened)}
-      also={opened && changed ? { label: 'Save as new', onPress: () => void save(null) } : undefined}
-    />
+    <Row wrap>
+      <ResultLink isSaved={isSaved} onPress={scrollToResults} />
+      <Column gap="sm" style={styles.saveBar}>
+        {saveBar}
+      </Column>
+    </Row>
   );
+  return (
+    <PageBody scrollRef={scrollRef} footer={footer}>
+      <Column gap="lg" onLayout={({ nativeEvent }) => (resultsOffset.current = nativeEvent.layout.height + SPACE.lg)}>
+        {inputs}
+      </Column>
+      {results}
+    </PageBody>
+  );
+}
 
-  if (!wide) {
-    return (
-      <PageBody footer={footer}>
-        {questions}
-        {outcome}
-      </PageBody>
-    );
-  }
-  // Each side scrolls by itself, so that the result stays in view beside whichever question is being answered.
+/** The columns scroll independently, so that the result stays visible beside any question. */
+function TwoColumnLayout({ inputs, results, saveBar }: LayoutProps): ReactNode {
   return (
     <PageBody width="wide" scroll={false}>
       <Row fill gap="none" align="stretch">
-        <PageBody width="wide">{questions}</PageBody>
-        <PageBody width="wide" footer={footer}>
-          {outcome}
+        <PageBody width="wide">{inputs}</PageBody>
+        <PageBody width="wide" footer={saveBar}>
+          {results}
         </PageBody>
       </Row>
     </PageBody>
   );
 }
+
+const styles = StyleSheet.create({
+  saveBar: { flexGrow: 1, maxWidth: '100%' },
+});

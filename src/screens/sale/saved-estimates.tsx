@@ -1,3 +1,4 @@
+import Plus from 'lucide-react-native/icons/plus';
 import { useMemo, useState, type ReactNode } from 'react';
 
 import { formatDate } from '../../core/dates';
@@ -5,17 +6,20 @@ import { formatMoney } from '../../core/money';
 import type { PropertyRecords } from '../../core/records/property-records';
 import type { SaleEstimate } from '../../core/records/sale-estimate';
 import { estimateSale } from '../../core/sale/estimate-sale';
+import { Button, type ButtonProps } from '../../ui/button';
 import { ConfirmDialog } from '../../ui/dialog';
 import { Choice, type Option } from '../../ui/fields/choice';
 import { Card } from '../../ui/layout';
 import { usePropertyRecords } from '../shared/app-context';
 import { DeleteButton } from '../shared/delete-button';
+import { useLiveEstimate } from './live-estimate';
 import type { SaleForm } from './use-sale-form';
 
-export function SavedEstimates({ saleForm: { opened, changed, open } }: { saleForm: SaleForm }): ReactNode {
+export function SavedEstimates({ saleForm }: { saleForm: SaleForm }): ReactNode {
+  const { opened, changed, open, saving, save } = saleForm;
   const records = usePropertyRecords();
   const options = useMemo(() => estimateOptions(records), [records]);
-  const [wanted, setWanted] = useState<SaleEstimate | null>(null);
+  const [pendingEstimate, setPendingEstimate] = useState<SaleEstimate | null>(null);
   if (options.length === 0) return null;
 
   return (
@@ -25,8 +29,11 @@ export function SavedEstimates({ saleForm: { opened, changed, open } }: { saleFo
         hint={`${changed ? 'Your changes are not saved yet. ' : ''}Each is worked out afresh from today’s records. Your report shows the one saved last.`}
         options={options}
         value={changed ? null : (opened?.id ?? null)}
-        onChange={(id) => (changed ? setWanted : open)(records.saleEstimates.find((saved) => saved.id === id) ?? null)}
+        onChange={(id) =>
+          (changed ? setPendingEstimate : open)(records.saleEstimates.find((saved) => saved.id === id) ?? null)
+        }
       />
+      {opened && changed && <SaveAsNewButton busy={saving.busy} onPress={() => void save(null)} />}
       {opened && !changed && (
         <DeleteButton
           label="Delete this estimate"
@@ -34,20 +41,25 @@ export function SavedEstimates({ saleForm: { opened, changed, open } }: { saleFo
           edit={{ table: 'saleEstimates', row: { ...opened, deleted: true } }}
         />
       )}
-      {wanted && (
+      {pendingEstimate && (
         <ConfirmDialog
           title="Open the saved estimate?"
           message="It takes the place of what you have typed, which is not saved."
           confirmLabel="Open it"
-          onCancel={() => setWanted(null)}
+          onCancel={() => setPendingEstimate(null)}
           onConfirm={() => {
-            open(wanted);
-            setWanted(null);
+            open(pendingEstimate);
+            setPendingEstimate(null);
           }}
         />
       )}
     </Card>
   );
+}
+
+function SaveAsNewButton(props: Pick<ButtonProps, 'busy' | 'onPress'>): ReactNode {
+  const { problems } = useLiveEstimate();
+  return <Button {...props} icon={Plus} label="Save as new" disabled={problems.length > 0} />;
 }
 
 function estimateOptions(records: PropertyRecords): Option<string>[] {

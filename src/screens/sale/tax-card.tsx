@@ -5,7 +5,7 @@ import { FormMoney, FormText } from '../../ui/form/form-fields';
 import { Card } from '../../ui/layout';
 import { Heading, Text } from '../../ui/text';
 import { Worksheet } from '../../ui/worksheet';
-import type { SalePartProps } from './use-sale-reading';
+import type { SalePartProps } from './use-sale-form';
 
 export function TaxCard({ control, tax }: SalePartProps & { tax: TaxEstimate | null }): ReactNode {
   return (

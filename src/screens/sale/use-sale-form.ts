@@ -1,16 +1,20 @@
 import { useEffect, useMemo, useState } from 'react';
-import { useWatch } from 'react-hook-form';
+import { useWatch, type Control } from 'react-hook-form';
 import type * as z from 'zod';
 
 import { latestSaleEstimate } from '../../core/records/property-records';
 import type { SaleEstimate } from '../../core/records/sale-estimate';
 import { saleFormSchema } from '../../core/sale/form/read-sale';
-import { typedSaleOf, type TypedSale } from '../../core/sale/form/typed-sale';
+import { toTypedSale, type TypedSale } from '../../core/sale/form/typed-sale';
 import type { Sale } from '../../core/sale/sale-result';
 import { useToast } from '../../ui/toast';
 import { useAccount, usePropertyRecords, useServices, useToday } from '../shared/app-context';
 import { useAction, type Action } from '../shared/use-action';
 import { useDraftForm, type DraftForm } from '../shared/use-draft-form';
+
+export interface SalePartProps {
+  control: Control<TypedSale, unknown, Sale>;
+}
 
 export interface SaleForm extends Pick<DraftForm<TypedSale, Sale>, 'form' | 'changed'> {
   schema: z.ZodType<Sale, TypedSale>;
@@ -29,7 +33,7 @@ export function useSaleForm(): SaleForm {
   const records = usePropertyRecords();
   const { property } = records;
   const formOf = (estimate: SaleEstimate | null): { values: TypedSale; changeId?: string } => ({
-    values: typedSaleOf(estimate, today, () => services.newId()),
+    values: toTypedSale(estimate, today, () => services.newId()),
     changeId: estimate?.changeId,
   });
 

@@ -10,6 +10,7 @@ import { SaveBar } from '../../ui/form/save-bar';
 import { Text } from '../../ui/text';
 import { useAccount, usePropertyRecords, useToday } from '../shared/app-context';
 import { DeleteButton } from '../shared/delete-button';
+import { RestoredDraftNotice } from '../shared/restored-draft-notice';
 import { Screen } from '../shared/screen';
 import { useAction } from '../shared/use-action';
 import { useDraftForm } from '../shared/use-draft-form';
@@ -56,12 +57,19 @@ export function SpouseDeathScreen(): ReactNode {
         />
       }
     >
+      {draft.restored && <RestoredDraftNotice />}
       <Text>
         We are sorry for your loss. Your spouse’s share of the home starts again from its value on the day they died,
         which usually means much less tax when you sell.
       </Text>
       <FormDate control={control} name="date" label="Date of death" today={today} />
-      <FormChoice control={control} name="title" label="Who owned the home?" options={TITLES} />
+      <FormChoice
+        control={control}
+        name="title"
+        label="Who owned the home?"
+        hint="In AZ, CA, ID, LA, NV, NM, TX, WA and WI, a home bought during the marriage is usually community property."
+        options={TITLES}
+      />
       {typed.title !== 'owner_alone' && (
         <FormMoney
           control={control}

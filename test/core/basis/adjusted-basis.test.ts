@@ -82,6 +82,23 @@ test('seller-paid points lower the basis only for a purchase after 1990', () => 
   expect(basisDollars({ adjustments, property: { purchaseDate: '1991-01-01' } })).toBe(424_000);
 });
 
+test('seller-paid points belong to the purchase, so a step-up halves them whatever their date', () => {
+  const adjustments = [adjusted('seller_paid_points', 4_000, '2024')];
+  expect(basisDollars({ adjustments, spouseDeath: died('2020-03-01', 760_000) })).toBe(424_000 / 2 + 380_000);
+});
+
+test.each([
+  ['insurance_payout', 427_000],
+  ['energy_credit', 427_000],
+  ['depreciation', 428_000],
+] as const)('$1,000 of %s dated the spring after the sale leaves a basis of %d', (kind, expected) => {
+  expect(basisDollars({ adjustments: [adjusted(kind, 1_000, '2026-04-15')] }, '2025-06-30')).toBe(expected);
+});
+
+test('a value at death below the basis steps the basis down', () => {
+  expect(basisDollars({ spouseDeath: died('2020-03-01', 300_000) })).toBe(214_000 + 150_000);
+});
+
 test('the basis stops at zero', () => {
   expect(basisDollars({ adjustments: [adjusted('canceled_debt', 500_000)] })).toBe(0);
 });

@@ -22,6 +22,10 @@ test.each([
   ['Seller’s back property taxes', 'seller_debts'],
   ['Real estate transfer tax', 'transfer_tax'],
   ['Pest Inspection Fee', 'inspection'],
+  ['County taxes', 'prepaid'],
+  ['City/County tax/stamps', 'transfer_tax'],
+  ['HOA fees', 'prepaid'],
+  ['Insurance', 'prepaid'],
   ['Courier', null],
 ])('the closing cost “%s” is %s', (label, kind) => {
   expect(recognizeCost(CLOSING_COSTS, label)).toBe(kind);
@@ -34,6 +38,8 @@ test.each([
   ['Buyer’s loan points', 'buyer_costs'],
   ['County transfer tax', 'transfer_tax'],
   ['County taxes', 'owner_bills'],
+  ['Property tax credit to buyer', 'owner_bills'],
+  ['Payoff to mortgage broker', 'mortgage_payoff'],
   ['Painting before listing', 'fix_up'],
   ['Photographer', 'staging'],
   ['Courier', null],

@@ -110,6 +110,11 @@ describe('reporting', () => {
     ['no tax at a price that brings a Form 1099-S', { property: JOINT, sale: at(500_001) }, 'likely'],
     ['no tax at a price that need not', { property: JOINT, sale: at(500_000) }, 'no'],
     ['the same with a Form 1099-S', { property: JOINT, sale: at(500_000), received1099S: true }, 'yes'],
+    [
+      'no tax on a home that is rented at the sale',
+      { property: JOINT, received1099S: false, residence: livedBut(away('rented', '2025-01-01')) },
+      'yes',
+    ],
     ['no tax and no form', { property: JOINT, received1099S: false }, 'no'],
   ])('%s', (_name, owner, required) => {
     expect(figuresFor(owner).reporting.required).toBe(required);
@@ -168,6 +173,9 @@ test.each<[string, Owner]>([
   ['no-joint-limit', { spouseDeath: died('2024-06-30', 600_000), spouseResidence: spouseFrom('2024-01-01') }],
   ['short-term', { property: { purchaseDate: '2025-01-01' } }],
   ['no-depreciation', { homeOffice: true }],
+  ['separate-return', { property: { filingStatus: 'married_separate' } }],
+  ['death-not-recorded', { property: { filingStatus: 'qualifying_surviving_spouse' } }],
+  ['straddles-death', { expenses: [anExpense({ date: '2020' })], spouseDeath: died('2020-03-01', 600_000) }],
   ['after-sale', { expenses: [anExpense({ date: '2026' })] }],
   ['filing-status', { property: JOINT, spouseDeath: died('2020-03-01', 600_000) }],
   [

@@ -5,7 +5,7 @@ import { expenseEffect } from '../../../src/core/basis/expense-effect';
 import { parseTypedMoney } from '../../../src/core/money';
 import { estimateSale } from '../../../src/core/sale/estimate-sale';
 import { saleFormSchema } from '../../../src/core/sale/form/read-sale';
-import { typedSaleOf } from '../../../src/core/sale/form/typed-sale';
+import { toTypedSale } from '../../../src/core/sale/form/typed-sale';
 import type { WorksheetLine } from '../../../src/core/worksheet';
 import { anExpense } from '../../support/records';
 import { figuresFor, recordsOf, type Owner } from '../../support/sales';
@@ -85,6 +85,6 @@ forEveryOwner('Form 8949 and Form 4797 together carry the taxable gain', (owner)
 
 forEveryOwner('a saved estimate gives the same figures on its screen as in the report', (owner) => {
   const { home, sale } = recordsOf(owner);
-  const reopened = saleFormSchema(home.property, '2027-01-07').parse(typedSaleOf(sale, '2027-01-07', () => 'id'));
+  const reopened = saleFormSchema(home.property, '2027-01-07').parse(toTypedSale(sale, '2027-01-07', () => 'id'));
   expect(estimateSale(home, reopened)).toEqual(estimateSale(home, sale));
 });

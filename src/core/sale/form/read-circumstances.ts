@@ -3,7 +3,7 @@ import type { CalendarDate } from '../../dates';
 import type { Property } from '../../records/property';
 import type { Absence, SaleCircumstances } from '../../records/sale-circumstances';
 import { typedDate, typedMoney, type TypedField } from '../../typed-fields';
-import { spouseMatters } from '../household';
+import { hasCurrentOrLateSpouse, toSpouseAbsence } from '../household';
 import type { FieldReader } from './field-reader';
 import { typedMoveDate, typedPercent } from './sale-fields';
 import type { TypedSale } from './typed-sale';
@@ -18,7 +18,7 @@ const typedUnitShare = typedShare.refine((share) => !isWhole(share), 'The unitâ€
 
 export function readCircumstances(typed: TypedSale, reading: Reading): SaleCircumstances {
   const { read, problems, property, saleDate } = reading;
-  const hasSpouse = spouseMatters(property, saleDate);
+  const hasSpouse = hasCurrentOrLateSpouse(property, saleDate);
   if (typed.isSpecial && typed.specialSales.length === 0) {
     problems.push({
       name: 'specialSales',
@@ -26,14 +26,16 @@ export function readCircumstances(typed: TypedSale, reading: Reading): SaleCircu
       blank: true,
     });
   }
+  const ownerAbsences = typed.wasAway ? readAbsences(typed, 'owner', reading) : [];
   return {
     residence: {
-      absences: typed.wasAway ? readAbsences(typed, 'owner', reading) : [],
-      movedInDate: typed.givesMoveInDate
-        ? read('owner.movedInDate', typed.owner.movedInDate, moveDate(reading), 'Enter the date you moved in.')
-        : null,
+      absences: ownerAbsences,
+      movedInDate:
+        property.primaryResidence && typed.givesMoveInDate
+          ? read('owner.movedInDate', typed.owner.movedInDate, moveDate(reading), 'Enter the date you moved in.')
+          : null,
     },
-    spouseResidence: hasSpouse && typed.spouseDiffers ? readSpouseResidence(typed, reading) : null,
+    spouseResidence: hasSpouse && typed.spouseDiffers ? readSpouseResidence(typed, ownerAbsences, reading) : null,
     ...readPriorSales(typed, asksWhoSold(hasSpouse, typed.soldBy) ? typed.soldBy : 'owner', reading),
     movingReason: typed.movingReason,
     homeOffice: typed.homeOffice,
@@ -73,15 +75,20 @@ function readAbsences(typed: TypedSale, person: 'owner' | 'spouse', reading: Rea
   });
 }
 
-function readSpouseResidence(typed: TypedSale, reading: Reading): SaleCircumstances['spouseResidence'] {
+function readSpouseResidence(
+  typed: TypedSale,
+  ownerAbsences: readonly Absence[],
+  reading: Reading,
+): SaleCircumstances['spouseResidence'] {
   const { read } = reading;
   const { spouse } = typed;
   const ownedSinceDate = read('spouse.ownedSinceDate', spouse.ownedSinceDate, moveDate(reading));
   if (spouse.neverLivedThere) return { livedThere: false, movedInDate: null, absences: [], ownedSinceDate };
+  const sharedAbsences = spouse.stayedHome ? [] : ownerAbsences.map(toSpouseAbsence);
   return {
     livedThere: true,
     movedInDate: read('spouse.movedInDate', spouse.movedInDate, moveDate(reading), 'Enter when your spouse moved in.'),
-    absences: readAbsences(typed, 'spouse', reading),
+    absences: [...sharedAbsences, ...readAbsences(typed, 'spouse', reading)],
     ownedSinceDate,
   };
 }

@@ -5,7 +5,7 @@ import { typedCostLabel } from '../../property/property-form';
 import type { Property } from '../../records/property';
 import type { SellingExpense } from '../../records/sale-estimate';
 import { typedDate, typedMoney } from '../../typed-fields';
-import { exclusionFor, type Exclusion } from '../exclusion';
+import { exclusionFor } from '../exclusion';
 import { laterOf } from '../periods';
 import type { Sale } from '../sale-result';
 import { sellingExpenseCents } from '../selling-expenses';
@@ -17,7 +17,6 @@ import type { TypedSale } from './typed-sale';
 export interface SaleReading {
   /** As much as can be read, so that the questions can follow the answers. It is complete only with no problems. */
   sale: Sale;
-  exclusion: Exclusion;
   problems: FieldProblem[];
 }
 
@@ -39,7 +38,6 @@ export function readSale(typed: TypedSale, property: Property, today: CalendarDa
   const ownershipUseMet = exclusion.datesMeetTwoOfFive && exclusion.barredBy === null;
   return {
     sale: { saleDate, salePriceCents, sellingExpenses, ownershipUseMet, circumstances },
-    exclusion,
     problems: reader.problems,
   };
 }

@@ -10,8 +10,7 @@ import {
 import type { SaleEstimate, SellingExpense, SellingExpenseKind } from '../../records/sale-estimate';
 import { typedDateOf } from '../../typed-date';
 import { typedMoneyOf } from '../../typed-fields';
-
-const USUAL_SELLING_EXPENSES: SellingExpenseKind[] = ['commission', 'transfer_tax', 'staging', 'legal', 'other'];
+import { toSpouseAbsence } from '../household';
 
 interface TypedAbsence {
   reason: Absence['reason'] | null;
@@ -24,6 +23,13 @@ export const BLANK_ABSENCE: TypedAbsence = { reason: null, fromDate: '', toDate:
 interface TypedResidence {
   movedInDate: string;
   absences: TypedAbsence[];
+}
+
+interface TypedSpouseResidence extends TypedResidence {
+  neverLivedThere: boolean;
+  /** Unless true, the owner's absences apply to the spouse too, in addition to `absences`. */
+  stayedHome: boolean;
+  ownedSinceDate: string;
 }
 
 interface TypedPriorSales {
@@ -47,7 +53,7 @@ export interface TypedSale
   wasAway: boolean;
   owner: TypedResidence;
   spouseDiffers: boolean;
-  spouse: TypedResidence & { neverLivedThere: boolean; ownedSinceDate: string };
+  spouse: TypedSpouseResidence;
   hasUnit: boolean;
   unitShare: string;
   unitCost: string;
@@ -56,7 +62,7 @@ export interface TypedSale
   stateRate: string;
 }
 
-export function typedSaleOf(estimate: SaleEstimate | null, today: CalendarDate, newId: () => string): TypedSale {
+export function toTypedSale(estimate: SaleEstimate | null, today: CalendarDate, newId: () => string): TypedSale {
   const circumstances = estimate?.circumstances ?? PLAIN_CIRCUMSTANCES;
   const { residence, spouseResidence, separateUnit, specialSales, stateRateBasisPoints } = circumstances;
   const wasAway = residence.absences.length > 0;
@@ -64,17 +70,13 @@ export function typedSaleOf(estimate: SaleEstimate | null, today: CalendarDate, 
     estimateId: estimate?.id ?? null,
     salePrice: typedMoneyOf(estimate?.salePriceCents ?? null),
     saleDate: typedDateOf(estimate?.saleDate ?? today),
-    sellingExpenses: typedLines(estimate?.sellingExpenses ?? [], newId),
+    sellingExpenses: toTypedSellingExpenses(estimate?.sellingExpenses ?? [], newId),
     ownershipUseMet: estimate?.ownershipUseMet ?? false,
     givesMoveInDate: residence.movedInDate !== null,
     wasAway,
     owner: { ...typedResidence(residence), ...(!wasAway && { absences: [BLANK_ABSENCE] }) },
     spouseDiffers: spouseResidence !== null,
-    spouse: {
-      ...typedResidence(spouseResidence ?? PLAIN_CIRCUMSTANCES.residence),
-      neverLivedThere: spouseResidence?.livedThere === false,
-      ownedSinceDate: dateOrBlank(spouseResidence?.ownedSinceDate ?? null),
-    },
+    spouse: toTypedSpouseResidence(circumstances),
     ...typedPriorSales(circumstances),
     movingReason: circumstances.movingReason,
     homeOffice: circumstances.homeOffice,
@@ -89,15 +91,30 @@ export function typedSaleOf(estimate: SaleEstimate | null, today: CalendarDate, 
   };
 }
 
-function typedLines(stored: readonly SellingExpense[], newId: () => string): TypedSale['sellingExpenses'] {
+/** The form always has a commission line. */
+function toTypedSellingExpenses(stored: readonly SellingExpense[], newId: () => string): TypedSale['sellingExpenses'] {
   const lines = stored.map(({ id, kind, label, amountCents, rateBasisPoints }) => {
     const amount = rateBasisPoints === null ? typedMoneyOf(amountCents) : `${rateBasisPoints / 100}%`;
     return { id, kind, label: label ?? '', amount };
   });
-  const usual = USUAL_SELLING_EXPENSES.map(
-    (kind) => lines.find((line) => line.kind === kind) ?? { id: newId(), kind, label: '', amount: '' },
-  );
-  return [...usual, ...lines.filter((line) => !usual.includes(line))];
+  if (lines.some(({ kind }) => kind === 'commission')) return lines;
+  return [{ id: newId(), kind: 'commission', label: '', amount: '' }, ...lines];
+}
+
+function toTypedSpouseResidence({ residence, spouseResidence }: SaleCircumstances): TypedSpouseResidence {
+  const ownedSinceDate = dateOrBlank(spouseResidence?.ownedSinceDate ?? null);
+  if (!spouseResidence?.livedThere) {
+    const neverLivedThere = spouseResidence !== null;
+    return { movedInDate: '', absences: [], neverLivedThere, stayedHome: false, ownedSinceDate };
+  }
+  const ownerAbsences = residence.absences.map(toSpouseAbsence);
+  const stayedHome = !ownerAbsences.every((absence) => hasAbsence(spouseResidence.absences, absence));
+  const absences = spouseResidence.absences.filter((absence) => stayedHome || !hasAbsence(ownerAbsences, absence));
+  return { ...typedResidence({ ...spouseResidence, absences }), neverLivedThere: false, stayedHome, ownedSinceDate };
+}
+
+function hasAbsence(absences: readonly Absence[], { reason, fromDate, toDate }: Absence): boolean {
+  return absences.some((other) => other.reason === reason && other.fromDate === fromDate && other.toDate === toDate);
 }
 
 function typedResidence({ movedInDate, absences }: Residence): TypedResidence {
