@@ -1,11 +1,37 @@
 import type { Printer } from '../data/services/printer';
+import type { RenderReply } from './pdfmake/pdf-worker.web';
 
-/** In a browser expo-print ignores the HTML and prints the screen, so pdfmake lays the report out. */
+/**
+ * In a browser expo-print ignores the HTML and prints the screen, so pdfmake renders the report.
+ * Its layout is synchronous and takes about a second per 1,000 rows, so it runs in a worker.
+ */
 export function createPrinter(): Printer {
+  let sharedWorker: Worker | null = null;
+
   return {
-    async renderPdf(html: string): Promise<Uint8Array> {
-      const { printWithPdfmake } = await import('./pdfmake-printer.web');
-      return printWithPdfmake(html);
+    renderPdf(html: string): Promise<Uint8Array> {
+      sharedWorker ??= new Worker(new URL('./pdfmake/pdf-worker.web', window.location.href));
+      const worker = sharedWorker;
+      return new Promise((resolve, reject) => {
+        worker.onerror = (): void => {
+          // The next call creates a new worker, which requests the script again.
+          sharedWorker = null;
+          reject(new Error('The PDF worker failed to start.'));
+        };
+        requestPdf(worker, html).then(resolve, reject);
+      });
     },
   };
+}
+
+async function requestPdf(worker: Worker, html: string): Promise<Uint8Array> {
+  const { convertHtml } = await import('./pdfmake/convert-html.web');
+  const { port1, port2 } = new MessageChannel();
+  worker.postMessage(convertHtml(html), [port2]);
+  const reply = await new Promise<RenderReply>((resolve) => {
+    port1.onmessage = ({ data }): void => resolve(data);
+  });
+  port1.close();
+  if ('error' in reply) throw new Error(`pdfmake failed: ${reply.error}`);
+  return reply.pdf;
 }

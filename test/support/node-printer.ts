@@ -2,13 +2,14 @@ import { JSDOM } from 'jsdom';
 
 import type { Job, MadeFile } from '../../src/core/report/job';
 import { failure, success } from '../../src/core/result';
-import { printWithPdfmake } from '../../src/platform/pdfmake-printer.web';
+import { convertHtml } from '../../src/platform/pdfmake/convert-html.web';
+import { renderContent } from '../../src/platform/pdfmake/render-content.web';
 
-/** The browser's own printer, which needs only an HTML parser for as long as it reads the document. */
+/** The browser's printer without its worker. `window` is defined only while the HTML is parsed. */
 export function renderPdfInNode(html: string) {
   Object.assign(globalThis, { window: new JSDOM().window });
   try {
-    return printWithPdfmake(html);
+    return renderContent(convertHtml(html));
   } finally {
     Reflect.deleteProperty(globalThis, 'window');
   }
