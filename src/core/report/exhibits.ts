@@ -18,6 +18,8 @@ export interface Exhibit {
 /** An exhibit that is not in the file, and why. */
 export interface Omission {
   exhibit: Exhibit;
+  /** The failure code of the read or the merge. */
+  code: string;
   reason: string;
 }
 

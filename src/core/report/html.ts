@@ -1,12 +1,12 @@
 // One plain HTML document serves both printers. The browser's reads only inline styles, so the style sheet
-// holds just what src/platform/pdfmake-printer.web.ts repeats in its own terms. All text is escaped here.
+// holds just what src/platform/pdfmake repeats in its own terms. All text is escaped here.
 import { BODY_FONT_SIZE, CELL_PADDING, INK, MARGINS } from './page';
 
 export interface Html {
   readonly markup: string;
 }
 
-export type Tone = 'plain' | 'strong' | 'quiet' | 'warning';
+export type Tone = 'plain' | 'strong' | 'total' | 'quiet' | 'warning';
 
 export interface Column {
   heading?: string;
@@ -29,13 +29,14 @@ export interface LongTable {
   rows: readonly Row[];
 }
 
+const SHADED = 'background-color:#eaf3ee;';
 const TONES: Record<Tone, string> = {
   plain: '',
   strong: 'font-weight:bold;',
+  total: `font-weight:bold;${SHADED}`,
   quiet: `color:${INK.quiet};`,
   warning: `font-weight:bold;color:${INK.warning};`,
 };
-const SHADED = 'background-color:#eaf3ee;';
 
 const STYLE_SHEET = `
 @page { size: letter; margin: ${MARGINS.top}pt ${MARGINS.right}pt ${MARGINS.bottom}pt ${MARGINS.left}pt }

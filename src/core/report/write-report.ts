@@ -5,7 +5,7 @@ import { listExhibits, withFiles, type Exhibit, type Omission } from './exhibits
 import { safeName } from './file-names';
 import type { FileSink, Job, MadeFile } from './job';
 import type { Volume } from './pdf/volume';
-import { reportHtml } from './sections/report-html';
+import { renderReportHtml } from './sections/report-html';
 import type { Enclosures } from './sections/exhibit-list';
 import { describeYears, selectExpenses, type Selection } from './selection';
 
@@ -28,7 +28,7 @@ export async function writeCsv(report: Report, sink: FileSink): Promise<void> {
 export async function writePdf(report: Report, enclosures: Enclosures | null, job: Job, sink: FileSink): Promise<void> {
   const volume = await openVolume();
   await print(report, enclosures, volume, job);
-  await sink(await pdfFile(report, volume, null));
+  await sink(await finishVolume(report, volume, null));
 }
 
 /**
@@ -49,23 +49,23 @@ export async function writePdfWithExhibits(report: Report, job: Job, sink: FileS
     const target = overflows ? { volume: await openVolume(), number: filling.number + 1, sizeBytes: 0 } : filling;
     const added = file.ok ? await target.volume.addExhibit(exhibit, file.value) : file;
     if (!added.ok) {
-      omissions.push({ exhibit, reason: added.message });
+      omissions.push({ exhibit, code: added.code, reason: added.message });
       continue;
     }
-    if (overflows) await sink(await pdfFile(report, filling.volume, filling.number));
+    if (overflows) await sink(await finishVolume(report, filling.volume, filling.number));
     filling = { ...target, sizeBytes: target.sizeBytes + sizeBytes };
     volumeNumbers.set(exhibit, filling.number);
   }
 
   const split = filling.number > 2;
-  if (split) await sink(await pdfFile(report, filling.volume, filling.number));
+  if (split) await sink(await finishVolume(report, filling.volume, filling.number));
   const first = split ? await openVolume() : filling.volume;
   const whereIs = (exhibit: Exhibit): string => (split ? `Volume ${volumeNumbers.get(exhibit)}` : 'In this file');
   const note = split
     ? `This is volume 1 of ${filling.number}. The exhibits are in the other volumes, each a file of its own.`
     : 'The exhibits follow this list, each scaled to fit the page.';
   await print(report, { exhibits, omissions, whereIs, note }, first, job);
-  await sink(await pdfFile(report, first, split ? 1 : null));
+  await sink(await finishVolume(report, first, split ? 1 : null));
   return omissions;
 }
 
@@ -75,7 +75,7 @@ async function openVolume(): Promise<Volume> {
 }
 
 async function print(report: Report, enclosures: Enclosures | null, volume: Volume, job: Job): Promise<void> {
-  const parts = reportHtml(report.records, report.selection, report.today, enclosures);
+  const parts = renderReportHtml(report.records, report.selection, report.today, enclosures);
   const progress = { label: 'Laying out the report', total: parts.length };
   for (const [done, html] of parts.entries()) {
     await job.progress({ ...progress, done });
@@ -84,9 +84,10 @@ async function print(report: Report, enclosures: Enclosures | null, volume: Volu
   await job.progress({ ...progress, done: parts.length });
 }
 
-async function pdfFile(report: Report, volume: Volume, number: number | null): Promise<MadeFile> {
-  const name = nameOf(report, 'cost basis report') + (number === null ? '' : ` volume ${number}`);
-  return { name: `${name}.pdf`, mime: 'application/pdf', bytes: await volume.finish(name, number) };
+async function finishVolume(report: Report, volume: Volume, volumeNumber: number | null): Promise<MadeFile> {
+  const title = nameOf(report, 'cost basis report');
+  const name = volumeNumber === null ? `${title}.pdf` : `${title} volume ${volumeNumber}.pdf`;
+  return { name, mime: 'application/pdf', bytes: await volume.finish(title, volumeNumber) };
 }
 
 function nameOf({ records, selection, today }: Report, contents: string): string {

@@ -66,7 +66,7 @@ test('the table points to photos and PDF pages alike, blank pages included', asy
   const invoice = await aPdf(['Invoice front', '', 'Invoice back']);
   const { files, text, exhibits } = await reportOfReceipts(aPicture(), invoice, aPicture(80, 60, 'image/png'));
   expect(files.map((file) => file.name)).toEqual(['Maple Street cost basis report 2027-01-07.pdf']);
-  expect(text).toContain('New roof Roofing Improvement Exhibits 1–3 $20,000.00');
+  expect(text).toContain('New roof Roofing Exhibits 1–3 $20,000.00');
   expect(exhibits.map((page) => [page.text.split(DISCLAIMER)[0]!.trim(), page.pictures.length])).toEqual([
     ['Exhibit 1 New roof, May 10, 2018', 1],
     ['Exhibit 2 (1 of 3) New roof, May 10, 2018 Invoice front', 0],
@@ -74,6 +74,12 @@ test('the table points to photos and PDF pages alike, blank pages included', asy
     ['Exhibit 2 (3 of 3) New roof, May 10, 2018 Invoice back', 0],
     ['Exhibit 3 New roof, May 10, 2018', 1],
   ]);
+});
+
+test('the closing costs reference the closing statement’s exhibit', async () => {
+  const { documents, files } = documentsOf({ bytes: aPicture() }, { bytes: aPicture(), closingStatement: true });
+  const { text } = await report(aHome({ documents }), files);
+  expect(text).toContain('Closing costs Closing statement on file: Exhibit 1.');
 });
 
 test('a till roll and a panorama keep their shape, between the caption and the footer', async () => {
@@ -159,5 +165,7 @@ test('receipts too large for one file go into volumes, which the report lists', 
   expect(text).toContain('This is volume 1 of 3.');
   expect(text).toMatch(/Paper 2 New roof, May 10, 2018 Volume 2 3 Paper 3 New roof, May 10, 2018 Volume 3/);
   expect(volumes[1]!.map((page) => page.text.slice(0, 9))).toEqual(['Exhibit 1', 'Exhibit 2']);
-  expect(volumes[2]![0]!.text).toBe(`Exhibit 3 New roof, May 10, 2018 ${DISCLAIMER} Volume 3, page 1 of 1`);
+  expect(volumes[2]![0]!.text).toBe(
+    `Exhibit 3 New roof, May 10, 2018 ${DISCLAIMER} Maple Street cost basis report 2027-01-07 Volume 3, page 1 of 1`,
+  );
 });

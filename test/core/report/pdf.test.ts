@@ -41,8 +41,9 @@ test('a plain sale: the summary page, then the itemized table, the worksheets an
   expect(summary).toContain('Adjusted basis $428,000.00');
   expect(summary).toContain('Amount realized $760,000.00 Adjusted basis − $428,000.00 Gain $332,000.00');
   expect(summary).toContain('Exclusion applied − $250,000.00 Estimated taxable gain $82,000.00');
-  expect(summary).toContain('Improvements by year 2018 $20,000.00 Improvements by category Roofing $20,000.00');
-  expect(pages[1]!.text).toContain('May 10, 2018 New roof Roofing Improvement None $20,000.00');
+  expect(summary).toContain('Improvements by year 2018 $20,000.00 Total $20,000.00');
+  expect(summary).toContain('Improvements by category Roofing $20,000.00 Total $20,000.00');
+  expect(pages[1]!.text).toContain('May 10, 2018 New roof Roofing None $20,000.00');
   expect(text).toContain('Pub. 523, Worksheet 2, line 7 $332,000.00');
   expect(text).toMatch(/\(d\) Proceeds \$800,000\S* \(e\) Cost or other basis \$428,000\S* \(f\) Code EH/);
   expect(text).toMatch(/\(g\) Adjustment \(\$290,000\S* \(h\) Gain or loss \$82,000/);
@@ -62,7 +63,7 @@ test('the year range and leaving out repairs shorten the table, and never the ba
   const { summary, text } = await report(home, { fromYear: 2020, includeRepairs: false });
   expect(summary).toContain('Adjusted basis $433,000.00');
   expect(text).toContain('Years listed: 2020 and later. The summary and the basis cover all years.');
-  expect(text).toContain('Improvements listed 1 $5,000.00');
+  expect(text).toContain('Deck Roofing None $5,000.00 Total $5,000.00');
   expect(text).not.toMatch(/New roof|Faucet fix/);
 });
 
@@ -81,11 +82,13 @@ test('tells documented amounts from estimated ones, and labels what is not count
   const { summary, text } = await report(aHome({ expenses, documents, projects: [project] }));
   expect(summary).toContain('Adjusted basis $434,951.40');
   expect(text).toContain('on file 2 $23,000.00 Recorded, with no document on file 1 −$48.60');
-  expect(text).toContain('Estimated by the owner 1 $4,000.00 Improvements listed 4 $26,951.40');
-  expect(text).toContain('2012 Fence Roofing Improvement None $4,000.00 estimated');
-  expect(text).toContain('Deposit Project: Kitchen remodel Roofing Improvement 1 document $3,000.00');
-  expect(text).toContain('Driveway Roofing Unsure not counted None $700.00');
-  expect(text).toContain('Feb 2011 Old roof Roofing Replaced 2018 not counted None $9,000.00');
+  expect(text).toContain(
+    'Estimated by the owner 1 $4,000.00 Unsure 1 $700.00 Replaced 1 $9,000.00 Total 6 $9,700.00 $26,951.40',
+  );
+  expect(text).toContain('2012 Fence Roofing None $4,000.00 Estimated');
+  expect(text).toContain('Deposit Project: Kitchen remodel Roofing 1 document $3,000.00');
+  expect(text).toContain('Driveway Roofing None $700.00 Unsure');
+  expect(text).toContain('Feb 2011 Old roof Roofing None $9,000.00 Replaced 2018');
 });
 
 test('itemizes closing costs and adjustments, with those that do not count', async () => {
@@ -99,7 +102,7 @@ test('itemizes closing costs and adjustments, with those that do not count', asy
     aHome({ property: aProperty({ closingCosts }), expenses: [solar], adjustments }),
   );
   expect(summary).toContain('− $6,000.00 Adjusted basis $422,000.00');
-  expect(text).toContain('Loan origination $900.00 Total counted $8,000.00');
+  expect(text).toContain('Loan origination $900.00 Total $900.00 $8,000.00');
   expect(text).toMatch(/Apr 15, 2019 Energy credit.* For: Solar panels .*\$6,000\.00 −\$6,000\.00/);
 });
 
@@ -115,7 +118,7 @@ test('gives the facts behind a step-up and an absence', async () => {
 
 test('carries the tax once there is an income: 15% of $82,000', async () => {
   const { summary, text } = await report(sold({ incomeCents: dollars(100_000) }));
-  expect(summary).toMatch(/tax \$12,300\.00/);
+  expect(summary).toContain('Estimated tax on this gain: $12,300.00, at 2025 rates.');
   expect(text).toMatch(/Estimated tax .*2025/);
 });
 
@@ -147,7 +150,7 @@ test('users’ text stays text, and long words and the largest amounts stay insi
   const { pages, summary, text } = await report(aHome({ property, expenses, adjustments }));
   expect(summary).toContain(markup);
   expect(text).toContain('Nguyễn, Łukasz, Ольга, Νίκος, José');
-  expect(text).toContain('Improvement None $100,000,000.00');
+  expect(text).toContain('Roofing None $100,000,000.00');
   expect(text.replaceAll(' ', '')).toMatch(/W{60}.*M{80}/);
   expect(text.match(/Q/g)).toHaveLength(3 * 1_990);
   expect(pages.flatMap((page) => page.runs).filter(({ x, width }) => x < 47 || x + width > 565)).toEqual([]);
@@ -160,8 +163,12 @@ test('a long report lists every row once, under a repeated header and above the 
   pages.forEach((page, at) => {
     expect(page).toMatchObject({ width: 612, height: 792 });
     const footer = page.runs.filter((run) => run.y < 60).map((run) => run.text);
-    expect(footer).toEqual([DISCLAIMER, `Page ${at + 1} of ${pages.length}`]);
+    expect(footer).toEqual([
+      DISCLAIMER,
+      'Maple Street cost basis report 2027-01-07',
+      `Page ${at + 1} of ${pages.length}`,
+    ]);
     if (page.text.includes('Job '))
-      expect(page.text).toContain('Date Description Category Classification Proof Amount');
+      expect(page.text).toContain('Date Description Category Proof Not counted Improvement');
   });
 });

@@ -17,8 +17,9 @@ import { embedReceipt, type Sheet } from './receipt';
 
 const CAPTION_Y = PAGE.height - MARGINS.top - 10;
 const FRAME_HEIGHT = CAPTION_Y - 12 - MARGINS.bottom;
-const FOOTER_Y = 40;
-const SMALL = 8;
+const DISCLAIMER_Y = 42;
+const PAGE_NUMBER_Y = 31;
+const SMALL_FONT_SIZE = 8;
 
 /** One PDF file in the making. */
 export interface Volume {
@@ -31,28 +32,28 @@ export interface Volume {
 
 export async function createVolume(): Promise<Volume> {
   const pdf = await PDFDocument.create({ updateMetadata: false });
-  const regular = await pdf.embedFont(StandardFonts.Helvetica);
-  const bold = await pdf.embedFont(StandardFonts.HelveticaBold);
-  const small = { font: regular, size: SMALL, color: colorString(INK.quiet).rgb };
-  const flushRight = (text: string): number => PAGE.width - MARGINS.right - regular.widthOfTextAtSize(text, SMALL);
-  let printedCount = 0;
+  const regularFont = await pdf.embedFont(StandardFonts.Helvetica);
+  const boldFont = await pdf.embedFont(StandardFonts.HelveticaBold);
+  const smallStyle = { font: regularFont, size: SMALL_FONT_SIZE, color: colorString(INK.quiet).rgb };
+  const labelStyle = { font: boldFont, size: 11, color: colorString(INK.accent).rgb };
+  let printedPageCount = 0;
+
+  function drawRightAligned(page: PDFPage, text: string, y: number): void {
+    const x = PAGE.width - MARGINS.right - regularFont.widthOfTextAtSize(text, SMALL_FONT_SIZE);
+    page.drawText(text, { ...smallStyle, x, y });
+  }
 
   return {
     async addExhibit(exhibit, bytes) {
       const sheets = await embedReceipt(pdf, exhibit.document.mime, bytes);
       if (!sheets.ok) return sheets;
-      const subject = captionIn(regular, describeSubject(exhibit));
-      sheets.value.forEach((sheet, at, { length }) => {
+      const subject = describeSubject(exhibit);
+      const caption = isStampable(subject, regularFont) ? subject : 'See the list of exhibits';
+      sheets.value.forEach((sheet, index, { length: sheetCount }) => {
         const page = pdf.addPage([PAGE.width, PAGE.height]);
-        const label = `Exhibit ${exhibit.number}${length > 1 ? ` (${at + 1} of ${length})` : ''}`;
-        page.drawText(label, {
-          x: MARGINS.left,
-          y: CAPTION_Y,
-          font: bold,
-          size: 11,
-          color: colorString(INK.accent).rgb,
-        });
-        page.drawText(subject, { ...small, x: flushRight(subject), y: CAPTION_Y });
+        const label = `Exhibit ${exhibit.number}${sheetCount > 1 ? ` (${index + 1} of ${sheetCount})` : ''}`;
+        page.drawText(label, { ...labelStyle, x: MARGINS.left, y: CAPTION_Y });
+        drawRightAligned(page, caption, CAPTION_Y);
         drawInFrame(page, sheet);
       });
       return success();
@@ -60,28 +61,29 @@ export async function createVolume(): Promise<Volume> {
 
     async addPrinted(printed) {
       const source = await PDFDocument.load(printed, { parseSpeed: ParseSpeeds.Fastest });
-      for (const page of await pdf.copyPages(source, source.getPageIndices())) pdf.insertPage(printedCount++, page);
+      for (const page of await pdf.copyPages(source, source.getPageIndices())) pdf.insertPage(printedPageCount++, page);
     },
 
     finish(title, number) {
       pdf.setTitle(title);
       pdf.setLanguage('en-US');
-      pdf.getPages().forEach((page, at, { length }) => {
-        const position = `${number === null ? 'Page' : `Volume ${number}, page`} ${at + 1} of ${length}`;
-        page.drawText(DISCLAIMER, { ...small, x: MARGINS.left, y: FOOTER_Y });
-        page.drawText(position, { ...small, x: flushRight(position), y: number === null ? FOOTER_Y : FOOTER_Y - 11 });
+      const runningTitle = isStampable(title, regularFont) ? title : 'Cost basis report';
+      const pagePrefix = number === null ? 'Page' : `Volume ${number}, page`;
+      pdf.getPages().forEach((page, index, { length: pageCount }) => {
+        page.drawText(DISCLAIMER, { ...smallStyle, x: MARGINS.left, y: DISCLAIMER_Y });
+        page.drawText(runningTitle, { ...smallStyle, x: MARGINS.left, y: PAGE_NUMBER_Y });
+        drawRightAligned(page, `${pagePrefix} ${index + 1} of ${pageCount}`, PAGE_NUMBER_Y);
       });
       return pdf.save({ objectsPerTick: Infinity });
     },
   };
 }
 
-/** The built-in font has Western letters only. The list of exhibits gives every subject whole. */
-function captionIn(font: PDFFont, subject: string): string {
-  const letters = new Set(font.getCharacterSet());
-  const printable = [...subject].every((letter) => letters.has(letter.codePointAt(0) ?? 0));
-  const fits = printable && font.widthOfTextAtSize(subject, SMALL) <= CONTENT_WIDTH * 0.72;
-  return fits ? subject : 'See the list of exhibits';
+/** Whether `font`, which has Western European characters only, can draw `text` on a line that it shares with a label. */
+function isStampable(text: string, font: PDFFont): boolean {
+  const codePoints = new Set(font.getCharacterSet());
+  const isEncodable = [...text].every((character) => codePoints.has(character.codePointAt(0) ?? 0));
+  return isEncodable && font.widthOfTextAtSize(text, SMALL_FONT_SIZE) <= CONTENT_WIDTH * 0.72;
 }
 
 /** Upright, as large as fits between the caption and the footer, and centered at the top. */

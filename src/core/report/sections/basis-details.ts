@@ -5,21 +5,18 @@ import { CLOSING_COSTS } from '../../basis/closing-costs';
 import { TITLE_KINDS } from '../../basis/step-up';
 import { formatDate } from '../../dates';
 import type { Property } from '../../records/property';
-import { section, table, type Html, type Row } from '../html';
+import { paragraph, section, table, type Html, type Row } from '../html';
 import { inDateOrder } from '../selection';
-import { costTable } from './cost-table';
+import { renderCostTable } from './cost-table';
 import type { Proof } from './proof';
-import { amount, annotatedWorksheetTable, factTable } from './worksheet-table';
+import { amount, factTable, renderAnnotatedWorksheet } from './worksheet-table';
 
-export function basisDetails(property: Property, basis: Basis, proof: Proof): Html[] {
-  const { closingCosts } = property;
+export function renderBasisDetails(property: Property, basis: Basis, proof: Proof): Html[] {
   return [
-    section('Basis worksheet', annotatedWorksheetTable(basis.lines)),
+    section('Basis worksheet', renderAnnotatedWorksheet(basis.lines)),
     ...history(property),
-    ...(closingCosts.length > 0
-      ? [section('Closing costs', costTable(CLOSING_COSTS, closingCosts, basis.closingCostsCents))]
-      : []),
-    ...(basis.adjustments.length > 0 ? [section('Adjustments', adjustmentTable(basis, proof))] : []),
+    ...(property.closingCosts.length > 0 ? [renderClosingCosts(property, basis, proof)] : []),
+    ...(basis.adjustments.length > 0 ? [section('Adjustments', renderAdjustmentTable(basis, proof))] : []),
   ];
 }
 
@@ -41,8 +38,26 @@ function history({ history: { acquisition, spouseDeath } }: Property): Html[] {
   return [section('Ownership', facts)];
 }
 
-function adjustmentTable(basis: Basis, proof: Proof): Html {
+function renderClosingCosts({ closingCosts }: Property, basis: Basis, proof: Proof): Html {
+  return section(
+    'Closing costs',
+    paragraph(`Closing statement on file: ${proof.describeClosingStatements()}.`, 'quiet'),
+    renderCostTable(CLOSING_COSTS, closingCosts, basis.closingCostsCents),
+  );
+}
+
+function renderAdjustmentTable(basis: Basis, proof: Proof): Html {
   const effects = inDateOrder(basis.adjustments.map((effect) => ({ ...effect.adjustment, ...effect })));
+  const rows = effects.map(({ id, date, kind, notes, amountCents, expense, reason, countedCents }): Row => ({
+    cells: [
+      formatDate(date),
+      [ADJUSTMENT_KINDS[kind].label, expense && `For: ${expense.title}`, notes, reason],
+      proof.describe(id),
+      amount(amountCents),
+      amount(countedCents),
+    ],
+  }));
+  const netCents = effects.reduce((totalCents, { countedCents }) => totalCents + countedCents, 0);
   return table(
     [
       { heading: 'Date', percent: 14 },
@@ -51,14 +66,6 @@ function adjustmentTable(basis: Basis, proof: Proof): Html {
       { heading: 'Amount', percent: 16, numeric: true },
       { heading: 'Effect on basis', percent: 17, numeric: true },
     ],
-    effects.map(({ id, date, kind, notes, amountCents, expense, reason, countedCents }): Row => ({
-      cells: [
-        formatDate(date),
-        [ADJUSTMENT_KINDS[kind].label, expense && `For: ${expense.title}`, notes, reason],
-        proof.describe(id),
-        amount(amountCents),
-        amount(countedCents),
-      ],
-    })),
+    [...rows, { cells: ['Total', '', '', '', amount(netCents)], tone: 'total' }],
   );
 }

@@ -1,9 +1,10 @@
 import { costCounts, type CostCatalog } from '../../basis/cost-catalog';
+import { sumCents } from '../../money';
 import { table, type Html, type Row } from '../html';
 import { amount } from './worksheet-table';
 
-/** One side of a closing statement, with what counts and what is only on record. */
-export function costTable<Kind extends string>(
+/** Renders closing costs or selling expenses. `countedCents` is the total that the worksheet uses. */
+export function renderCostTable<Kind extends string>(
   catalog: CostCatalog<Kind>,
   lines: readonly { kind: Kind; label: string | null; amountCents: number }[],
   countedCents: number,
@@ -12,12 +13,14 @@ export function costTable<Kind extends string>(
     const amounts = costCounts(catalog, line) ? ['', amount(line.amountCents)] : [amount(line.amountCents), ''];
     return { cells: [[catalog.kinds[line.kind].label, line.label], ...amounts] };
   });
+  const uncountedCents = sumCents(lines) - countedCents;
+  const totals = [uncountedCents > 0 ? amount(uncountedCents) : '', amount(countedCents)];
   return table(
     [
       { heading: 'Item', percent: 64 },
       { heading: 'Not counted', percent: 18, numeric: true },
       { heading: 'Counted', percent: 18, numeric: true },
     ],
-    [...rows, { cells: ['Total counted', '', amount(countedCents)], tone: 'strong' }],
+    [...rows, { cells: ['Total', ...totals], tone: 'total' }],
   );
 }

@@ -23,9 +23,9 @@ export function exhibitList({ exhibits, omissions, note, whereIs }: Enclosures):
     lead: [heading('List of exhibits'), paragraph(note, 'quiet')],
     columns: [
       { heading: 'Exhibit', percent: 8 },
-      { heading: 'Document', percent: 33 },
-      { heading: 'Proof of', percent: 36 },
-      { heading: 'Where', percent: 23 },
+      { heading: 'Document', percent: 30 },
+      { heading: 'Proof of', percent: 44 },
+      { heading: 'Where', percent: 18 },
     ],
     rows: exhibits.map((exhibit): Row => {
       const named = [String(exhibit.number), exhibit.document.name, describeSubject(exhibit)];

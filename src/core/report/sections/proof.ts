@@ -9,25 +9,29 @@ import type { Enclosures } from './exhibit-list';
 export interface Proof {
   exists(...ownerIds: (string | null)[]): boolean;
   describe(...ownerIds: (string | null)[]): Cell;
+  describeClosingStatements(): string;
 }
 
-export function proofOf(records: PropertyRecords, enclosures: Enclosures | null): Proof {
+export function createProof(records: PropertyRecords, enclosures: Enclosures | null): Proof {
   const byOwner = documentsByOwner(records);
-  const numbers = new Map(enclosures?.exhibits.map(({ document, number }) => [document.id, number]));
-  const omitted = new Set(enclosures?.omissions.map(({ exhibit }) => exhibit.number));
-  const documentsOf = (ids: (string | null)[]): DocumentRow[] => ids.flatMap((id) => byOwner.get(id ?? '') ?? []);
+  const exhibitNumbers = new Map(enclosures?.exhibits.map(({ document, number }) => [document.id, number]));
+  const omittedNumbers = new Set(enclosures?.omissions.map(({ exhibit }) => exhibit.number));
+
+  function describeDocuments(documents: readonly DocumentRow[]): [string, ...string[]] {
+    if (documents.length === 0) return ['None'];
+    const numbers = documents.flatMap(({ id }) => exhibitNumbers.get(id) ?? []).sort((left, right) => left - right);
+    if (numbers.length === 0) return [countOf(documents.length, 'document')];
+    const omitted = numbers.filter((number) => omittedNumbers.has(number));
+    const reference = `${numbers.length === 1 ? 'Exhibit' : 'Exhibits'} ${asRanges(numbers)}`;
+    if (omitted.length === 0) return [reference];
+    return [reference, omitted.length < numbers.length ? `not included: ${asRanges(omitted)}` : 'not included'];
+  }
+
+  const closingStatements = records.documents.filter((document) => document.closingStatement);
   return {
     exists: (...ownerIds) => ownerIds.some((id) => byOwner.has(id ?? '')),
-    describe(...ownerIds) {
-      const documents = documentsOf(ownerIds);
-      if (documents.length === 0) return 'None';
-      if (enclosures === null) return countOf(documents.length, 'document');
-      const own = documents.flatMap(({ id }) => numbers.get(id) ?? []).sort((one, other) => one - other);
-      const missing = own.filter((number) => omitted.has(number));
-      const exhibits = `${own.length === 1 ? 'Exhibit' : 'Exhibits'} ${asRanges(own)}`;
-      if (missing.length === 0) return exhibits;
-      return [exhibits, missing.length < own.length ? `not included: ${asRanges(missing)}` : 'not included'];
-    },
+    describe: (...ownerIds) => describeDocuments(ownerIds.flatMap((id) => byOwner.get(id ?? '') ?? [])),
+    describeClosingStatements: () => describeDocuments(closingStatements).join(', '),
   };
 }
 

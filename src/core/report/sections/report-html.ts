@@ -1,14 +1,14 @@
 import { adjustedBasis } from '../../basis/adjusted-basis';
 import type { CalendarDate } from '../../dates';
 import type { PropertyRecords } from '../../records/property-records';
-import { gap, htmlDocument, newPage, paragraph, table, type Html, type LongTable } from '../html';
+import { gap, htmlDocument, newPage, table, type Html, type LongTable } from '../html';
 import type { Selection } from '../selection';
-import { basisDetails } from './basis-details';
+import { renderBasisDetails } from './basis-details';
 import { exhibitList, omissionWarning, type Enclosures } from './exhibit-list';
-import { itemized } from './itemized';
-import { proofOf } from './proof';
-import { saleSections } from './sale';
-import { basisSummary, improvementsSummary, masthead } from './summary';
+import { buildItemizedTable } from './itemized';
+import { createProof } from './proof';
+import { renderSaleSections } from './sale';
+import { basisSummary, masthead, renderImprovementTotals } from './summary';
 
 /** A printer cannot be interrupted, so a long table goes to it in parts: time stays linear and Cancel answers. */
 const ROWS_PER_PART = 500;
@@ -19,39 +19,42 @@ interface Chapter {
   rowCount: number;
 }
 
-/** The report as HTML documents, whose pages follow one another. */
-export function reportHtml(
+/** Returns the report as HTML documents whose pages are concatenated in order. */
+export function renderReportHtml(
   records: PropertyRecords,
   selection: Selection,
   today: CalendarDate,
   enclosures: Enclosures | null,
 ): string[] {
   const basis = adjustedBasis(records);
-  const proof = proofOf(records, enclosures);
-  const sale = saleSections(records, basis);
-  const exhibits = enclosures?.exhibits.length ? chaptersOf(exhibitList(enclosures)) : [];
-  const following = exhibits.length > 0 ? ', the worksheets and the list of exhibits' : ' and the worksheets';
+  const proof = createProof(records, enclosures);
+  const sale = renderSaleSections(records, basis);
+  const exhibits = enclosures?.exhibits.length ? splitTable(exhibitList(enclosures)) : [];
   const summary = [
     ...masthead(records, today),
     ...(enclosures ? omissionWarning(enclosures) : []),
-    paragraph(`The itemized expenses${following} follow this summary.`, 'quiet'),
     basisSummary(basis),
     sale.summary,
-    ...improvementsSummary(basis),
+    ...renderImprovementTotals(basis),
   ];
+  const worksheets = [...renderBasisDetails(records.property, basis, proof), ...sale.details];
   return inParts([
     { content: summary, rowCount: 0 },
-    ...chaptersOf(itemized(records, selection, proof)),
-    { content: [...basisDetails(records.property, basis, proof), ...sale.details], rowCount: 0 },
+    ...splitTable(buildItemizedTable(records, selection, proof), worksheets),
     ...exhibits,
   ]);
 }
 
-function chaptersOf({ lead, columns, rows }: LongTable): Chapter[] {
-  if (rows.length === 0) return [{ content: [...lead], rowCount: 0 }];
-  return Array.from({ length: Math.ceil(rows.length / ROWS_PER_PART) }, (_, part) => {
-    const slice = rows.slice(part * ROWS_PER_PART, (part + 1) * ROWS_PER_PART);
-    return { content: [...(part === 0 ? [...lead, gap()] : []), table(columns, slice)], rowCount: slice.length };
+/** Splits `rows` evenly, so that no chapter holds only a total row. `trailer` follows the last row. */
+function splitTable({ lead, columns, rows }: LongTable, trailer: readonly Html[] = []): Chapter[] {
+  if (rows.length === 0) return [{ content: [...lead, ...trailer], rowCount: 0 }];
+  const chapterCount = Math.ceil(rows.length / ROWS_PER_PART);
+  const getOffset = (index: number): number => Math.ceil((index * rows.length) / chapterCount);
+  return Array.from({ length: chapterCount }, (_, index) => {
+    const slice = rows.slice(getOffset(index), getOffset(index + 1));
+    const prefix = index === 0 ? [...lead, gap()] : [];
+    const suffix = index === chapterCount - 1 ? trailer : [];
+    return { content: [...prefix, table(columns, slice), ...suffix], rowCount: slice.length };
   });
 }
 

@@ -5,12 +5,12 @@ import { estimateSale } from '../../sale/estimate-sale';
 import type { Remark, Sale, SaleFigures } from '../../sale/sale-result';
 import { SELLING_EXPENSES, sellingExpenseCents } from '../../sale/selling-expenses';
 import { paragraph, section, table, type Html } from '../html';
-import { costTable } from './cost-table';
+import { renderCostTable } from './cost-table';
 import { saleAnswers } from './sale-answers';
-import { annotatedWorksheetTable, factTable, worksheetTable } from './worksheet-table';
+import { amount, factTable, renderAnnotatedWorksheet, renderWorksheet } from './worksheet-table';
 
 /** The latest saved estimate, worked out afresh: in short for the summary page, and in full for the pages after it. */
-export function saleSections(records: PropertyRecords, basis: Basis): { summary: Html; details: Html[] } {
+export function renderSaleSections(records: PropertyRecords, basis: Basis): { summary: Html; details: Html[] } {
   const sale = latestSaleEstimate(records);
   if (sale === null)
     return { summary: section('Sale estimate', paragraph('No estimate has been saved.')), details: [] };
@@ -26,23 +26,25 @@ export function saleSections(records: PropertyRecords, basis: Basis): { summary:
   const form = reporting.form8949.entries.map(({ label, value }) => [label, value] as const);
   const basisDiffers = result.basis.adjustedBasisCents !== basis.adjustedBasisCents;
   const details = [
-    basisDiffers && section('Basis on the day of the sale', worksheetTable(result.basis.lines)),
-    section('Sale worksheet', annotatedWorksheetTable(lines)),
+    basisDiffers && section('Basis on the day of the sale', renderWorksheet(result.basis.lines)),
+    section('Sale worksheet', renderAnnotatedWorksheet(lines)),
     warnings.length > 0 && section('Points to check', remarkTable(warnings)),
     sale.sellingExpenses.length > 0 && section('Selling expenses', sellingExpenseTable(sale, result)),
     result.tests.length > 0 && section('Tests for the exclusion', testTable(result)),
     answers,
-    tax && section('Estimated tax', paragraph(tax.assumptions, 'quiet'), annotatedWorksheetTable(tax.lines)),
+    tax && section('Estimated tax', paragraph(tax.assumptions, 'quiet'), renderAnnotatedWorksheet(tax.lines)),
     section(
       'Form 8949',
       paragraph(`${reporting.title}. ${reporting.text}`),
       ...(reporting.required === 'no' ? [] : [factTable(form)]),
     ),
   ];
-  const taxTotal = tax?.lines.filter((line) => line.role === 'total').slice(-1) ?? [];
-  const pointers = warnings.length > 0 ? [paragraph('See “Points to check,” after the sale worksheet.', 'quiet')] : [];
+  const summaryNotes = [
+    tax && paragraph(`Estimated tax on this gain: ${amount(tax.totalCents)}, at ${tax.ratesYear} rates.`, 'strong'),
+    warnings.length > 0 && paragraph('See “Points to check,” after the sale worksheet.', 'quiet'),
+  ];
   return {
-    summary: section(title, worksheetTable([...lines, ...taxTotal]), ...pointers),
+    summary: section(title, renderWorksheet(lines), ...summaryNotes.flatMap((note) => note || [])),
     details: details.flatMap((part) => part || []),
   };
 }
@@ -53,7 +55,7 @@ function remarkTable(remarks: readonly Remark[]): Html {
 
 function sellingExpenseTable({ sellingExpenses, salePriceCents }: Sale, result: SaleFigures): Html {
   const lines = sellingExpenses.map((line) => ({ ...line, amountCents: sellingExpenseCents(line, salePriceCents) }));
-  return costTable(SELLING_EXPENSES, lines, result.sellingExpensesCents);
+  return renderCostTable(SELLING_EXPENSES, lines, result.sellingExpensesCents);
 }
 
 function testTable({ tests }: SaleFigures): Html {

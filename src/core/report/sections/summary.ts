@@ -8,9 +8,7 @@ import type { PropertyRecords } from '../../records/property-records';
 import { paragraph, section, table, title, type Html } from '../html';
 import { incompleteWarning } from '../incomplete';
 import { NO_IMPROVEMENTS } from '../selection';
-import { amount, worksheetTable } from './worksheet-table';
-
-const TOTALS_ACROSS = 3;
+import { amount, renderWorksheet } from './worksheet-table';
 
 export function masthead({ property, unreadableCount }: PropertyRecords, today: CalendarDate): Html[] {
   const facts = [
@@ -29,26 +27,30 @@ export function masthead({ property, unreadableCount }: PropertyRecords, today: 
 }
 
 export function basisSummary(basis: Basis): Html {
-  return section('Cost basis', worksheetTable(basis.lines));
+  return section('Cost basis', renderWorksheet(basis.lines));
 }
 
-export function improvementsSummary({ improvements: { byYear, byCategory } }: Basis): Html[] {
+export function renderImprovementTotals({ improvements: { byYear, byCategory, totalCents } }: Basis): Html[] {
   if (byYear.length === 0) return [section('Improvements', paragraph(`${NO_IMPROVEMENTS}.`))];
   const years = byYear.map(({ year, amountCents }) => [String(year), amount(amountCents)]).reverse();
   const categories = byCategory.map(({ category, amountCents }) => [CATEGORY_LABELS[category], amount(amountCents)]);
   return [
-    section('Improvements by year', totalsInColumns(years)),
-    section('Improvements by category', totalsInColumns(categories)),
+    section('Improvements by year', renderSubtotalGrid(years, totalCents)),
+    section('Improvements by category', renderSubtotalGrid(categories, totalCents)),
   ];
 }
 
-/** Read down and then across, so that thirty years take ten lines. */
-function totalsInColumns(totals: readonly string[][]): Html {
-  const depth = Math.ceil(totals.length / TOTALS_ACROSS);
-  const across = Array.from({ length: TOTALS_ACROSS }, (_, column) => column);
-  const columns = across.flatMap(() => [{ percent: 5 }, { percent: 13 }, { percent: 17, numeric: true }]);
-  const rows = Array.from({ length: depth }, (_, row) => ({
-    cells: across.flatMap((column) => ['', ...(totals[column * depth + row] ?? ['', ''])]).slice(1),
+/** Lays the [label, amount] pairs of `subtotals` out in column-major order, so that thirty years take ten rows. */
+function renderSubtotalGrid(subtotals: readonly string[][], totalCents: number): Html {
+  const rowCount = Math.ceil(subtotals.length / 3);
+  const getPair = (index: number): string[] => subtotals[index] ?? ['', ''];
+  const rows = Array.from({ length: rowCount }, (_, index) => ({
+    cells: [...getPair(index), '', ...getPair(rowCount + index), '', ...getPair(2 * rowCount + index)],
   }));
-  return table(columns.slice(1), rows);
+  const pairColumns = [{ percent: 13 }, { percent: 17, numeric: true }];
+  const gutterColumn = { percent: 5 };
+  return table(
+    [...pairColumns, gutterColumn, ...pairColumns, gutterColumn, ...pairColumns],
+    [...rows, { cells: ['Total', '', '', '', '', '', '', amount(totalCents)], tone: 'total' }],
+  );
 }

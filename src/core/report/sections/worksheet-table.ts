@@ -3,22 +3,25 @@ import type { WorksheetLine } from '../../worksheet';
 import { table, type Html, type Tone } from '../html';
 
 const SIGNS: Record<WorksheetLine['role'], string> = { start: '', add: '+', subtract: '−', total: '', note: '' };
-const TONES: Partial<Record<WorksheetLine['role'], Tone>> = { total: 'strong', note: 'quiet' };
 
 /** With cents, so that a column's decimal points line up. */
 export function amount(cents: number | null): string {
   return cents === null ? '—' : formatMoney(cents, true);
 }
 
-export function worksheetTable(lines: readonly WorksheetLine[]): Html {
+/** The amount of a `note` line is in a separate column, so that the last column holds only the arithmetic. */
+export function renderWorksheet(lines: readonly WorksheetLine[]): Html {
   return table(
-    [{ percent: 78 }, { percent: 22, numeric: true }],
-    lines.map((line) => ({ cells: [line.label, signed(line)], tone: TONES[line.role] })),
+    [{ percent: 62 }, { percent: 18, numeric: true }, { percent: 20, numeric: true }],
+    lines.map((line) => ({
+      cells: line.role === 'note' ? [line.label, signed(line), ''] : [line.label, '', signed(line)],
+      tone: getLineTone(line, lines),
+    })),
   );
 }
 
-/** The same lines with their reasons and sources, for an accountant to follow. */
-export function annotatedWorksheetTable(lines: readonly WorksheetLine[]): Html {
+/** Renders `lines` with their explanations and sources, for an accountant to follow. */
+export function renderAnnotatedWorksheet(lines: readonly WorksheetLine[]): Html {
   return table(
     [
       { heading: 'Line', percent: 54 },
@@ -26,10 +29,22 @@ export function annotatedWorksheetTable(lines: readonly WorksheetLine[]): Html {
       { heading: 'Amount', percent: 18, numeric: true },
     ],
     lines.map((line) => ({
-      cells: [[line.label, line.explanation], line.source ?? '', signed(line)],
-      tone: TONES[line.role],
+      cells: [
+        [line.label, line.explanation],
+        line.source ?? '',
+        [signed(line), line.role === 'note' ? 'For reference' : null],
+      ],
+      tone: getLineTone(line, lines),
     })),
   );
+}
+
+/** The last total of `lines` is shaded, and earlier totals are bold. */
+function getLineTone(line: WorksheetLine, lines: readonly WorksheetLine[]): Tone {
+  if (line.role === 'note') return 'quiet';
+  if (line.role !== 'total') return 'plain';
+  const lastTotal = lines.filter(({ role }) => role === 'total').at(-1);
+  return line === lastTotal ? 'total' : 'strong';
 }
 
 /** One with no value is left out. */
