@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { aPdf, aPicture, documentsOf } from '../support/receipts';
-import { aHome, anExpense } from '../support/records';
+import { aHome, anExpense, aSaleEstimate } from '../support/records';
 import { press, renderApp } from '../support/render-app';
 
 const roof = anExpense();
@@ -39,6 +39,16 @@ test('shares a PDF without repairs unless told otherwise', async () => {
   expect(renderPdf.mock.calls[0]![0]).not.toContain('Faucet fix');
 });
 
+test('says which sale estimate the PDF will contain', async () => {
+  await openExport(aHome({ saleEstimates: [aSaleEstimate()] }));
+  expect(screen.getByText(/your estimate for a sale at \$800,000/)).toBeOnTheScreen();
+});
+
+test('says how to add a sale when no estimate is saved', async () => {
+  await openExport();
+  expect(screen.getByText(/save it under Sale estimate/)).toBeOnTheScreen();
+});
+
 test('Both shares two files, with repairs when asked', async () => {
   const { sharing } = await openExport();
   await press('Both', 'radio');
@@ -70,7 +80,7 @@ test('offline, it names the receipt that is not on the device', async () => {
   await press(/Include receipts/, 'checkbox');
   await exportAndWait();
   expect(screen.getByText('1 document could not be included')).toBeOnTheScreen();
-  expect(screen.getByText(/Roofer’s bill.*offline/)).toBeOnTheScreen();
+  expect(screen.getByText(/Check your connection.*Roofer’s bill/)).toBeOnTheScreen();
 });
 
 test('Cancel shares nothing, and drops the file that was already made', async () => {

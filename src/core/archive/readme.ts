@@ -58,8 +58,8 @@ year (1999). A document's sha256 is the checksum of its file.
 
 TO RESTORE
 
-Sign in to the app, on any server, open Settings, then "Download everything", then "Restore
-from an archive", and choose this ZIP file. Restoring it twice duplicates nothing.
+Sign in to the app, on any server, open Settings, then "Download or restore everything",
+and choose this ZIP file. Restoring it twice duplicates nothing.
 
 This archive has no password. Keep it where you keep your tax returns.
 

@@ -39,7 +39,7 @@ export async function writeArchive(
       const file = await fetching;
       const path = `${folder}/Documents/${fileNameOf(exhibit, exhibits.length)}`;
       if (file.ok) await zip.add(path, file.value, 'binary');
-      else omissions.push({ exhibit, reason: file.message });
+      else omissions.push({ exhibit, code: file.code, reason: file.message });
       files[exhibit.document.id] = file.ok ? path : null;
       done++;
     }

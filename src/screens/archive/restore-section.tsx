@@ -5,15 +5,14 @@ import type { RestoreSummary } from '../../core/archive/restore-plan';
 import { failure } from '../../core/result';
 import { Column } from '../../ui/layout';
 import { Heading, Text } from '../../ui/text';
-import { JobButton, type PageScroll } from '../jobs/job-button';
+import { JobButton, type JobButtonPlacement } from '../jobs/job-button';
 import { useJob } from '../jobs/use-job';
-import { useAccount, useAccountRecords, useServices } from '../shared/app-context';
+import { useAccount, useServices } from '../shared/app-context';
 import { RestoredNotice } from './restored-notice';
 
-export function RestoreSection({ scroll }: { scroll: PageScroll }): ReactNode {
+export function RestoreSection({ kind, scroll }: JobButtonPlacement): ReactNode {
   const account = useAccount();
   const services = useServices();
-  const empty = useAccountRecords((records) => records.properties.size === 0);
   const job = useJob<RestoreSummary>();
 
   async function pickAndRestore(): Promise<void> {
@@ -33,12 +32,12 @@ export function RestoreSection({ scroll }: { scroll: PageScroll }): ReactNode {
       <Column gap="sm">
         <Heading>Bring a copy back</Heading>
         <Text>
-          Choose a ZIP file that you downloaded from any account. Whatever this account lacks is added. Nothing is
-          duplicated, and newer work stays as it is.
+          Choose a ZIP file that this app made. What is missing here is added, nothing is duplicated, and newer work is
+          kept.
         </Text>
       </Column>
       <JobButton
-        kind={empty ? 'filled' : 'outlined'}
+        kind={kind}
         label="Restore from an archive"
         icon={ArchiveRestore}
         job={job}

@@ -5,10 +5,13 @@ import type { RestoreSummary } from '../../core/archive/restore-plan';
 import { countOf } from '../../core/text';
 import { Button } from '../../ui/button';
 import { Notice } from '../../ui/notice';
-import { shortList } from '../jobs/short-list';
+import { useAnnouncement } from '../../ui/use-announcement';
+import { formatShortList } from '../jobs/short-list';
 
 export function RestoredNotice({ counts, deletedHomes, missingDocuments, unreadableCount }: RestoreSummary): ReactNode {
   const router = useRouter();
+  const title = counts.restored > 0 ? 'Your records are restored' : 'Nothing new to restore';
+  useAnnouncement(title);
   const sentences = [
     counts.restored > 0 ? `Restored ${countOf(counts.restored, 'record')}.` : 'Your records are unchanged.',
     counts.same > 0 && `Already here: ${countOf(counts.same, 'record')}.`,
@@ -20,14 +23,14 @@ export function RestoredNotice({ counts, deletedHomes, missingDocuments, unreada
         <Notice
           tone="caution"
           title={`${countOf(missingDocuments.length, 'document')} could not be restored`}
-          message={`${shortList(missingDocuments)}\nThe archive was made without these files.`}
+          message={`${formatShortList(missingDocuments)}\nThe archive was made without these files.`}
         />
       )}
       {deletedHomes.length > 0 && (
         <Notice
           tone="caution"
           title={`${countOf(deletedHomes.length, 'home')} that you deleted stayed deleted`}
-          message={`${shortList(deletedHomes)}\nLook under Recently deleted, or restore this archive into a new account.`}
+          message={`${formatShortList(deletedHomes)}\nLook under Recently deleted, or restore this archive into a new account.`}
         />
       )}
       {unreadableCount > 0 && (
@@ -36,11 +39,7 @@ export function RestoredNotice({ counts, deletedHomes, missingDocuments, unreada
           message={`The archive lacks ${countOf(unreadableCount, 'record')} that the app could not read when it was made.`}
         />
       )}
-      <Notice
-        tone="positive"
-        title={counts.restored > 0 ? 'Your records are restored' : 'Nothing new to restore'}
-        message={sentences.filter(Boolean).join(' ')}
-      >
+      <Notice tone="positive" title={title} message={sentences.filter(Boolean).join(' ')}>
         <Button label="See your homes" onPress={() => router.dismissTo('/')} />
       </Notice>
     </>

@@ -5,11 +5,11 @@ import { useMemo, useRef, useState, type ReactNode } from 'react';
 import type { ScrollView } from 'react-native';
 
 import { yearOf } from '../../core/dates';
+import { latestSaleEstimate } from '../../core/records/property-records';
 import { listExhibits } from '../../core/report/exhibits';
 import { isSelected, NO_IMPROVEMENTS, type Selection } from '../../core/report/selection';
 import { countOf } from '../../core/text';
 import { Checkbox } from '../../ui/fields/checkbox';
-import { Choice, type Option } from '../../ui/fields/choice';
 import { Column } from '../../ui/layout';
 import { ListRow, RowGroup } from '../../ui/list-row';
 import { Disclaimer } from '../../ui/notice';
@@ -22,13 +22,8 @@ import { useJob } from '../jobs/use-job';
 import { useAccount, usePropertyRecords, useServices, useToday } from '../shared/app-context';
 import { IncompleteNotice } from '../shared/incomplete-notice';
 import { exportReport, type Format } from './export-report';
+import { FormatChoice } from './format-choice';
 import { YearRange } from './year-range';
-
-const FORMATS: Option<Format>[] = [
-  { value: 'pdf', label: 'PDF', hint: 'A report with the basis, your latest sale estimate and each expense.' },
-  { value: 'csv', label: 'CSV', hint: 'A spreadsheet with one row for each expense.' },
-  { value: 'both', label: 'Both', hint: 'The report and the spreadsheet, one after the other.' },
-];
 
 export function ExportScreen(): ReactNode {
   const router = useRouter();
@@ -46,7 +41,7 @@ export function ExportScreen(): ReactNode {
   const listed = useMemo(() => expenses.filter((expense) => isSelected(expense, selection)), [expenses, selection]);
   const receiptCount = useMemo(() => listExhibits(records, listed).length, [records, listed]);
 
-  function start(): void {
+  function startExport(): void {
     const report = { records, selection, today };
     void job.start((controls) => exportReport(report, { format, includeReceipts }, { ...device, ...controls }));
   }
@@ -55,10 +50,7 @@ export function ExportScreen(): ReactNode {
     <PageBody scrollRef={scroll}>
       <Heading>For your tax professional</Heading>
       <IncompleteNotice />
-      <Column gap="sm">
-        <Choice label="Format" layout="chips" options={FORMATS} value={format} onChange={setFormat} />
-        <Text variant="secondary">{FORMATS.find(({ value }) => value === format)?.hint}</Text>
-      </Column>
+      <FormatChoice saleEstimate={latestSaleEstimate(records)} value={format} onChange={setFormat} />
       <Column gap="sm">
         <YearRange years={years} value={selection} onChange={(range) => setSelection({ ...selection, ...range })} />
         <Text variant="secondary">
@@ -90,7 +82,7 @@ export function ExportScreen(): ReactNode {
         icon={Share}
         job={job}
         scroll={scroll}
-        onPress={start}
+        onPress={startExport}
         whenCanceled="The export was canceled."
         whenDone={(handedOver) => <HandedOverNotice {...handedOver} />}
       />

@@ -37,4 +37,5 @@ export function YearRange({ years, value: { fromYear, toYear }, onChange }: Year
   );
 }
 
-const styles = StyleSheet.create({ half: { flexGrow: 1, flexBasis: 128 } });
+// With no flexBasis, a field whose text is enlarged wraps to its own row.
+const styles = StyleSheet.create({ half: { flexGrow: 1, minWidth: 128 } });

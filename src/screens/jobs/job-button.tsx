@@ -8,15 +8,15 @@ import { Progress } from '../../ui/progress';
 import { SPACE } from '../../ui/theme';
 import type { RunningJob } from './use-job';
 
-export type PageScroll = RefObject<ScrollView | null>;
-
 interface JobButtonProps<Value> extends ButtonProps {
   job: RunningJob<Value>;
   /** The page of which the button is a direct child. */
-  scroll: PageScroll;
+  scroll: RefObject<ScrollView | null>;
   whenCanceled: string;
   whenDone(value: Value): ReactNode;
 }
+
+export type JobButtonPlacement = Pick<JobButtonProps<unknown>, 'kind' | 'scroll'>;
 
 /** The button that starts long work, above the work's progress and then its outcome. */
 export function JobButton<Value>({ job, scroll, whenCanceled, whenDone, ...button }: JobButtonProps<Value>): ReactNode {

@@ -1,7 +1,9 @@
-const MAX_LINES = 5;
+const MAX_ITEMS = 3;
 
-/** One to a line, with a count in place of a long tail. */
-export function shortList(lines: readonly string[]): string {
-  const more = lines.length - MAX_LINES;
-  return [...lines.slice(0, MAX_LINES), ...(more > 0 ? [`and ${more.toLocaleString('en-US')} more`] : [])].join('\n');
+/** Formats the first `MAX_ITEMS` of `items` as bulleted lines, followed by a count of the rest. */
+export function formatShortList(items: readonly string[]): string {
+  const bullet = items.length > 1 ? '• ' : '';
+  const lines = items.slice(0, MAX_ITEMS).map((item) => bullet + item);
+  if (items.length > MAX_ITEMS) lines.push(`and ${(items.length - MAX_ITEMS).toLocaleString('en-US')} more`);
+  return lines.join('\n');
 }
