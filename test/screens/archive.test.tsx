@@ -1,16 +1,14 @@
-import { readFileSync } from 'node:fs';
-import path from 'node:path';
-
 import { screen } from '@testing-library/react-native';
 import { strFromU8, unzipSync } from 'fflate';
 
+import { zipFrozenArchive } from '../support/frozen-archive';
 import type { StoredState } from '../support/offline-device';
 import { aPdf } from '../support/receipts';
 import { aHomeWithRoof, anExpense } from '../support/records';
 import { press, renderApp } from '../support/render-app';
 import { pickedFile } from '../support/stand-in-pickers';
 
-const archive = Uint8Array.from(readFileSync(path.join(__dirname, '../fixtures/archives/format-1.zip')));
+const archive = zipFrozenArchive();
 const appears = (text: string | RegExp) => screen.findByText(text, {}, { timeout: 30_000 });
 
 function openArchive(state: StoredState = {}) {
@@ -46,7 +44,7 @@ test('restores an archive, says that a second time adds nothing, and leads to th
 
 test('says why a damaged archive is refused', async () => {
   const { pickers, device } = await openArchive();
-  pickers.willPick(pickedFile('records.zip', archive.slice(0, 9_000)));
+  pickers.willPick(pickedFile('records.zip', archive.slice(0, -30)));
   await press('Restore from an archive');
   await appears(/damaged.*Nothing was changed/);
   expect(device.records().properties.size).toBe(0);
@@ -56,4 +54,10 @@ test('a new device does not offer an empty archive before its records arrive', a
   await openArchive({ known: false });
   expect(screen.getByRole('button', { name: 'Download everything' })).toBeDisabled();
   expect(screen.getByText('Your records have not reached this device yet.')).toBeOnTheScreen();
+});
+
+test('an empty account is offered the restore first', async () => {
+  await openArchive();
+  const [firstAction] = screen.getAllByRole('button', { name: /^(Download everything|Restore from an archive)$/ });
+  expect(firstAction).toHaveTextContent('Restore from an archive');
 });

@@ -33,13 +33,13 @@ export function everythingOf(homes: PropertyRecords[], rest: Partial<Everything>
   return { homes, settings, unreadableHomeCount: 0, setAside: [], now: new Date(2027, 0, 7, 12), ...rest };
 }
 
-export async function archiveOf(homes: PropertyRecords[], files = {}, rest: Partial<Everything> = {}) {
+export async function buildArchive(homes: PropertyRecords[], files = {}, rest: Partial<Everything> = {}) {
   const chunks: Uint8Array[] = [];
   await writeArchive(everythingOf(homes, rest), aJob(files), async (chunk) => void chunks.push(chunk));
   return new Uint8Array(Buffer.concat(chunks));
 }
 
-export function restoreOn(device: Device, archive: Uint8Array, progress: ReportProgress = async () => {}) {
+export function restoreOnDevice(device: Device, archive: Uint8Array, progress: ReportProgress = async () => {}) {
   const checker = { progress, sha256: (bytes: Uint8Array) => sha256Of(device.services, bytes) };
   return restoreArchive(pickedFile('archive.zip', archive), device.account, checker);
 }

@@ -1,16 +1,14 @@
-import { readFileSync } from 'node:fs';
-import path from 'node:path';
-
 import fc from 'fast-check';
 import { strFromU8, strToU8, unzipSync, zipSync, type Unzipped } from 'fflate';
 
 import { openArchive } from '../../../src/core/archive/open-archive';
 import type { ByteSource } from '../../../src/core/archive/zip-directory';
-import { aDocumentedHome, archiveOf, restoreOn } from '../../support/archives';
+import { aDocumentedHome, buildArchive, restoreOnDevice } from '../../support/archives';
 import { offlineDevice } from '../../support/offline-device';
 import { fileFields } from '../../support/records';
 import { valueOf, type Device } from '../../support/running-device';
 import { pickedFile } from '../../support/stand-in-pickers';
+import { zipWithEncryptionFlag } from './zip-variants';
 
 const CLOSING_STATEMENT = 'Maple Street/Documents/001 Closing statement - HUD-1.pdf';
 
@@ -20,7 +18,7 @@ let device: Device;
 
 beforeAll(async () => {
   original = await aDocumentedHome();
-  archive = await archiveOf([original.home], original.files);
+  archive = await buildArchive([original.home], original.files);
 });
 beforeEach(async () => void (device = await offlineDevice({ settings: null })));
 afterEach(() => device.close());
@@ -89,15 +87,11 @@ test.each<[string, () => Uint8Array, RegExp]>([
     () => withEntries((entries) => (entries['old/records.json'] = strToU8('{}'))),
     /more than one/,
   ],
-  [
-    'a password',
-    () => readFileSync(path.join(__dirname, '../../fixtures/archives/rezipped-with-password.zip')),
-    /password/,
-  ],
+  ['a password', () => zipWithEncryptionFlag(unzipSync(archive)), /password/],
   ['an entry of 3 GB', () => claimingSize(3e9), /too large.*256 MB/],
   ['an entry that is larger than it claims', () => claimingSize(10), /“zeros” cannot be read/],
 ])('refuses %s, and changes nothing', async (_, make, reason) => {
-  expect(await restoreOn(device, make())).toMatchObject({ ok: false, message: expect.stringMatching(reason) });
+  expect(await restoreOnDevice(device, make())).toMatchObject({ ok: false, message: expect.stringMatching(reason) });
   await expectNothingChanged();
 });
 
@@ -125,7 +119,7 @@ test('one wrong byte anywhere is either refused or harmless', async () => {
 });
 
 test('canceling while files are copied takes them back', async () => {
-  const restoring = restoreOn(device, archive, async ({ label, done }) => {
+  const restoring = restoreOnDevice(device, archive, async ({ label, done }) => {
     if (label.startsWith('Restoring') && done === 3) throw new Error('Canceled');
   });
   await expect(restoring).rejects.toThrow('Canceled');
@@ -133,7 +127,7 @@ test('canceling while files are copied takes them back', async () => {
 });
 
 test('a device that fills up half way says so, and saves no row', async () => {
-  const restored = await restoreOn(device, archive, async ({ label, done }) => {
+  const restored = await restoreOnDevice(device, archive, async ({ label, done }) => {
     device.services.setStorageFull(label.startsWith('Restoring') && done === 2);
   });
   expect(restored).toMatchObject({

@@ -1,14 +1,13 @@
-import { readFileSync } from 'node:fs';
-import path from 'node:path';
-
 import { unzipSync, zipSync } from 'fflate';
 
 import { adjustedBasis } from '../../../src/core/basis/adjusted-basis';
-import { aDocumentedHome, archiveOf, restoreOn } from '../../support/archives';
+import { aDocumentedHome, buildArchive, restoreOnDevice } from '../../support/archives';
+import { zipFrozenArchive } from '../../support/frozen-archive';
 import { offlineDevice } from '../../support/offline-device';
 import { aHeavyPicture, documentsOf } from '../../support/receipts';
 import { aHome, dollars, fileFields } from '../../support/records';
 import { valueOf, type Device } from '../../support/running-device';
+import { zipAsStream, zipAsZip64 } from './zip-variants';
 
 let original: Awaited<ReturnType<typeof aDocumentedHome>>;
 let archive: Uint8Array;
@@ -16,7 +15,7 @@ let device: Device;
 
 beforeAll(async () => {
   original = await aDocumentedHome();
-  archive = await archiveOf([original.home], original.files);
+  archive = await buildArchive([original.home], original.files);
 });
 beforeEach(async () => void (device = await offlineDevice({ settings: null })));
 afterEach(() => device.close());
@@ -35,7 +34,7 @@ function rezipped(rename: (name: string) => string, extras = {}) {
 }
 
 test('an empty account gets the same rows, figures, bytes and settings', async () => {
-  expect(valueOf(await restoreOn(device, archive)).counts).toEqual({ restored: 9, same: 0, newer: 0 });
+  expect(valueOf(await restoreOnDevice(device, archive)).counts).toEqual({ restored: 9, same: 0, newer: 0 });
   await device.restart();
   expect(device.home()).toEqual(original.home);
   expect(device.records().settings).toMatchObject({ id: device.account.userId, defaultFilingStatus: 'married_joint' });
@@ -43,14 +42,14 @@ test('an empty account gets the same rows, figures, bytes and settings', async (
 });
 
 test('restoring twice changes nothing', async () => {
-  await restoreOn(device, archive);
+  await restoreOnDevice(device, archive);
   const before = [device.records(), device.status().pendingChangeCount];
-  expect(valueOf(await restoreOn(device, archive)).counts).toEqual({ restored: 0, same: 9, newer: 0 });
+  expect(valueOf(await restoreOnDevice(device, archive)).counts).toEqual({ restored: 0, same: 9, newer: 0 });
   expect([device.records(), device.status().pendingChangeCount]).toEqual(before);
 });
 
 test('what was changed or deleted since stays so', async () => {
-  await restoreOn(device, archive);
+  await restoreOnDevice(device, archive);
   const { expenses, adjustments, documents } = original.home;
   await device.save(
     { table: 'expenses', row: { ...expenses[0]!, amountCents: dollars(21_000) } },
@@ -58,7 +57,7 @@ test('what was changed or deleted since stays so', async () => {
     { table: 'documents', row: { ...documents[0]!, deleted: true } },
   );
   const edited = device.home();
-  expect(valueOf(await restoreOn(device, archive)).counts).toEqual({ restored: 0, same: 6, newer: 3 });
+  expect(valueOf(await restoreOnDevice(device, archive)).counts).toEqual({ restored: 0, same: 6, newer: 3 });
   expect(device.home()).toEqual(edited);
   expect((await device.account.files.read(documents[0]!)).ok).toBe(false);
 });
@@ -66,8 +65,11 @@ test('what was changed or deleted since stays so', async () => {
 test('a later archive brings its edits over an earlier one', async () => {
   const [roof, ...others] = original.home.expenses;
   const later = { ...roof!, title: 'Slate roof', changeId: aHome().property.id, updatedAt: '2026-01-01T00:00:00.000Z' };
-  await restoreOn(device, archive);
-  await restoreOn(device, await archiveOf([{ ...original.home, expenses: [later, ...others] }], original.files));
+  await restoreOnDevice(device, archive);
+  await restoreOnDevice(
+    device,
+    await buildArchive([{ ...original.home, expenses: [later, ...others] }], original.files),
+  );
   expect(
     device
       .home()
@@ -78,16 +80,16 @@ test('a later archive brings its edits over an earlier one', async () => {
 
 test('a home deleted since is named, and stays deleted', async () => {
   await device.save({ table: 'properties', row: { ...original.home.property, deleted: true } });
-  expect(valueOf(await restoreOn(device, archive)).deletedHomes).toEqual(['Maple Street']);
+  expect(valueOf(await restoreOnDevice(device, archive)).deletedHomes).toEqual(['Maple Street']);
   expect(device.records().properties.size).toBe(0);
 });
 
 test('a document that the archive was made without is named, and a later archive brings it', async () => {
   const { [original.home.documents[0]!.id]: _closingStatement, ...photos } = original.files;
-  const partial = await archiveOf([original.home], photos);
-  expect(valueOf(await restoreOn(device, partial)).missingDocuments).toEqual(['HUD-1']);
+  const partial = await buildArchive([original.home], photos);
+  expect(valueOf(await restoreOnDevice(device, partial)).missingDocuments).toEqual(['HUD-1']);
   expect(device.home().documents).toHaveLength(2);
-  expect(valueOf(await restoreOn(device, archive)).counts.restored).toBe(1);
+  expect(valueOf(await restoreOnDevice(device, archive)).counts.restored).toBe(1);
   await expectWholeHome();
 });
 
@@ -100,13 +102,20 @@ test('a large photo that happens to hold ZIP signatures comes back byte for byte
     [5, 6],
   ].forEach((kind, at) => bytes.set([0x50, 0x4b, ...kind], 10_000 * (at + 1)));
   const { documents, files } = documentsOf({ bytes });
-  valueOf(await restoreOn(device, await archiveOf([aHome({ documents })], files)));
+  valueOf(await restoreOnDevice(device, await buildArchive([aHome({ documents })], files)));
   expect(Buffer.compare(valueOf(await device.account.files.read(documents[0]!)), bytes)).toBe(0);
 });
 
-// These files are never made again: every later release has to open them as they are.
-test.each(['format-1.zip', 'rezipped-zip64.zip', 'rezipped-streamed.zip'])('opens %s', async (name) => {
-  valueOf(await restoreOn(device, readFileSync(path.join(__dirname, '../../fixtures/archives', name))));
+test('restores the frozen format 1 archive', async () => {
+  valueOf(await restoreOnDevice(device, zipFrozenArchive()));
+  await expectWholeHome();
+});
+
+test.each([
+  ['ZIP64', zipAsZip64],
+  ['a stream', zipAsStream],
+])('restores an archive that was zipped again as %s', async (_layout, zipEntries) => {
+  valueOf(await restoreOnDevice(device, zipEntries(unzipSync(archive))));
   await expectWholeHome();
 });
 
@@ -114,7 +123,7 @@ test('opens a folder zipped again as macOS does, with its extra files and decomp
   const junk = Uint8Array.of(0, 5, 22, 7);
   const extras = { 'Copy/': new Uint8Array(), 'Copy/.DS_Store': junk, '__MACOSX/Copy/._records.json': junk };
   valueOf(
-    await restoreOn(
+    await restoreOnDevice(
       device,
       rezipped((name) => `Copy/${name.normalize('NFD')}`, extras),
     ),
@@ -124,7 +133,7 @@ test('opens a folder zipped again as macOS does, with its extra files and decomp
 
 test('opens a folder zipped again as Windows does, with backslashes and mangled accents', async () => {
   valueOf(
-    await restoreOn(
+    await restoreOnDevice(
       device,
       rezipped((name) => `Copy/${name}`.replaceAll('/', '\\').replace('ñ', '¤')),
     ),

@@ -7,7 +7,7 @@ import { strFromU8, unzipSync } from 'fflate';
 import { writeArchive } from '../../../src/core/archive/write-archive';
 import { safeName } from '../../../src/core/report/file-names';
 import { success } from '../../../src/core/result';
-import { aDocumentedHome, archiveOf, everythingOf } from '../../support/archives';
+import { aDocumentedHome, buildArchive, everythingOf } from '../../support/archives';
 import { aJob } from '../../support/node-printer';
 import { pdfText } from '../../support/pdf-text';
 import { aPdf, aPicture, documentsOf } from '../../support/receipts';
@@ -18,7 +18,7 @@ const PHOTO = 'Maple Street/Documents/002 2018-05-10 New roof - Factura de Peña
 
 test('holds the reports, the original files under readable names, and every record', async () => {
   const { home, files } = await aDocumentedHome();
-  const entries = unzipSync(await archiveOf([home], files));
+  const entries = unzipSync(await buildArchive([home], files));
   expect(Object.keys(entries)).toEqual([
     'Maple Street/Documents/001 Closing statement - HUD-1.pdf',
     PHOTO,
@@ -44,7 +44,7 @@ test('names what it had to leave out in the README, the report and the records',
   const { home, files } = await aDocumentedHome();
   const photoId = home.documents[1]!.id;
   delete files[photoId];
-  const entries = unzipSync(await archiveOf([{ ...home, unreadableCount: 3 }], files, { unreadableHomeCount: 1 }));
+  const entries = unzipSync(await buildArchive([{ ...home, unreadableCount: 3 }], files, { unreadableHomeCount: 1 }));
   expect(entries[PHOTO]).toBeUndefined();
   const readme = strFromU8(entries['README.txt']!);
   expect(readme).toMatch(/NOT INCLUDED: Exhibit 2, Factura de Peña \(New roof, May 10, 2018\).*offline/);
@@ -61,7 +61,7 @@ test('no nickname or title can leave its folder or take another file’s place',
     aHome({ ...named('..'), expenses: [expense], documents }),
     ...['Cabin', 'cabin', 'NUL', 'records.json'].map(named),
   ];
-  const paths = Object.keys(unzipSync(await archiveOf(homes, files)));
+  const paths = Object.keys(unzipSync(await buildArchive(homes, files)));
   expect(paths[0]).toBe('Untitled/Documents/001 2018-05-10 up a b - C x.jpg');
   const folders = paths.filter((path) => path.endsWith('.csv')).map((path) => path.split('/')[0]);
   expect(folders).toEqual(['Untitled', 'Cabin', 'cabin (2)', 'NUL_', 'records.json (2)']);
