@@ -1,6 +1,7 @@
 import { useMemo, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
-import { MD3DarkTheme, MD3LightTheme, PaperProvider, type MD3Theme } from 'react-native-paper';
+// Paper's Babel plugin has no mapping for MD3LightTheme or MD3DarkTheme: importing either bundles the whole library.
+import { DefaultTheme, PaperProvider, type MD3Theme } from 'react-native-paper';
 
 import { IsDarkContext, useColors, useIsDark, type Colors } from './theme';
 
@@ -15,17 +16,18 @@ export function AppTheme({ children }: { children: ReactNode }): ReactNode {
 /** Gives Paper our colors in every role, or its purple shows through. */
 function PaperTheme({ children }: { children: ReactNode }): ReactNode {
   const colors = useColors();
-  const base = useIsDark() ? MD3DarkTheme : MD3LightTheme;
-  const theme = useMemo(() => createPaperTheme(base, colors), [base, colors]);
+  const isDark = useIsDark();
+  const theme = useMemo(() => createPaperTheme(isDark, colors), [isDark, colors]);
   return <PaperProvider theme={theme}>{children}</PaperProvider>;
 }
 
-function createPaperTheme(base: MD3Theme, colors: Colors): MD3Theme {
+function createPaperTheme(isDark: boolean, colors: Colors): MD3Theme {
   const { surface } = colors;
   return {
-    ...base,
+    ...DefaultTheme,
+    dark: isDark,
     colors: {
-      ...base.colors,
+      ...DefaultTheme.colors,
       primary: colors.primary,
       onPrimary: colors.onPrimary,
       primaryContainer: colors.positive.fill,

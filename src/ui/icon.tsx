@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useColors } from './theme';
@@ -14,11 +14,11 @@ interface IconProps {
 }
 
 /** Decoration only: the word beside it, or its button's label, carries the meaning. */
-export function Icon({ glyph: Drawing, color, size = 22 }: IconProps): ReactNode {
+export const Icon = memo(function Icon({ glyph: Drawing, color, size = 22 }: IconProps): ReactNode {
   const colors = useColors();
   return (
     <View aria-hidden>
       <Drawing color={color ?? colors.secondaryText} size={size} />
     </View>
   );
-}
+});

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View, type FlexStyle, type ViewProps } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
 
 import { RADIUS, SPACE, useColors, type Space } from './theme';
 
 interface StackProps extends ViewProps {
   gap?: Space;
-  align?: FlexStyle['alignItems'];
-  justify?: FlexStyle['justifyContent'];
+  align?: keyof typeof alignStyles;
+  justify?: keyof typeof justifyStyles;
   /** Takes the space that its siblings leave. */
   fill?: boolean;
 }
@@ -15,7 +15,13 @@ export function Column({ gap = 'md', align, justify, fill, style, ...rest }: Sta
   return (
     <View
       {...rest}
-      style={[{ gap: SPACE[gap], alignItems: align, justifyContent: justify }, fill && styles.fill, style]}
+      style={[
+        gapStyles[gap],
+        align && alignStyles[align],
+        justify && justifyStyles[justify],
+        fill && styles.fill,
+        style,
+      ]}
     />
   );
 }
@@ -50,6 +56,21 @@ export function Divider({ color }: { color?: string }): ReactNode {
 export function useIsWide(): boolean {
   return useWindowDimensions().width >= 840;
 }
+
+// Every list row has several stacks. Static styles are resolved once, whereas inline ones are resolved on each render.
+const gapStyles = StyleSheet.create(Object.fromEntries(Object.entries(SPACE).map(([name, gap]) => [name, { gap }])));
+
+const alignStyles = StyleSheet.create({
+  'flex-start': { alignItems: 'flex-start' },
+  center: { alignItems: 'center' },
+  'flex-end': { alignItems: 'flex-end' },
+  stretch: { alignItems: 'stretch' },
+});
+
+const justifyStyles = StyleSheet.create({
+  center: { justifyContent: 'center' },
+  'space-between': { justifyContent: 'space-between' },
+});
 
 const styles = StyleSheet.create({
   fill: { flex: 1, minWidth: 0 },

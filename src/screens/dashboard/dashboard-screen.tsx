@@ -1,7 +1,7 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { useRouter } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
-import { useCallback, useMemo, useRef, useState, type ReactNode } from 'react';
+import { useCallback, useDeferredValue, useMemo, useRef, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { filterExpenses, NO_FILTER, type ExpenseFilter } from '../../core/dashboard/expense-list';
@@ -26,9 +26,11 @@ export function DashboardScreen(): ReactNode {
   const propertyId = overview.records.property.id;
   const [search] = useState(createExpenseSearch);
   const [filter, setFilter] = useState(NO_FILTER);
+  // The controls update first, and a further keystroke interrupts the rendering of the rows.
+  const listFilter = useDeferredValue(filter);
   const shown = useMemo(
-    () => filterExpenses(overview.expenses, filter, overview.toDo, search),
-    [overview, filter, search],
+    () => filterExpenses(overview.expenses, listFilter, overview.toDo, search),
+    [overview, listFilter, search],
   );
   const selection = useSelection();
   useAndroidBack(selection.ids === null ? undefined : () => selection.setActive(false));
@@ -85,13 +87,13 @@ export function DashboardScreen(): ReactNode {
           ref={list}
           overview={overview}
           expenses={shown}
-          filter={filter}
+          filter={listFilter}
           selectedIds={selection.ids}
           onPress={selection.ids ? selection.toggle : open}
           header={header}
           empty={
             hasExpenses ? (
-              <NoMatch filter={filter} onClear={() => setFilter(NO_FILTER)} />
+              <NoMatch filter={listFilter} onClear={() => setFilter(NO_FILTER)} />
             ) : (
               <NoExpenses propertyId={propertyId} />
             )

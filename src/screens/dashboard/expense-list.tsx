@@ -1,5 +1,5 @@
 import type { FlashListRef, ListRenderItemInfo } from '@shopify/flash-list';
-import { useCallback, useMemo, type ReactElement, type ReactNode, type Ref } from 'react';
+import { useCallback, useDeferredValue, useMemo, type ReactElement, type ReactNode, type Ref } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { describeFilter, withHeadings, type ExpenseFilter, type GroupHeading } from '../../core/dashboard/expense-list';
@@ -28,6 +28,9 @@ interface ExpenseListProps {
   empty: ReactElement;
 }
 
+/** FlashList's default on phones. Its default in browsers renders twice as many offscreen rows. */
+const DRAW_DISTANCE_PX = 250;
+
 const isHeading = (item: ListItem | undefined): item is GroupHeading | undefined =>
   item === undefined || 'heading' in item;
 const keyOf = (item: ListItem): string => (isHeading(item) ? item.heading : item.id);
@@ -47,6 +50,8 @@ export function ExpenseList({
   const { height } = useWindowDimensions();
   const uploads = useUploadsByExpense(overview.records.documents);
   const items = useMemo(() => withHeadings(expenses, filter.showing), [expenses, filter.showing]);
+  // The rows start below the fold, so they mount after the first paint, which shows the basis.
+  const shouldRenderRows = useDeferredValue(true, false);
   const renderItem = useCallback(
     ({ item, index }: ListRenderItemInfo<ListItem>): ReactElement =>
       isHeading(item) ? (
@@ -77,12 +82,13 @@ export function ExpenseList({
     <Column fill>
       <VirtualList
         ref={ref}
-        data={items}
+        data={shouldRenderRows ? items : []}
+        drawDistance={DRAW_DISTANCE_PX}
         renderItem={renderItem}
         keyExtractor={keyOf}
         getItemType={typeOf}
         ListHeaderComponent={header}
-        ListEmptyComponent={empty}
+        ListEmptyComponent={items.length === 0 ? empty : null}
         ListFooterComponent={<View style={{ height: roomBelow }} />}
         contentContainerStyle={styles.content}
         {...usePullToSync()}

@@ -1,5 +1,5 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import { memo, useState, type ReactNode } from 'react';
+import { memo, useDeferredValue, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { SHOWING_LABELS, type ExpenseFilter } from '../../core/dashboard/expense-list';
@@ -26,6 +26,8 @@ interface ListControlsProps {
 }
 
 export function ListControls({ filter, years, count, selecting, onFilter, onSelecting }: ListControlsProps): ReactNode {
+  // Thirty chips would delay the dashboard's first paint, so they mount after it.
+  const chipYears = useDeferredValue(years, []);
   return (
     <Column gap="sm">
       <Row wrap justify="space-between">
@@ -36,20 +38,7 @@ export function ListControls({ filter, years, count, selecting, onFilter, onSele
         <View style={styles.search}>
           <SearchField label="Search expenses" value={filter.query} onChangeText={(query) => onFilter({ query })} />
         </View>
-        <FilterMenu
-          title="Category"
-          all="All categories"
-          labels={CATEGORY_LABELS}
-          value={filter.category}
-          onChange={(category) => onFilter({ category })}
-        />
-        <FilterMenu
-          title="Show"
-          all="All kinds"
-          labels={SHOWING_LABELS}
-          value={filter.showing}
-          onChange={(showing) => onFilter({ showing })}
-        />
+        <FilterMenus category={filter.category} showing={filter.showing} onFilter={onFilter} />
       </Row>
       <ScrollView
         horizontal
@@ -58,7 +47,7 @@ export function ListControls({ filter, years, count, selecting, onFilter, onSele
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.years}
       >
-        {[null, ...years].map((year) => (
+        {[null, ...chipYears].map((year) => (
           <YearChip key={year} year={year} selected={year === filter.year} onFilter={onFilter} />
         ))}
       </ScrollView>
@@ -74,6 +63,29 @@ const YearChip = memo(function YearChip(props: {
   const { year, selected, onFilter } = props;
   return (
     <Chip role="radio" label={String(year ?? 'All years')} selected={selected} onPress={() => onFilter({ year })} />
+  );
+});
+
+type FilterMenusProps = Pick<ExpenseFilter, 'category' | 'showing'> & { onFilter: OnFilter };
+
+const FilterMenus = memo(function FilterMenus({ category, showing, onFilter }: FilterMenusProps): ReactNode {
+  return (
+    <>
+      <FilterMenu
+        title="Category"
+        all="All categories"
+        labels={CATEGORY_LABELS}
+        value={category}
+        onChange={(value) => onFilter({ category: value })}
+      />
+      <FilterMenu
+        title="Show"
+        all="All kinds"
+        labels={SHOWING_LABELS}
+        value={showing}
+        onChange={(value) => onFilter({ showing: value })}
+      />
+    </>
   );
 });
 
