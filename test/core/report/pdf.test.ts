@@ -17,6 +17,7 @@ import {
   aProject,
   aProperty,
   aSaleEstimate,
+  aSellingExpense,
   dollars,
 } from '../../support/records';
 
@@ -114,6 +115,17 @@ test('gives the facts behind a step-up and an absence', async () => {
   expect(summary).toContain('Adjusted basis $514,000.00');
   expect(text).toContain('Spouse died Feb 1, 2020');
   expect(text).toContain('Rented out: Jan 1, 2024 to the sale');
+});
+
+test('prints the filing status that the estimate used for a widow who is still recorded as married', async () => {
+  const spouseDeath = { date: '2020-02-01', title: 'joint', valueCents: dollars(600_000), remarried: false } as const;
+  const widow = aHomeWithRoof({ filingStatus: 'married_joint', history: { ...PLAIN_HISTORY, spouseDeath } });
+  expect((await report(sold({}, widow))).text).toContain('Filing status in the year of the sale Single');
+});
+
+test('prints the rate of a percentage commission', async () => {
+  const saleEstimates = [aSaleEstimate({ sellingExpenses: [aSellingExpense({ rateBasisPoints: 550 })] })];
+  expect((await report(aHome({ saleEstimates }))).text).toContain('Agent commission 5.5% of the price $44,000.00');
 });
 
 test('carries the tax once there is an income: 15% of $82,000', async () => {

@@ -6,12 +6,12 @@ import { amount } from './worksheet-table';
 /** Renders closing costs or selling expenses. `countedCents` is the total that the worksheet uses. */
 export function renderCostTable<Kind extends string>(
   catalog: CostCatalog<Kind>,
-  lines: readonly { kind: Kind; label: string | null; amountCents: number }[],
+  lines: readonly { kind: Kind; label: string | null; detail?: string | null; amountCents: number }[],
   countedCents: number,
 ): Html {
   const rows = lines.map((line): Row => {
     const amounts = costCounts(catalog, line) ? ['', amount(line.amountCents)] : [amount(line.amountCents), ''];
-    return { cells: [[catalog.kinds[line.kind].label, line.label], ...amounts] };
+    return { cells: [[catalog.kinds[line.kind].label, line.label, line.detail], ...amounts] };
   });
   const uncountedCents = sumCents(lines) - countedCents;
   const totals = [uncountedCents > 0 ? amount(uncountedCents) : '', amount(countedCents)];

@@ -6,37 +6,38 @@ import type { Remark, Sale, SaleFigures } from '../../sale/sale-result';
 import { SELLING_EXPENSES, sellingExpenseCents } from '../../sale/selling-expenses';
 import { paragraph, section, table, type Html } from '../html';
 import { renderCostTable } from './cost-table';
-import { saleAnswers } from './sale-answers';
+import { renderSaleAnswers } from './sale-answers';
 import { amount, factTable, renderAnnotatedWorksheet, renderWorksheet } from './worksheet-table';
 
-/** The latest saved estimate, worked out afresh: in short for the summary page, and in full for the pages after it. */
+/** Recomputes the latest saved estimate. `summary` is for the first page, and `details` for the worksheets. */
 export function renderSaleSections(records: PropertyRecords, basis: Basis): { summary: Html; details: Html[] } {
   const sale = latestSaleEstimate(records);
   if (sale === null)
     return { summary: section('Sale estimate', paragraph('No estimate has been saved.')), details: [] };
   const title = `Sale estimate, for a sale on ${formatDate(sale.saleDate)}`;
   const result = estimateSale(records, sale);
-  const answers = section('The owner’s answers', saleAnswers(sale));
+  const answers = section('The owner’s answers', renderSaleAnswers(records.property, sale));
   if (result.kind === 'referral') {
     const lead = paragraph('The app gives no figures for this kind of sale. It needs a tax professional.', 'strong');
     return { summary: section(title, lead, remarkTable(result.referrals)), details: [answers] };
   }
 
   const { lines, tax, warnings, reporting } = result;
-  const form = reporting.form8949.entries.map(({ label, value }) => [label, value] as const);
+  const holdingPeriod = ['Holding period', result.longTerm ? 'Long-term' : 'Short-term'] as const;
+  const formEntries = reporting.form8949.entries.map(({ label, value }) => [label, value] as const);
   const basisDiffers = result.basis.adjustedBasisCents !== basis.adjustedBasisCents;
   const details = [
     basisDiffers && section('Basis on the day of the sale', renderWorksheet(result.basis.lines)),
     section('Sale worksheet', renderAnnotatedWorksheet(lines)),
     warnings.length > 0 && section('Points to check', remarkTable(warnings)),
-    sale.sellingExpenses.length > 0 && section('Selling expenses', sellingExpenseTable(sale, result)),
+    sale.sellingExpenses.length > 0 && section('Selling expenses', renderSellingExpenses(sale, result)),
     result.tests.length > 0 && section('Tests for the exclusion', testTable(result)),
     answers,
     tax && section('Estimated tax', paragraph(tax.assumptions, 'quiet'), renderAnnotatedWorksheet(tax.lines)),
     section(
       'Form 8949',
       paragraph(`${reporting.title}. ${reporting.text}`),
-      ...(reporting.required === 'no' ? [] : [factTable(form)]),
+      factTable([holdingPeriod, ...(reporting.required === 'no' ? [] : formEntries)]),
     ),
   ];
   const summaryNotes = [
@@ -53,8 +54,12 @@ function remarkTable(remarks: readonly Remark[]): Html {
   return factTable(remarks.map(({ title, text }) => [title, text]));
 }
 
-function sellingExpenseTable({ sellingExpenses, salePriceCents }: Sale, result: SaleFigures): Html {
-  const lines = sellingExpenses.map((line) => ({ ...line, amountCents: sellingExpenseCents(line, salePriceCents) }));
+function renderSellingExpenses({ sellingExpenses, salePriceCents }: Sale, result: SaleFigures): Html {
+  const lines = sellingExpenses.map((line) => ({
+    ...line,
+    detail: line.rateBasisPoints === null ? null : `${line.rateBasisPoints / 100}% of the price`,
+    amountCents: sellingExpenseCents(line, salePriceCents),
+  }));
   return renderCostTable(SELLING_EXPENSES, lines, result.sellingExpensesCents);
 }
 
