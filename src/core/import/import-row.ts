@@ -34,6 +34,6 @@ export function isIncluded(row: ImportRow): row is CompleteRow {
 }
 
 /** "Row 12", or "Kitchen, row 12" in a workbook. */
-export function placeOf({ sheetName, line }: ImportRow): string {
+export function formatRowNumber({ sheetName, line }: ImportRow): string {
   return sheetName === null ? `Row ${line.number}` : `${sheetName}, row ${line.number}`;
 }

@@ -22,6 +22,8 @@ export const GROUPING_LABELS: Record<Grouping, string> = {
 export interface RowGroup {
   name: string;
   rows: ImportRow[];
+  totalCents: number;
+  aboutHouse: boolean;
 }
 
 /** Every word of the query has to be somewhere in the row as the file has it. `1200` finds `$1,200`. */
@@ -41,14 +43,16 @@ export function createRowSearch(): (rows: readonly ImportRow[], query: string) =
 
 /** Those that look like work on a home come first, and then the largest. */
 export function groupRows(rows: readonly ImportRow[], grouping: Grouping): RowGroup[] {
-  const groups = new Map<string, RowGroup & { aboutHouse: boolean; cents: number }>();
+  const groups = new Map<string, RowGroup>();
   for (const row of rows.filter(isCandidate)) {
     const name = row.groups[grouping];
-    const group = groups.get(name.toLowerCase()) ?? { name, rows: [], aboutHouse: false, cents: 0 };
+    const group = groups.get(name.toLowerCase()) ?? { name, rows: [], aboutHouse: false, totalCents: 0 };
     group.rows.push(row);
     group.aboutHouse ||= row.aboutHouse;
-    group.cents += row.amountCents ?? 0;
+    group.totalCents += row.amountCents ?? 0;
     groups.set(name.toLowerCase(), group);
   }
-  return [...groups.values()].sort((a, b) => Number(b.aboutHouse) - Number(a.aboutHouse) || b.cents - a.cents);
+  return [...groups.values()].sort(
+    (a, b) => Number(b.aboutHouse) - Number(a.aboutHouse) || b.totalCents - a.totalCents,
+  );
 }

@@ -6,7 +6,7 @@ import { findBlocks, isEntry } from './layout/find-blocks';
 import { findRoles } from './layout/find-roles';
 import type { Role, Table } from './layout/table';
 import { collectQuestions, type Ask, type Question } from './questions';
-import { entriesOf } from './rows/entry';
+import { readEntries } from './rows/entry';
 import { readTable } from './rows/read-table';
 import { findSpelling } from './rows/spelling';
 
@@ -24,12 +24,13 @@ export interface FileRows {
   tables: readonly Table[];
   rows: readonly ImportRow[];
   questions: readonly Question[];
+  assumptions: readonly Question[];
   /** Why no row could be read as an expense. */
   problem: string | null;
 }
 
 const NOT_THE_LIST =
-  /summary|total|overview|budget|quote|estimate|bid|plan|wish|future|to ?do|pivot|chart|mortgage|loan|utilit|copy|backup|\bold\b|\(\d\)$/i;
+  /\b(?:summary|total|overview|dashboard|budget|quote|estimate|bid|plan(?:ned|ning)?|wish ?(?:list)?|future|to[ -]?do|pivot|chart|mortgage|loan|utilities|utility bill|copy|backup|old|example|sample|template)s?\d*\b|\(\d\)$/i;
 
 export function readRows(
   sheets: readonly Sheet[],
@@ -41,23 +42,31 @@ export function readRows(
     .flatMap((sheet, index) => findBlocks(sheet, index, corrections.headers?.[index]))
     .filter((block) => block.lines.length > 0)
     .map((block): Table => ({ ...block, roles: corrections.roles?.[block.key] ?? findRoles(block, ask) }));
-  const entries = tables.map(entriesOf);
+  const entries = tables.map((table) => readEntries(table, today));
   const reading = { ...findSpelling(entries.flat(), today, ask), today, ask };
 
-  const rows = tables.flatMap((table, index) => {
-    const strays = { ...table, lines: table.above.filter(isEntry) };
-    return [
-      ...readTable(strays, entriesOf(strays), { ...reading, ask: ({ guess }) => guess }).map((row) =>
-        leaveOut(row, 'It is above the column names.'),
-      ),
-      ...readTable(table, entries[index] ?? [], reading),
-    ];
-  });
-  return { tables, rows: withChosenSheets(rows, tables, ask), questions, problem: problemWith(tables, rows) };
+  const readAsLeftOut = (table: Table, reason: string): ImportRow[] =>
+    readTable(table, readEntries(table, today), { ...reading, ask: ({ guess }) => guess }).map((row) =>
+      leaveOut(row, reason),
+    );
+  const sheetsWithList = new Set(tables.filter(isList).map((table) => table.sheetIndex));
+  const rows = tables.flatMap((table, index) => [
+    ...readAsLeftOut({ ...table, lines: table.above.filter(isEntry) }, 'It is above the column names.'),
+    ...(sheetsWithList.has(table.sheetIndex) && isSummary(table)
+      ? readAsLeftOut(table, 'It is part of a summary of other rows.')
+      : readTable(table, entries[index] ?? [], reading)),
+  ]);
+  return {
+    tables,
+    rows: applySheetChoice(rows, tables, ask),
+    questions: questions.filter(({ isAssumed }) => !isAssumed),
+    assumptions: questions.filter(({ isAssumed }) => isAssumed),
+    problem: problemWith(tables, rows),
+  };
 }
 
 /** A workbook may have a sheet for each year or job, but also a summary that repeats them, or another home. */
-function withChosenSheets(rows: readonly ImportRow[], tables: readonly Table[], ask: Ask): readonly ImportRow[] {
+function applySheetChoice(rows: readonly ImportRow[], tables: readonly Table[], ask: Ask): readonly ImportRow[] {
   const counts = new Map<string, number>();
   for (const { sheetName, leftOut } of rows) {
     if (sheetName !== null && leftOut === null) counts.set(sheetName, (counts.get(sheetName) ?? 0) + 1);
@@ -65,7 +74,6 @@ function withChosenSheets(rows: readonly ImportRow[], tables: readonly Table[], 
   const names = [...counts.keys()];
   if (names.length < 2) return rows;
 
-  const isList = ({ roles }: Table): boolean => roles.includes('title') || roles.includes('contractor');
   const lists = names.filter(
     (name) => !NOT_THE_LIST.test(name) && tables.some((table) => table.sheetName === name && isList(table)),
   );
@@ -85,6 +93,19 @@ function withChosenSheets(rows: readonly ImportRow[], tables: readonly Table[], 
   const chosen = new Set(choices.get(ask({ id: 'sheets', text, options, guess: options[0]?.value ?? '' })));
   return rows.map((row) =>
     row.leftOut !== null || chosen.has(row.sheetName ?? '') ? row : leaveOut(row, 'Its sheet is not chosen.'),
+  );
+}
+
+function isList({ roles }: Table): boolean {
+  return roles.includes('title') || roles.includes('contractor');
+}
+
+/** Such as "Year, Total" or "Category, Total". */
+function isSummary(table: Table): boolean {
+  return (
+    !isList(table) &&
+    !table.roles.includes('date') &&
+    /total|sum/i.test(table.names[table.roles.indexOf('amount')] ?? '')
   );
 }
 

@@ -2,25 +2,32 @@ import { readFileSync } from 'node:fs';
 
 import expected from '../../fixtures/import/expected.json';
 import { BANKS_AND_CARDS } from './files/banks-and-cards';
+import { DOUBLE_COUNTING } from './files/double-counting';
+import { MONEY_DIRECTION } from './files/money-direction';
 import { OWN_SHEETS } from './files/own-sheets';
 import { STORES_AND_BUDGETS } from './files/stores-and-budgets';
-import { read } from './read';
+import { UNUSUAL_LAYOUTS } from './files/unusual-layouts';
+import { readImport } from './read-import';
 
 test.each(Object.entries(expected))('reads the sample %s', async (name, rows) => {
-  const { included } = await read(new Uint8Array(readFileSync(`test/fixtures/import/${name}`)));
+  const { included } = await readImport(new Uint8Array(readFileSync(`test/fixtures/import/${name}`)));
   expect(included.map((row) => ({ date: row.date, amount_cents: row.amountCents }))).toEqual(rows);
 });
 
-test.each([...OWN_SHEETS, ...STORES_AND_BUDGETS, ...BANKS_AND_CARDS])(
-  'reads $name',
-  async ({ text, rows, asks = [] }) => {
-    const { included, questions } = await read(text);
-    const found = included.map((row, index) =>
-      [row.date, row.amountCents / 100, row.title, row.contractor].filter(
-        (_, part) => part < 2 || rows[index]?.[part] !== undefined,
-      ),
-    );
-    expect(found).toEqual(rows.map((row) => row.filter((part) => part !== undefined)));
-    expect(questions.map(({ id }) => id.split(':')[0]).sort()).toEqual([...asks].sort());
-  },
-);
+test.each([
+  ...OWN_SHEETS,
+  ...STORES_AND_BUDGETS,
+  ...BANKS_AND_CARDS,
+  ...MONEY_DIRECTION,
+  ...DOUBLE_COUNTING,
+  ...UNUSUAL_LAYOUTS,
+])('reads $name', async ({ text, rows, asks = [] }) => {
+  const { included, questions } = await readImport(text);
+  const actual = included.map((row, index) =>
+    [row.date, row.amountCents / 100, row.title, row.contractor].filter(
+      (_, part) => part < 2 || rows[index]?.[part] !== undefined,
+    ),
+  );
+  expect(actual).toEqual(rows.map((row) => row.filter((part) => part !== undefined)));
+  expect(questions.map(({ id }) => id.split(':')[0]).sort()).toEqual([...asks].sort());
+});

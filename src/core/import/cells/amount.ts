@@ -3,7 +3,7 @@ import { plainLowerCase } from './words';
 export type DecimalMark = '.' | ',';
 
 export interface CellAmount {
-  /** With the sign that the file gives it. */
+  /** Signed as in the file, and not rounded: a unit price can have fractions of a cent. */
   cents: number;
   /** Written as "about 5,000", "~5000" or "5k". */
   estimated: boolean;
@@ -14,6 +14,8 @@ export interface CellAmount {
 const BARE_NUMBER = /^-?\d+(?:\.\d\d)?$/;
 const ROUGHLY = /\b(?:about|around|approx(?:imately)?|roughly|maybe|circa|ca|est(?:imated?)?)\b\.?|[~≈?]|-?ish\b/g;
 const DOLLARS = /us ?\$|\$|usd|dollars?|[cd]r\b\.?|^['=]|["*]|\( ?\)/g;
+const TRAILING_REMARK =
+  / \(?(?:cash|total|paid|installed|(?:by )?check|(?:incl?\.?|including|with|w\/) ?(?:tax|labor|install\w*))\)?$/;
 const SIGNED_NUMBER = /^([-+(]?) ?([\d.,' ]*\d\.?)(?:e([-+]?\d{1,2}))? ?(k?) ?([-)]?)$/;
 const SPELLINGS: Record<DecimalMark, RegExp> = {
   '.': /^(\d*|[1-9]\d{0,2}(?:[,' ]\d{3})+)(?:\.(\d*))?$/,
@@ -21,16 +23,22 @@ const SPELLINGS: Record<DecimalMark, RegExp> = {
 };
 
 /** For telling columns apart, before the file's decimal mark is known. */
-export function likelyCents(text: string): number | null {
-  return (amountIn(text, '.') ?? amountIn(text, ','))?.cents ?? null;
+export function guessCents(text: string): number | null {
+  const amount = parseAmount(text, '.') ?? parseAmount(text, ',');
+  return amount && roundCents(amount.cents);
 }
 
-export function amountIn(text: string, decimalMark: DecimalMark): CellAmount | null {
+/** Rounds half away from zero, as a spreadsheet does, after dropping floating-point error. */
+export function roundCents(cents: number): number {
+  return Number.isInteger(cents) ? cents : Math.sign(cents) * Math.round(Number(Math.abs(cents).toPrecision(15)));
+}
+
+export function parseAmount(text: string, decimalMark: DecimalMark): CellAmount | null {
   if (decimalMark === '.' && BARE_NUMBER.test(text)) {
     return { cents: Number(`${text}e2`), estimated: false, credit: false };
   }
   if (text.length > 40 || !/[\d０-９]/.test(text)) return null;
-  const plain = plainLowerCase(text);
+  const plain = plainLowerCase(text).replace(TRAILING_REMARK, '');
   const exact = plain.replace(ROUGHLY, '');
   const [, before, digits = '', exponent, thousands, after] =
     SIGNED_NUMBER.exec(exact.replace(DOLLARS, '').trim()) ?? [];
@@ -39,8 +47,8 @@ export function amountIn(text: string, decimalMark: DecimalMark): CellAmount | n
 
   // Moving the point in the text, not by multiplying, keeps the cents exact.
   const [, whole = '', fraction = ''] = spelled;
-  const places = 2 + Number(exponent ?? 0) + (thousands ? 3 : 0);
-  const cents = Math.round(Number(`0${whole.replace(/\D/g, '')}.${fraction}0e${places}`));
+  const decimalShift = 2 + Number(exponent ?? 0) + (thousands ? 3 : 0);
+  const cents = Number(`0${whole.replace(/\D/g, '')}.${fraction}0e${decimalShift}`);
   return {
     cents: before === '-' || after ? 0 - cents : cents,
     estimated: exact !== plain || Boolean(thousands),

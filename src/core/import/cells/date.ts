@@ -1,4 +1,4 @@
-import { addDays, yearOf, type CalendarDate, type PartialDate } from '../../dates';
+import { addDays, daysBetween, yearOf, type CalendarDate, type PartialDate } from '../../dates';
 import { parseTypedDate } from '../../typed-date';
 import { plainLowerCase } from './words';
 
@@ -11,10 +11,13 @@ export interface DateContext {
   year?: number | null;
 }
 
+/** 98, 04 or '15, in a column named Year. */
+export const SHORT_YEAR = /^['’]?(\d\d)$/;
+
 const TIME = /(\d)(?:t|,? (?:at )?)\d{1,2}:\d\d.*$/;
 const WEEKDAY = /^(?:mon|tues?|wed(?:nes)?|thu(?:rs?)?|fri|sat(?:ur)?|sun)(?:day)?\b\.?,?/;
 const VAGUE =
-  /\b(?:about|around|approx(?:imately)?|circa|ca?|est|maybe|sometime|early|mid|late|end|in|of|spring|summer|fall|autumn|winter|q[1-4])\b[.-]?|-?ish\b|[~≈?()*]/g;
+  /\b(?:about|around|approx(?:imately)?|circa|ca?|est|maybe|sometime|early|mid|late|end|in|of|spring|summer|fall|autumn|winter|christmas|xmas|thanksgiving|easter|q[1-4])\b[.-]?|-?ish\b|[~≈?()*]/g;
 const TWO_NUMBERS_FIRST = /^(\d{1,2}) ?[/. -] ?(\d{1,2})(?!\d)/;
 const SERIAL_EPOCH = '1899-12-30';
 const LAST_SERIAL = 73_050;
@@ -26,12 +29,12 @@ export function readDate(text: string, context: DateContext): PartialDate | null
     .replace(TIME, '$1')
     .replace(WEEKDAY, '')
     .replace(VAGUE, '')
-    .replace(/'( ?\d|\d\d)$/, (_, digits: string) => ` ${pastYear(Number(digits), context.today)}`)
+    .replace(/'( ?\d|\d\d)$/, (_, digits: string) => ` ${expandYear(Number(digits), context.today)}`)
     .replace(/^'|(\d)(?:st|nd|rd|th)\b/g, '$1')
     .replace(/[a-z]+/g, ' $& ')
     .trim();
   if (!/^[a-z\d]/.test(cleaned)) return null;
-  return readOne(cleaned, context) ?? readEndOfSpan(cleaned, context);
+  return readSingleDate(cleaned, context) ?? readEndOfSpan(cleaned, context);
 }
 
 /** The two leading numbers of a date such as 3/9/11, either of which could be the month. */
@@ -40,7 +43,7 @@ export function leadingNumbers(text: string): [number, number] | null {
   return match && [Number(match[1]), Number(match[2])];
 }
 
-function readOne(text: string, { today, order, year = null }: DateContext): PartialDate | null {
+function readSingleDate(text: string, { today, order, year = null }: DateContext): PartialDate | null {
   if (/^\d\d,?\d{3}(?:\.\d+)?$/.test(text)) {
     const serial = Math.floor(Number(text.replace(',', '')));
     return serial <= LAST_SERIAL ? addDays(SERIAL_EPOCH, serial) : null;
@@ -49,14 +52,19 @@ function readOne(text: string, { today, order, year = null }: DateContext): Part
     .replace(/^(\d),?(\d{3})(?:\.0+)?$/, '$1$2')
     .replace(/^((?:19|20)\d\d)([01]\d)(\d\d)$/, '$1-$2-$3');
   const parsed = parseTypedDate(order === 'day_first' ? spelled.replace(TWO_NUMBERS_FIRST, '$2/$1') : spelled, today);
-  return parsed.ok ? parsed.value : null;
+  return parsed.ok ? recoverYear(parsed.value) : null;
+}
+
+/** In a column formatted for dates, Excel takes the year 1999 as a serial number and shows 6/21/1905. */
+function recoverYear(date: PartialDate): PartialDate {
+  return date >= '1905-03-14' && date <= '1905-09-29' ? String(daysBetween(SERIAL_EPOCH, date)) : date;
 }
 
 /** Excel shows June 2004 as "Jun-04". Under a heading of 2019, the same text is June 4. */
 function withFullYear(text: string, today: CalendarDate, year: number | null): string {
   const [, month, separator = '', digits] = /^([a-z]+|\d{1,2})([ ./-]+)(\d\d)$/.exec(text) ?? [];
   if (month !== undefined) {
-    const asYear = pastYear(Number(digits), today);
+    const asYear = expandYear(Number(digits), today);
     const named = /^[a-z]/.test(month);
     const isNoDay = Number(digits) === 0 || Number(digits) > 31;
     const isExcelMonth = named && /[/-]/.test(separator) && (year ?? asYear) === asYear;
@@ -70,9 +78,9 @@ function readEndOfSpan(text: string, context: DateContext): PartialDate | null {
   const [start = '', end, ...rest] = text.split(/ +- +| to | thru | through /.test(text) ? / - |to |thr\w+/ : '-');
   if (end === undefined || rest.length > 0) return readYearSpan(text);
   const [, month] = /^([a-z]+) .*\d ?$/.exec(start) ?? [];
-  const date = readOne(/^ ?\d{1,2}, ?\d{4}$/.test(end) ? `${month} ${end}` : end.trim(), context);
+  const date = readSingleDate(/^ ?\d{1,2}, ?\d{4}$/.test(end) ? `${month} ${end}` : end.trim(), context);
   if (date === null) return readYearSpan(text);
-  const startDate = readOne(start.trim(), { ...context, year: yearOf(date) });
+  const startDate = readSingleDate(start.trim(), { ...context, year: yearOf(date) });
   return startDate !== null && startDate <= date ? date : null;
 }
 
@@ -83,6 +91,6 @@ function readYearSpan(text: string): PartialDate | null {
   return first !== '' && next.endsWith(last) ? next : null;
 }
 
-function pastYear(twoDigits: number, today: CalendarDate): number {
+export function expandYear(twoDigits: number, today: CalendarDate): number {
   return yearOf(today) - ((yearOf(today) - twoDigits) % 100);
 }

@@ -6,6 +6,7 @@ export const NO = /^(?:n|no|false|0)$/;
 
 export const ACCOUNT_DEBIT = /\b(?:debit|dbit|withdrawal|outflow)\b|^(?:dr?|out|expense)$/;
 export const ACCOUNT_CREDIT = /\b(?:credit|crdt|deposit|inflow)\b(?! card)|^(?:cr?|in|income|interest|dividend)$/;
+export const BANK_CHANNEL = /^(?:pos|atm)\b/;
 export const CARD_CHARGE = /^(?:sale|purchase|charge)s?$/;
 export const CARD_CREDIT = /^(?:credit|payment)s?$/;
 export const RETURN =
@@ -14,7 +15,7 @@ export const NEVER_PAID =
   /^(?:order )?(?:cancell?ed|void(?:ed)?|declined|denied|failed|planned|planning|scheduled|upcoming|future|quoted?|not started|to ?do|wish ?list|idea|on hold|unpaid|not paid)$/;
 export const UNSETTLED = /^(?:pending|partial\w*(?: \w+)?)$/;
 export const TRANSFER =
-  /^(?:acct |account |balance )?(?:transfers?|xfer)$|^transfers? (?!tax|fee|switch)|^credit card payments?$/;
+  /^(?:acct |account |balance |internal )?(?:transfers?|xfer)$|^transfers? (?!tax|fee|switch)|^credit card payments?$/;
 
 const STANDINGS: readonly [RegExp, Standing][] = [
   [/^replaced$/, 'replaced'],

@@ -1,4 +1,4 @@
-import { likelyCents } from './amount';
+import { guessCents } from './amount';
 import { readDate } from './date';
 
 /** Whether a cell is a date does not depend on the day that it is read, or on its year so long as that is a leap year. */
@@ -13,7 +13,7 @@ export function couldBeDate(text: string): boolean {
 }
 
 export function isAmount(text: string): boolean {
-  return likelyCents(text) !== null;
+  return guessCents(text) !== null;
 }
 
 export function isValue(text: string): boolean {

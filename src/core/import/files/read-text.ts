@@ -1,42 +1,93 @@
-import { parse, type ParseResult } from 'papaparse';
+import { parse } from 'papaparse';
 
-import { failure, success, type Result } from '../../result';
+import { failure, type Result } from '../../result';
+import { cleanLine } from '../../text';
+import { extractDate } from '../cells/embedded-date';
 import { isValue } from '../cells/value';
-import { FILE_TOO_LARGE, MAX_IMPORT_BYTES } from '../limits';
-import { sheetsWithinLimit, type Sheet } from './sheet';
+import { FILE_TOO_LARGE, MAX_IMPORT_BYTES, TOO_MANY_ROWS } from '../limits';
+import { createSheets, MAX_LINE_COUNT, type Sheet } from './sheet';
 
-const SEPARATORS = ['\t', ';', '|', ','];
+/** Null stands for lines with no delimiter, as copied from a note or a PDF. */
+type Delimiter = string | null;
+
+const DELIMITERS = ['\t', ';', '|', ','];
 const SAMPLE_LENGTH = 8000;
 
-/** Reads CSV, TSV or rows copied from a spreadsheet. */
+/** The commas of "$1,400" and "Oct 2, 2019". */
+const COMMA_IN_VALUE = /(\$\d{1,3}|[a-z] \d\d?),(?=\d{3}\b| \d{4})/gi;
+
+/** Excel's own limit, blank rows included. */
+const MAX_ROW_NUMBER = 1_048_576;
+
+/** A statement's line ends with two amounts when it has a running balance. */
+const TRAILING_AMOUNTS = /^(.*?)(?:[,:]| [–—-])? (?:([-(]?\$?[\d,]+\.\d\d\)?) )?([-(~]?\$?\d[\d,]*(?:\.\d\d)?\)?)$/;
+const MAX_PLAIN_LINE_LENGTH = 300;
+
+/** Reads CSV, TSV, or text pasted from a spreadsheet or a list. */
 export function readText(source: string): Result<Sheet[]> {
   if (source.length > MAX_IMPORT_BYTES) return FILE_TOO_LARGE;
   const text = source.replace(/\0/g, '').replace(/\r\n?/g, '\n');
-  const separator = separatorOf(text.slice(0, SAMPLE_LENGTH));
-  const { data, errors } = split(text, separator);
-  const [brokenQuote] = errors;
-  if (!brokenQuote) return sheetsWithinLimit([{ name: null, rows: data }]);
+  if (text.split('\n', MAX_ROW_NUMBER + 2).length > MAX_ROW_NUMBER + 1) return TOO_MANY_ROWS;
+  const delimiter = findDelimiter(text.slice(0, SAMPLE_LENGTH));
+  const { rows, malformedRowNumber } = splitRows(text, delimiter);
+  if (malformedRowNumber === null) return createSheets([{ name: null, rows }]);
 
-  // A spreadsheet copies a cell such as `"Big" window` to the clipboard as it stands.
-  if (separator === '\t') return sheetsWithinLimit([{ name: null, rows: split(text, separator, true).data }]);
+  // A spreadsheet copies a cell such as `"Big" window` to the clipboard without escaping it.
+  if (delimiter === '\t') return createSheets([{ name: null, rows: splitRows(text, delimiter, true).rows }]);
   return failure(
     'broken_quotes',
-    `Row ${(brokenQuote.row ?? 0) + 1} has a quotation mark (") that is not closed, so the rows after it cannot be told apart. Remove it, and try again.`,
+    `Row ${malformedRowNumber} has a quotation mark (") that is not closed, so the rows after it cannot be told apart. Remove it, and try again.`,
   );
 }
 
-/** Papa Parse would guess from the first ten lines, which here are often titles. Dates and amounts tell better. */
-function separatorOf(sample: string): string {
-  const counts = SEPARATORS.map((separator) => {
-    const rows = split(sample, separator).data.filter((cells) => cells.length > 1);
-    return rows.reduce((count, cells) => count + Math.min(2, cells.filter((cell) => isValue(cell.trim())).length), 0);
-  });
-  const most = Math.max(...counts);
-  return SEPARATORS.find((separator, index) => counts[index] === most && sample.includes(separator)) ?? ',';
+/** Picks the delimiter that yields the most dates and amounts. Papa Parse's guess uses only the first lines, often titles. */
+function findDelimiter(sample: string): Delimiter {
+  const candidates = DELIMITERS.filter((delimiter) => sample.includes(delimiter));
+  const scores = candidates.map((delimiter) => countValues(sample.replace(COMMA_IN_VALUE, '$1'), delimiter));
+  const bestScore = Math.max(0, ...scores);
+  const best = candidates[scores.indexOf(bestScore)] ?? null;
+  return best === ',' && countValues(sample, null) > bestScore * 1.5 ? null : best;
 }
 
-function split(text: string, delimiter: string, ignoreQuotes?: true): ParseResult<string[]> {
-  // After a space, a quotation mark would not open a quoted cell.
-  const spacedQuote = new RegExp(`([${delimiter}]) +"(?!"[^${delimiter}\n])`, 'g');
-  return parse<string[]>(text.replace(spacedQuote, '$1"'), { delimiter, newline: '\n', fastMode: ignoreQuotes });
+/** Counts at most two values per row: a date and an amount. */
+function countValues(sample: string, delimiter: Delimiter): number {
+  const rows = splitRows(sample, delimiter).rows.filter((cells) => cells.length > 1);
+  return rows.reduce((count, cells) => count + Math.min(2, cells.filter((cell) => isValue(cell.trim())).length), 0);
+}
+
+/** Stops one row past `MAX_LINE_COUNT`, which is enough for `createSheets` to refuse the input. */
+function splitRows(
+  text: string,
+  delimiter: Delimiter,
+  ignoreQuotes?: true,
+): { rows: string[][]; malformedRowNumber: number | null } {
+  const rows: string[][] = [];
+  let malformedRowNumber: number | null = null;
+  let lineCount = 0;
+  parse<string[]>(delimiter === null ? text : trimBeforeQuotes(text, delimiter), {
+    delimiter: delimiter ?? '\0',
+    newline: '\n',
+    fastMode: delimiter === null || ignoreQuotes,
+    step({ data: cells, errors }, parser) {
+      rows.push(delimiter === null ? splitPlainLine(cleanLine(cells.join())) : cells);
+      if (errors.length > 0) malformedRowNumber ??= rows.length;
+      if (cells.some(Boolean)) lineCount += 1;
+      if (lineCount > MAX_LINE_COUNT) parser.abort();
+    },
+  });
+  return { rows, malformedRowNumber };
+}
+
+/** After a space, a quotation mark would not open a quoted cell. */
+function trimBeforeQuotes(text: string, delimiter: string): string {
+  return text.replace(new RegExp(`([${delimiter}]) +"(?!"[^${delimiter}\n])`, 'g'), '$1"');
+}
+
+/** "2004 - New roof - $8,500" becomes a date, a title and an amount. */
+function splitPlainLine(line: string): string[] {
+  const match = line.length <= MAX_PLAIN_LINE_LENGTH && TRAILING_AMOUNTS.exec(line);
+  if (!match) return [line];
+  const [, text = '', ...amounts] = match;
+  const { date, title } = extractDate(text) ?? { date: '', title: text };
+  return [date, title, ...amounts.filter(Boolean)];
 }

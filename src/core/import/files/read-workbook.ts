@@ -1,43 +1,68 @@
-import { unzipSync, zipSync } from 'fflate';
+import { strToU8, zipSync } from 'fflate';
 import readXlsxFile from 'read-excel-file/universal';
 
 import { failure, type Result } from '../../result';
-import { sheetsWithinLimit, type Sheet } from './sheet';
+import { TOO_MANY_ROWS } from '../limits';
+import { createSheets, MAX_LINE_COUNT, type Sheet } from './sheet';
+import { unzipWorkbook } from './unzip-workbook';
+import { applyDateFormats, fillMergedCells, findMonthStyles, listSheetXml, measureSheet } from './workbook-xml';
 
-const MAX_UNPACKED_MEGABYTES = 60;
+const MAX_INFLATED_BYTES = 40 * 1024 * 1024;
+const MAX_GRID_SIZE = 8_000_000;
 
-const UNPACKS_TOO_LARGE = failure(
+const WORKBOOK_TOO_LARGE = failure(
   'too_large',
-  `This workbook holds more than ${MAX_UNPACKED_MEGABYTES} MB once unpacked. Copy the sheet that you need into a new file.`,
+  'This workbook is too large to open. Copy the rows that you need into a new file.',
 );
 
 const UNREADABLE = failure(
   'unreadable_workbook',
-  'This file is damaged, or is not an Excel workbook. Open it in your spreadsheet, and save it as .xlsx or CSV.',
+  'This file is damaged, or is not an Excel workbook. Open it in your spreadsheet app, and save or export it as .xlsx or CSV.',
 );
 
 export async function readWorkbook(bytes: Uint8Array): Promise<Result<Sheet[]>> {
   try {
-    let bytesLeft = MAX_UNPACKED_MEGABYTES * 1024 * 1024;
-    const parts = unzipSync(bytes, {
-      filter: (part) => /\.(?:xml|rels)$/.test(part.name) && (bytesLeft -= part.originalSize) >= 0,
-    });
-    if (bytesLeft < 0) return UNPACKS_TOO_LARGE;
-    // The library unpacks large parts in a Worker, which Hermes lacks. Uncompressed parts need none.
-    const sheets = await readXlsxFile(zipSync(parts, { level: 0 }));
-    return sheetsWithinLimit(
-      sheets.map(({ sheet, data }) => ({ name: sheet, rows: data.map((row) => row.map(textOf)) })),
-    );
+    const xmlByPath = unzipWorkbook(bytes, MAX_INFLATED_BYTES);
+    return xmlByPath === null ? WORKBOOK_TOO_LARGE : await readSheets(xmlByPath);
   } catch {
     return UNREADABLE;
   }
 }
 
-function textOf(cell: unknown): string {
-  // A date cell comes as an instant in UTC, and is invalid when its number is far out of range.
+async function readSheets(xmlByPath: ReadonlyMap<string, string>): Promise<Result<Sheet[]>> {
+  const sheetXmls = listSheetXml(xmlByPath);
+  let filledRowCount = 0;
+  let gridSize = 0;
+  for (const size of [...new Set(sheetXmls)].map(measureSheet)) {
+    filledRowCount += size.filledRowCount;
+    gridSize += size.gridSize;
+  }
+  if (filledRowCount > MAX_LINE_COUNT) return TOO_MANY_ROWS;
+  if (gridSize > MAX_GRID_SIZE) return WORKBOOK_TOO_LARGE;
+
+  const monthStyles = findMonthStyles(xmlByPath);
+  const sheets = await readXlsxFile(zipUncompressed(xmlByPath));
+  return createSheets(
+    // A chart sheet has no `data`.
+    sheets.map(({ sheet, data = [] }, index) => {
+      const rows = data.map((row) => row.map(formatCell));
+      applyDateFormats(rows, sheetXmls[index] ?? '', monthStyles);
+      fillMergedCells(rows, sheetXmls[index] ?? '');
+      return { name: sheet, rows };
+    }),
+  );
+}
+
+/** The library inflates large entries in a Worker, which Hermes lacks. It also recognizes only `date1904="1"`. */
+function zipUncompressed(xmlByPath: ReadonlyMap<string, string>): Uint8Array {
+  const entries = [...xmlByPath].map(([path, xml]) => [path, strToU8(xml.replace('date1904="true"', 'date1904="1"'))]);
+  return zipSync(Object.fromEntries(entries), { level: 0 });
+}
+
+function formatCell(cell: unknown): string {
+  // A date cell is an instant in UTC, and is invalid when its serial number is far out of range.
   if (cell instanceof Date) return cell.toJSON()?.slice(0, 10) ?? '#DATE!';
   if (typeof cell !== 'number' || Number.isInteger(cell)) return String(cell ?? '');
-  // Round a formula's result as the spreadsheet shows it: to 15 digits, then half away from zero.
-  const cents = Math.round(Number((Math.abs(cell) * 100).toPrecision(15)));
-  return ((Math.sign(cell) * cents) / 100).toFixed(2);
+  // Eight decimals drop floating-point error. The result never has exactly three, which could be a thousands group.
+  return cell.toFixed(8).replace(/(?:00){1,3}$/, '');
 }

@@ -8,7 +8,7 @@ interface Vocabulary {
 
 const CODE = /\b(?:number|num|no|id|ref|reference|code|zip|phone|email|address|url|link)\b|^(?:sku|check|invoice)$/;
 const NOT_A_COST =
-  /\b(?:balance|bal|running|cumulative|ytd|remaining|left|owed|unpaid|outstanding|variance|diff(?:erence)?|over|disc(?:ount)?|savings?|saved|rebates?|reimbursed|points|rewards|percent|basis|added|resale|roi|qty|quantity|hours|days|items|count|sq|foreign|by)\b|tax credit/;
+  /\b(?:balance|bal|running|cumulative|ytd|remaining|left|(?<!total )owed|unpaid|outstanding|variance|diff(?:erence)?|over|disc(?:ounts?)?|savings?|saved|rebates?|reimbursed|points|rewards|percent|basis|added|resale|roi|qty|quantity|hours|days|items|count|sq|foreign|by)\b|tax credit/;
 const PLANNED = /\b(?:budget(?:ed)?|est|estimated?|quoted?|bid|planned|projected|expected|approx(?:imate)?)\b/;
 const PER_UNIT = /\b(?:unit|each|ea|per|rate)\b/;
 const PART =
@@ -19,9 +19,9 @@ const VOCABULARY = {
   date: {
     names: [
       /^(?:date|when)$|\b(?:trans(?:action)?|tran|txn|paid|payment) date|\bdate (?:paid|of payment)|^paid on/,
-      /\b(?:purchase|order|completed?|completion|install(?:ed)?|finish(?:ed)?|end) date|\bdate (?:completed|finished)/,
-      /^(?!.*\b(?:post|start|added|due|clear|settle)).*\b(?:dates?|dt|when|timestamp|fecha|month year|mo yr)\b/,
-      /^(?:completed?|installed|finished|done|paid|purchased|bought|posted|period|time|day)(?: on| in| at)?$|\bdate\b/,
+      /\b(?:purchase|order|completed?|completion|install(?:ed)?|finish(?:ed)?|end) date|\bdate (?:of )?(?:complet|finish|purchas|install|work|service)|^(?:finish|end)$/,
+      /^(?!.*\b(?:post|start|added|due|clear|settle)).*\b(?:dates?|dt|when|fecha|month year|mo yr)\b/,
+      /^(?:completed?|installed|finished|done|paid|purchased|bought|posted|period|time|timestamp|day)(?: on| in| at)?$|\bdate\b/,
     ],
     unless: /\b(?:warranty|expir\w+|next|export|range|to date)\b/,
   },
@@ -34,8 +34,8 @@ const VOCABULARY = {
       /\b(?:total|amount|amt) (?:\w+ )?(?:paid|spent)\b|^(?:paid|spent)\b/,
       /\b(?:actuals?|paid|spent)\b|^final\b/,
       /\btotal\b|\b(?:incl?|including|with|w|after|plus) tax\b/,
-      /\b(?:amount|amt|costs?|monto|importe|costo)\b/,
-      /\b(?:price|expenses?|payments?|spend(?:ing)?|usd|dollars|sum|how much|fee|bill(?:ed)?|invoiced|charged)\b|^(?:value|net)$/,
+      /\b(?:amount|amt|costs?|monto|importe|costo)\b|^gross$/,
+      /\b(?:price|expenses?|payments?|spend(?:ing)?|usd|dollars|sum|how much|fee|bill(?:ed)?|invoiced|charged)\b|^(?:value|net|purchases)$/,
     ],
     unless: anyOf(CODE, NOT_A_COST, PLANNED, PER_UNIT, PART, /\b(?:refund\w*|date|method|type)\b(?<!to date)/),
   },
@@ -45,14 +45,14 @@ const VOCABULARY = {
   quantity: { names: [/\b(?:qty|quantity)\b/, /^(?:units|count|hours)$/] },
   moneyOut: {
     names: [
-      /\b(?:debits?|outflows?|withdrawals?|(?:money|paid|cash|amount) out|charges?|decrease)\b|^(?:out|dr)$/,
+      /\b(?:debits?|outflows?|withdrawals?|(?:money|funds|paid|cash|amount) out|subtractions|charges?|decrease)\b|^(?:out|dr)$/,
       /^(?:payments?|expenses?|spent)(?: usd)?$/,
     ],
     unless: anyOf(CODE, /\b(?:credits?|deposits?|inflows?|delivery|shipping)\b/),
   },
   moneyIn: {
     names: [
-      /\b(?:credits?|inflows?|deposits?|(?:money|paid|cash|amount) in|income|received|increase)\b|^(?:in|cr)$/,
+      /\b(?:credits?|inflows?|deposits?|(?:money|funds|paid|cash|amount) in|additions|income|received|increase)\b|^(?:in|cr)$/,
       /^payments?$/,
     ],
     unless: anyOf(CODE, /\b(?:debits?|withdrawals?|outflows?|tax|card|limit|available)\b/),
@@ -64,7 +64,7 @@ const VOCABULARY = {
       /^(?:title|what)\b/,
       /^(?:(?:sku|item|product|work|job|project|transaction|simple) )?(?:description|desc)\b|^(?:item|product)(?: name)?$/,
       /\b(?:improvements?|work|project|task|service|upgrades?|renovations?|items?|expense|repairs?|descripci.n)\b|^(?:job|purchase)$/,
-      /\b(?:description|details?|narrative|particulars|scope|purpose|activity|summary)\b|^(?:name|for|transaction)$/,
+      /\b(?:description|details?|narrative|particulars|scope|purpose|activity|summary)\b|^(?:name|for|transaction|action)$/,
       /^(?:job name|po(?: number| name| job name)?)$/,
     ],
     unless: /\b(?:id|code|type|status|category|date|cost|price|total|by)\b|^(?!po\b).*\b(?:number|no)$/,

@@ -1,4 +1,4 @@
-import { likelyCents } from '../cells/amount';
+import { guessCents } from '../cells/amount';
 import { cellAt, filledCells } from '../files/sheet';
 import { nameRank, nameWords, type Meaning } from './column-names';
 import type { Block } from './table';
@@ -23,7 +23,7 @@ export function columnsOf(block: Block): Column[] {
     for (const line of lines) {
       if (cellAt(line, index) !== '' && values.push(cellAt(line, index)) === SAMPLE_SIZE) break;
     }
-    const cents = lines.slice(0, SAMPLE_SIZE).map((line) => likelyCents(cellAt(line, index)));
+    const cents = lines.slice(0, SAMPLE_SIZE).map((line) => guessCents(cellAt(line, index)));
     return { index, name: nameWords(name), values, cents };
   });
 }

@@ -1,6 +1,7 @@
 import { couldBeDate, isAmount, isValue } from '../cells/value';
 import { filledCells, type Line, type Sheet } from '../files/sheet';
 import { nameRank, nameWords, type Meaning } from './column-names';
+import { splitSideBySide } from './side-by-side';
 import type { Block } from './table';
 
 const DATE: readonly Meaning[] = ['date', 'year', 'month'];
@@ -16,20 +17,21 @@ export function findBlocks(sheet: Sheet, sheetIndex: number, headerNumber?: numb
   const { lines } = sheet;
   const starts =
     headerNumber === undefined ? findHeaders(lines) : [lines.findIndex((line) => line.number === headerNumber)];
-  return starts.map((start, index) => {
+  return starts.flatMap((start, index) => {
     const header = lines[start];
     const rest = lines.slice(start + 1, starts[index + 1]);
     const lower = header && rest[0] && isLowerHalf(rest[0], header) ? rest[0] : undefined;
     const width = rest.reduce((widest, line) => Math.max(widest, line.cells.length), header?.cells.length ?? 0);
-    return {
+    return splitSideBySide({
       key: `${sheetIndex}:${header?.number ?? 0}`,
       sheetIndex,
       sheetName: sheet.name,
       header: header ?? null,
+      firstColumn: 0,
       names: Array.from({ length: width }, (_, column) => lower?.cells[column] || header?.cells[column] || ''),
       above: index === 0 ? lines.slice(0, Math.max(start, 0)) : [],
       lines: lower ? rest.slice(1) : rest,
-    };
+    });
   });
 }
 

@@ -1,13 +1,16 @@
+import { SHORT_YEAR } from '../cells/date';
 import { couldBeDate, isAmount } from '../cells/value';
 import type { Ask } from '../questions';
 import { columnsOf, highestFirst, named, shareOf, type Column } from './column';
 import { nameRank } from './column-names';
 import { findMoneyColumns, type MoneyColumns } from './money-columns';
+import { isOwnExport, OWN_EXPORT_ROLES } from './own-export';
 import { columnLabel, type Block, type Role } from './table';
 import { TEXT_FINDERS } from './text-columns';
 
 /** Says what each column is for, from what it is called and what it holds. */
 export function findRoles(block: Block, ask: Ask): Role[] {
+  if (isOwnExport(block)) return block.names.map((name) => OWN_EXPORT_ROLES[name] ?? 'notes');
   const roles = block.names.map((): Role => 'unused');
   let free = columnsOf(block);
   const assign = (role: Role, chosen: readonly (Column | undefined)[]): void => {
@@ -15,16 +18,19 @@ export function findRoles(block: Block, ask: Ask): Role[] {
     free = free.filter((column) => !chosen.includes(column));
   };
 
-  assign('year', [named(free, 'year').find((column) => shareOf(column, isYear) >= 0.5)]);
+  assign('year', [
+    named(free, 'year').find((column) => shareOf(column, (value) => isYear(value) || SHORT_YEAR.test(value)) >= 0.5),
+  ]);
   assign('date', [findDate(free, roles.includes('year'))]);
   if (!roles.includes('date')) {
     assign('month', [named(free, 'month')[0]]);
     assign('day', [named(free, 'day')[0]]);
   }
-  const money = chooseMoney(findMoneyColumns(free), block, ask);
+  const money = chooseMoneyColumns(findMoneyColumns(free), block, ask);
   assign('amount', money?.amounts ?? []);
   assign('moneyIn', [money?.moneyIn]);
   assign('quantity', [money?.quantity]);
+  assign('surcharge', money?.surcharges ?? []);
   for (const [role, find] of TEXT_FINDERS) assign(role, find(free, roles));
   return roles;
 }
@@ -52,19 +58,21 @@ function isSurelyDate(value: string): boolean {
   return (/^\d{8}$/.test(value) || !isAmount(value)) && couldBeDate(value);
 }
 
-function chooseMoney(ways: readonly MoneyColumns[], block: Block, ask: Ask): MoneyColumns | undefined {
-  const labels = ways.map(({ amounts, quantity }) => {
-    const sum = amounts.map((column) => columnLabel(block, column.index)).join(' + ');
-    const label = quantity ? `${sum} × ${columnLabel(block, quantity.index)}` : sum;
-    return amounts.length > 1 || quantity ? label : `${label}, such as ${amounts[0]?.values[0]}`;
-  });
-  if (labels.length < 2) return ways[0];
+function chooseMoneyColumns(options: readonly MoneyColumns[], block: Block, ask: Ask): MoneyColumns | undefined {
+  if (options.length < 2) return options[0];
   const answer = ask({
     // Sheets with the same columns share one answer.
-    id: `amount:${ways.flatMap((way) => way.amounts.map((column) => column.name || column.index)).join()}`,
+    id: `amount:${options.flatMap(({ amounts }) => amounts.map((column) => column.name || column.index)).join()}`,
     text: 'Which of these is what you paid?',
-    options: labels.map((label, index) => ({ value: String(index), label })),
+    options: options.map((option, index) => ({ value: String(index), label: formatMoneyColumns(option, block) })),
     guess: '0',
   });
-  return ways[Number(answer)];
+  return options[Number(answer)];
+}
+
+function formatMoneyColumns({ amounts, quantity, moneyIn }: MoneyColumns, block: Block): string {
+  const sum = amounts.map((column) => columnLabel(block, column.index)).join(' + ');
+  if (quantity) return `${sum} × ${columnLabel(block, quantity.index)}`;
+  const label = amounts.length > 1 ? sum : `${sum}, such as ${amounts[0]?.values[0]}`;
+  return moneyIn ? `${label}. ${columnLabel(block, moneyIn.index)} is money back` : label;
 }

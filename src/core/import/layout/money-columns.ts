@@ -7,14 +7,19 @@ export interface MoneyColumns {
   amounts: readonly Column[];
   moneyIn?: Column;
   quantity?: Column;
+  surcharges?: readonly Column[];
 }
+
+const COST_WORD =
+  /^(?:total|grand|amount|amt|paid|spent|costs?|price|actuals?|final|net|line|item|order|invoice|project|ext|extended|usd|incl?|including|with|w|after|plus|tax|out|of|pocket|to|date|we|i)$/;
 
 /** The likeliest way first. More than one means that the file leaves it open. */
 export function findMoneyColumns(columns: readonly Column[]): MoneyColumns[] {
   const numbers = columns.filter((column) => shareOf(column, isAmount) >= (column.name === '' ? 0.7 : 0.3));
   const costs = numbers.filter((column) => /^(?:amount|cost)$/.test(column.name) || !isRunning(column, numbers));
   const empty = columns.filter((column) => column.values.length === 0);
-  const ways = [outAndIn([...costs, ...empty]), byName(costs), byContents(costs)];
+  const nonZero = costs.filter((column) => column.values.some((value) => /[1-9]/.test(value)));
+  const ways = [outAndIn([...costs, ...empty]), findByName(nonZero), findByName(costs), findByContents(nonZero)];
   return ways.find((found) => found.length > 0) ?? [];
 }
 
@@ -25,34 +30,53 @@ function outAndIn(columns: readonly Column[]): MoneyColumns[] {
   return isPair ? [{ amounts: [out], moneyIn }] : [];
 }
 
-function byName(columns: readonly Column[]): MoneyColumns[] {
+function findByName(columns: readonly Column[]): MoneyColumns[] {
   const [quantity] = named(columns, 'quantity');
   const [unitPrice] = named(columns, 'unitPrice');
-  const parts = named(columns, 'partOfCost');
-  const wholes = [...named(columns, 'cost'), ...named(columns, 'moneyOut')];
-  const [whole, ...others] = wholes.filter((column) => !quantity || column !== unitPrice);
   const [refund] = named(columns, 'refund');
-  if (!whole) {
-    if (unitPrice && !parts.some((part) => /sub ?total/.test(part.name))) return [{ amounts: [unitPrice], quantity }];
+  const parts = named(columns, 'partOfCost');
+  const costs = [...new Set([...named(columns, 'cost'), ...named(columns, 'moneyOut')])];
+  const [cost, ...alternatives] = rankCosts(costs.filter((column) => !quantity || column !== unitPrice));
+  if (!cost) {
+    if (unitPrice && !parts.some((part) => /sub ?total/.test(part.name)))
+      return [{ amounts: [unitPrice], quantity, surcharges: parts }];
     if (parts.length > 0) return [{ amounts: parts, moneyIn: refund }];
     return named(columns, 'plannedCost').map((column) => ({ amounts: [column] }));
   }
 
-  const moneyIn = /\bnet\b/.test(whole.name) ? undefined : refund;
-  const rivals = others.filter((other) => nameRank(other.name, 'cost') === nameRank(whole.name, 'cost'));
-  const ways: MoneyColumns[] = [whole, ...rivals.filter((rival) => !addUpTo(whole, [rival]))].map((column) => ({
-    amounts: [column],
-    moneyIn,
-  }));
-  if (/\b(?:total|paid|spent|actual|amount|ext|extended|net)\b/.test(whole.name)) return ways;
-  // A bare "Cost" or "Price" may or may not take in the columns beside it.
-  if (parts.length > 0 && !addUpTo(whole, parts)) ways.push({ amounts: [whole, ...parts], moneyIn });
-  const hasSeveral = quantity?.cents.some((hundredths) => hundredths !== null && hundredths !== 100);
-  if (hasSeveral && !unitPrice) ways.push({ amounts: [whole], moneyIn, quantity });
-  return ways;
+  const moneyIn = /\bnet\b/.test(cost.name) ? undefined : refund;
+  const candidates = [cost, ...alternatives.filter((other) => !addUpTo(cost, [other]))];
+  const options: MoneyColumns[] = candidates.map((column) => ({ amounts: [column], moneyIn }));
+  // "Improvement cost" and "Repair cost", with one filled per row.
+  if (candidates.length > 1 && hasUnknownQualifier(cost) && areMutuallyExclusive(candidates))
+    options.unshift({ amounts: candidates, moneyIn });
+  if (/\b(?:total|paid|spent|actual|amount|ext|extended|net)\b/.test(cost.name)) return options;
+
+  // A bare "Cost" or "Price" may or may not include the columns beside it.
+  if (parts.length > 0 && !addUpTo(cost, parts)) options.push({ amounts: [cost, ...parts], moneyIn });
+  const hasMultiples = quantity?.cents.some((hundredths) => hundredths !== null && hundredths !== 100);
+  if (hasMultiples && !unitPrice) options.push({ amounts: [cost], moneyIn, quantity });
+  return options;
 }
 
-function byContents(columns: readonly Column[]): MoneyColumns[] {
+/**
+ * Returns the best cost column and those that could be it instead. `costs` is sorted by name rank,
+ * but "Insurance paid" must not silently outrank "Cost".
+ */
+function rankCosts(costs: readonly Column[]): Column[] {
+  const best = costs.find((column) => column.name.includes('total') || !hasUnknownQualifier(column)) ?? costs[0];
+  if (!best) return [];
+  return [
+    best,
+    ...costs.filter((other) => other !== best && nameRank(other.name, 'cost') >= nameRank(best.name, 'cost')),
+  ];
+}
+
+function hasUnknownQualifier({ name }: Column): boolean {
+  return name.split(' ').some((word) => !COST_WORD.test(word));
+}
+
+function findByContents(columns: readonly Column[]): MoneyColumns[] {
   const possible = columns.filter((column) => nameRank(column.name, 'notMoney') === 0 && !countsUp(column));
   const withCents = possible.filter((column) => shareOf(column, (value) => /[$(-]|[.,]\d\d/.test(value)) >= 0.3);
   const likely = highestFirst(
@@ -60,14 +84,23 @@ function byContents(columns: readonly Column[]): MoneyColumns[] {
     (column) => column.cents.filter(Boolean).length,
   );
   const [left, right] = withCents;
-  // With no names to go by, banks put withdrawals before deposits.
-  if (left && right && takeTurns(left, right)) {
-    return [
-      { amounts: [left], moneyIn: right },
-      { amounts: [right], moneyIn: left },
-    ];
+  // Banks put withdrawals before deposits.
+  const options: MoneyColumns[] =
+    left && right && takeTurns(left, right)
+      ? [
+          { amounts: [left], moneyIn: right },
+          { amounts: [right], moneyIn: left },
+        ]
+      : likely.map((column) => ({ amounts: [column] }));
+  // One column per room or kind of work, such as "Improvements" and "Repairs".
+  if (likely.length > 1 && likely.every(({ name }) => name !== '') && areMutuallyExclusive(likely)) {
+    options.unshift({ amounts: possible.filter((column) => likely.includes(column)) });
   }
-  return likely.map((column) => ({ amounts: [column] }));
+  return options;
+}
+
+function areMutuallyExclusive(columns: readonly Column[]): boolean {
+  return columns.every((column, index) => columns.slice(index + 1).every((other) => takeTurns(column, other)));
 }
 
 function takeTurns(one: Column, other: Column): boolean {

@@ -9,6 +9,7 @@ export const ROLE_LABELS = {
   amount: 'Amount',
   moneyIn: 'Money back or money in',
   quantity: 'Quantity, to multiply the amount by',
+  surcharge: 'Tax or shipping, to add to that',
   category: 'Category',
   classification: 'Improvement or repair',
   notes: 'Notes',
@@ -30,6 +31,8 @@ export interface Block {
   sheetIndex: number;
   sheetName: string | null;
   header: Line | null;
+  /** Greater than 0 only for a table that sits beside another. */
+  firstColumn: number;
   /** One for each column, and '' where it has none. */
   names: readonly string[];
   /** Titles and summaries before the first column names of a sheet. */
@@ -43,10 +46,10 @@ export interface Table extends Block {
 
 /** The column's own name, or its letter in a spreadsheet. */
 export function columnLabel(block: Block, index: number): string {
-  return block.names[index] || `Column ${columnLetters(index)}`;
+  return block.names[index] || `Column ${formatColumnLetters(index)}`;
 }
 
-function columnLetters(index: number): string {
+export function formatColumnLetters(index: number): string {
   const letter = String.fromCharCode('A'.charCodeAt(0) + (index % 26));
-  return index < 26 ? letter : columnLetters(Math.floor(index / 26) - 1) + letter;
+  return index < 26 ? letter : formatColumnLetters(Math.floor(index / 26) - 1) + letter;
 }

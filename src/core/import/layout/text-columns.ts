@@ -18,18 +18,18 @@ export const TEXT_FINDERS: readonly [Role, Finder][] = [
   ['estimated', (free) => named(free, 'plannedCost').filter(isYesOrNo)],
   ['currency', (free) => named(free, 'currency').slice(0, 1)],
   ['kind', (free) => free.filter(isKind)],
-  ['source', (free) => named(worded(free), 'source').slice(0, 1)],
+  ['source', (free) => named(filterTextColumns(free), 'source').slice(0, 1)],
   ['contractor', findContractor],
-  ['title', (free) => titled(free).slice(0, 1)],
+  ['title', (free) => findTitleColumns(free).slice(0, 1)],
   [
     'job',
     (free) =>
-      titled(free)
+      findTitleColumns(free)
         .filter((column) => /\b(?:job|project|po)\b/.test(column.name))
         .slice(0, 1),
   ],
-  ['notes', (free) => [...named(worded(free), 'notes'), ...titled(free)]],
-  ['category', (free) => named(worded(free), 'category').filter(isBestCategory)],
+  ['notes', (free) => [...named(filterTextColumns(free), 'notes'), ...findTitleColumns(free)]],
+  ['category', (free) => named(filterTextColumns(free), 'category').filter(isBestCategory)],
   ['title', (free, assigned) => (assigned.includes('title') ? [] : unexplained(free, assigned).slice(0, 1))],
   ['contractor', (free, assigned) => (assigned.includes('contractor') ? [] : unnamed(free).slice(0, 1))],
 ];
@@ -49,7 +49,8 @@ function isClassification(column: Column): boolean {
 }
 
 function isKind(column: Column): boolean {
-  if (nameRank(column.name, 'done') > 0) return isYesOrNo(column);
+  if (nameRank(column.name, 'done') + nameRank(column.name, 'refund') > 0 && isYesOrNo(column)) return true;
+  if (nameRank(column.name, 'done') > 0) return false;
   // "Credit" beside "Cash" is how it was paid, not money coming in.
   if (nameRank(column.name, 'paymentMethod') > 0 || shareSaying(column, [WAYS_TO_PAY]) > 0) return false;
   if (/\b(?:status|(?:transaction|order|fulfillment) type)\b/.test(column.name)) return true;
@@ -58,17 +59,17 @@ function isKind(column: Column): boolean {
 }
 
 function findContractor(free: readonly Column[]): Column[] {
-  const columns = worded(free).filter((column) => shareSaying(column, [WAYS_TO_SHOP]) < 0.8);
+  const columns = filterTextColumns(free).filter((column) => shareSaying(column, [WAYS_TO_SHOP]) < 0.8);
   // Beside a description, "Name" is whose name.
   const name = columns.filter((column) => column.name === 'name' && named(columns, 'title')[0] !== column);
   return [...named(columns, 'contractor'), ...name].slice(0, 1);
 }
 
 /** A bank's raw wording beside its tidied one adds nothing. */
-function titled(free: readonly Column[]): Column[] {
-  const columns = named(worded(free), 'title');
+function findTitleColumns(free: readonly Column[]): Column[] {
+  const columns = named(filterTextColumns(free), 'title');
   return columns
-    .filter(({ name }) => nameRank(name, 'notes') === 0 || /^desc/.test(name))
+    .filter(({ name }) => nameRank(name, 'notes') === 0 || /\bdesc/.test(name))
     .filter(({ name }) => !/^(?:original|extended|full)\b/.test(name));
 }
 
@@ -76,9 +77,10 @@ function isBestCategory(column: Column, place: number): boolean {
   return place === 0 || /^sub ?category$/.test(column.name);
 }
 
-function worded(columns: readonly Column[]): Column[] {
+function filterTextColumns(columns: readonly Column[]): Column[] {
   return columns.filter(
-    (column) => shareOf(column, (value) => /[^\d\s.,#/-]{2}/.test(value) && !isValue(value)) >= 0.3,
+    (column) =>
+      shareOf(column, (value) => /[^\d\s.,#/-]{2}/.test(value) && !isValue(value)) >= 0.3 && !isYesOrNo(column),
   );
 }
 
@@ -87,7 +89,7 @@ function unexplained(free: readonly Column[], assigned: readonly Role[]): Column
   const isKnown = ({ name }: Column): boolean =>
     nameRank(name, 'notMoney') + nameRank(name, 'paymentMethod') + nameRank(name, 'kind') > 0 ||
     /\b(?:statement|origin|purchase[rd]|tags?|labels?|flag|cleared|owner|group|institution|location)\b/.test(name);
-  const columns = worded(free).filter((column) => !isKnown(column));
+  const columns = filterTextColumns(free).filter((column) => !isKnown(column));
   if (assigned.includes('contractor') && columns.length > 1) return [];
   const [wordiest] = highestFirst(columns, textLength);
   // An owner's list says what before who, so the first column that is wordy enough wins.
@@ -99,5 +101,5 @@ function textLength(column: Column): number {
 }
 
 function unnamed(free: readonly Column[]): Column[] {
-  return free.every((column) => column.name === '') ? highestFirst(worded(free), textLength) : [];
+  return free.every((column) => column.name === '') ? highestFirst(filterTextColumns(free), textLength) : [];
 }

@@ -18,8 +18,11 @@ const LIKE_A_PAYEE = /#\s?\d{3}|\w ?\*|\d{3}-\d{3}|\b(?:inc|llc|ltd|corp|co|comp
 const HOUSE_CATEGORY =
   /\b(?:home|house) (?:improvement|repair|maintenance|project|service)|\b(?:remodel|renovation|capital|hardware)/;
 
-/** An entry's words as an expense's fields, with the category and classification that they suggest. */
-export function describe(entry: Entry, table: Table, isAccount: boolean): Description {
+/** Suggestions by merchant name. A bank's history repeats a few names with different store numbers. */
+export type MerchantCache = Map<string, Suggestion | null>;
+
+/** Maps the text of `entry` to an expense's fields, with a suggested category and classification. */
+export function describeEntry(entry: Entry, table: Table, isAccount: boolean, cache: MerchantCache): Description {
   const describesPayee = isAccount && !table.roles.includes('contractor');
   const payee = describesPayee ? entry.title : entry.contractor;
   const [title = '', ...rest] = new Set([entry.title, entry.job, ...entry.notes].filter(Boolean));
@@ -28,7 +31,7 @@ export function describe(entry: Entry, table: Table, isAccount: boolean): Descri
   const ownWords = describesPayee ? rest.join('. ') : describeWork(title, (entry.title && entry.job) || undefined);
   const suggestions = [
     ownWords && (LIKE_A_PAYEE.test(ownWords) ? suggestForMerchant(ownWords) : suggestForTitle(ownWords)),
-    ...[payee, entry.category].map((name) => name && suggestForMerchant(name)),
+    ...[payee, entry.category].map((name) => name && getMerchantSuggestion(name, cache)),
   ].filter((suggestion) => suggestion !== null && suggestion !== '');
   const categoryWords = wordsOf(entry.category);
   const statedCategory = categorySchema.options.find((category) => category === categoryWords);
@@ -41,11 +44,17 @@ export function describe(entry: Entry, table: Table, isAccount: boolean): Descri
     groups: {
       fileCategory: entry.category,
       job: entry.job,
-      payee: payeeGroup(table.roles.includes('contractor') ? payee : title),
+      payee: normalizePayee(table.roles.includes('contractor') ? payee : title),
       source: entry.source || (table.sheetName ?? ''),
     },
     aboutHouse: HOUSE_CATEGORY.test(categoryWords) || isHouseWork(suggestions[0]),
   };
+}
+
+function getMerchantSuggestion(payee: string, cache: MerchantCache): Suggestion | null {
+  const name = payee.replace(/\d{3,}/g, '');
+  if (!cache.has(name)) cache.set(name, suggestForMerchant(name));
+  return cache.get(name) ?? null;
 }
 
 function isHouseWork(suggestion: Suggestion | undefined): boolean {
@@ -53,12 +62,13 @@ function isHouseWork(suggestion: Suggestion | undefined): boolean {
 }
 
 /** Banks wrap a payee in codes that differ each time: "POS DEBIT 0412 LOWES #1234 ANYTOWN" is "LOWES". */
-function payeeGroup(payee: string): string {
+function normalizePayee(payee: string): string {
   const name = payee
     .replace(
-      /^(?:(?:pos|ach|debit|checkcard|card|purchase|return|authorized on|recurring payment|sq \*|[\d/-]+) +)+/i,
+      /^(?:(?:pos|ach|debit|checkcard|card|purchase|return|authorized on|recurring payment|visa|[\d/-]+) +)+/i,
       '',
     )
+    .replace(/^(?:sq|tst|paypal|pp|in) ?\* ?/i, '')
     .replace(/ ?(?:[#*]| des:| \S*\d{3}).*$/i, '');
   return name || payee;
 }

@@ -1,10 +1,12 @@
 import type { PartialDate } from '../../dates';
 import { failure, success, type Result } from '../../result';
 import { readDate, type DateContext } from '../cells/date';
+import { extractDate } from '../cells/embedded-date';
 import { filledCells, type Line } from '../files/sheet';
 import type { Table } from '../layout/table';
 import type { Ask } from '../questions';
 import type { Entry } from './entry';
+import { createYearResolver } from './missing-year';
 
 export interface DatedEntry {
   /** The later lines of a split have taken on its payee. */
@@ -15,35 +17,57 @@ export interface DatedEntry {
 const NO_DATE = failure('missing', 'It has no date.');
 const DITTO = /^(?:["”〃]|''|ditto|same(?: as above)?)$/i;
 
-/** Gives a function to call on each entry in turn, since a date can come from the lines above. */
-export function createDater(table: Table, context: DateContext, ask: Ask): (entry: Entry) => DatedEntry {
+/** Returns a function to call on each entry in order, since a date can come from the preceding lines. */
+export function createDateReader(
+  table: Table,
+  entries: readonly Entry[],
+  context: DateContext,
+  ask: Ask,
+): (entry: Entry) => DatedEntry {
   const lastAbove = table.above.at(-1);
   const hasSplits = table.names.some((name) => /^split$/i.test(name));
+  const hasDateColumn = table.roles.includes('date') || table.roles.includes('year');
+  const resolveYear = createYearResolver(table, entries, context, ask);
+  const cache = new Map<string, Result<PartialDate>>();
   let year = (lastAbove && headingYear(lastAbove)) ?? onlyYearIn(table.sheetName ?? '');
-  let headedYear = year;
-  let above: DatedEntry | null = null;
+  let sectionYear = year;
+  let previous: DatedEntry | null = null;
 
-  function dateOf(entry: Entry): DatedEntry {
+  function readDateText(text: string): Result<PartialDate> {
+    const key = `${year} ${text}`;
+    const date = cache.get(key) ?? readEitherWay(text, { ...context, year });
+    cache.set(key, date);
+    const completed = date.ok ? null : resolveYear(text);
+    return completed === null ? date : success(completed);
+  }
+
+  function readEntryDate(entry: Entry): DatedEntry {
     const text = entry.date || entry.year;
-    if (DITTO.test(text)) return { entry, date: above?.date ?? NO_DATE };
+    if (DITTO.test(text)) return { entry, date: previous?.date ?? NO_DATE };
     if (text !== '') {
-      year = onlyYearIn(entry.year || text) ?? year;
-      return { entry, date: readEitherWay(text, { ...context, year }) };
+      // A year in the date column applies to later rows only when its own row is an untitled heading.
+      year = onlyYearIn(entry.year || (entry.title === '' ? text : '')) ?? year;
+      return { entry, date: readDateText(text) };
     }
-    if (above && entry.contractor === '' && (hasSplits || continuesSplit(entry, above.entry))) {
-      const { title, contractor } = above.entry;
-      return { entry: { ...entry, contractor, title: entry.title || title }, date: above.date };
+    const embedded = hasDateColumn ? null : extractDate(entry.title);
+    if (embedded) return { entry: { ...entry, title: embedded.title }, date: readDateText(embedded.date) };
+    if (previous && entry.contractor === '' && (hasSplits || continuesSplit(entry, previous.entry))) {
+      const { title, contractor } = previous.entry;
+      return { entry: { ...entry, contractor, title: entry.title || title }, date: previous.date };
     }
-    if (headedYear !== null) return { entry, date: success(String(headedYear)) };
-    if (!above?.date.ok || !takesDateFromAbove(entry, table, ask)) return { entry, date: NO_DATE };
-    return { entry, date: table.roles.includes('year') ? success(above.date.value.slice(0, 4)) : above.date };
+    if (sectionYear !== null) return { entry, date: success(String(sectionYear)) };
+    if (!previous?.date.ok || !askToInheritDate(entry, previous.entry, table, ask)) return { entry, date: NO_DATE };
+    return { entry, date: table.roles.includes('year') ? success(previous.date.value.slice(0, 4)) : previous.date };
   }
 
   return (entry) => {
-    if (entry.amounts.length + entry.moneyIn.length > 0) return (above = dateOf(entry));
-    const heading = headingYear(entry.line);
-    if (heading !== null) year = headedYear = heading;
-    return entry.date + entry.year === '' ? { entry, date: NO_DATE } : (above = dateOf(entry));
+    if (entry.amounts.length + entry.moneyIn.length === 0) {
+      const heading = headingYear(entry.line);
+      if (heading !== null) year = sectionYear = heading;
+      if (entry.date + entry.year === '') return { entry, date: NO_DATE };
+    }
+    previous = readEntryDate(entry);
+    return previous;
   };
 }
 
@@ -61,16 +85,16 @@ function continuesSplit(entry: Entry, above: Entry): boolean {
   return entry.title === '' && entry.category !== '' && above.contractor + above.title !== '';
 }
 
-function takesDateFromAbove(entry: Entry, table: Table, ask: Ask): boolean {
+function askToInheritDate(entry: Entry, previous: Entry, table: Table, ask: Ask): boolean {
   const answer = ask({
     id: 'undated',
     text: `Some rows have no date, such as row ${entry.line.number}. When were they paid?`,
     options: [
       { value: 'above', label: 'At the same time as the row above' },
-      { value: 'unknown', label: 'It varies. Leave them out until I give each a date' },
+      { value: 'unknown', label: 'It varies. Leave these rows out for now' },
     ],
-    // A year is often written once, beside the first of its rows.
-    guess: table.roles.includes('year') ? 'above' : 'unknown',
+    // A year is often written once for its rows, and a dated row with no amount is a heading.
+    guess: table.roles.includes('year') || previous.amounts.length === 0 ? 'above' : 'unknown',
   });
   return answer === 'above';
 }

@@ -13,19 +13,26 @@ const PAYS_A_CARD =
   /\b(?:credit (?:card|crd)|crcard|amex|discover) ?(?:des )?(?:auto ?pay|e ?pay\w*|payment|pmt)\b(?! to)|\bpayment to .*\b(?:card|crd)\b/;
 const OWN_ACCOUNTS =
   /\b(?:transfer|xfer|trnsfr)\b.*\b(?:to|from) (?:\w+ ){0,4}(?:savings|checking|chk|sav|share|brokerage|money market)\b/;
-const DEPOSIT = /^(?:(?:atm|mobile|remote|online|check|cash|branch|counter) )*e?deposit\b/;
+const PAYS_AN_ISSUER =
+  /^(?:american express|amex|discover|capital one|citi(?: ?card|bank)?|chase|barclay\w*|synchrony|apple ?card|cardmember) (?:\w+ ){0,2}(?:auto ?pay|e ?pay\w*|payment|pmt|pymt)\b(?! to)|\btransfer\b.*\bto .*\b(?:visa|credit) card\b/;
+const DEPOSIT =
+  /\b(?:e?deposit|zelle|venmo|cash ?out|fedwire|wire (?:in\w*|from|type)|ach credit|ppd|treas|transfer|xfer|loan|heloc|tenant)\b/;
 
 /** What an entry says of itself, as words. */
 export function entryWords(entry: Entry): string {
   return wordsOf(`${entry.title} ${entry.contractor}`);
 }
 
-/** Why a line of an account's history is neither a cost nor a refund, or null when it is one of those. */
-export function moneyMovement(entry: Entry, isMoneyIn: boolean, isAccount: boolean): string | null {
+/** Returns the reason if `entry` is a transfer, a card payment or income, and null if it is a cost or a refund. */
+export function matchMoneyMovement(
+  entry: Entry,
+  { isMoneyIn, isAccount, aboutHouse }: { isMoneyIn: boolean; isAccount: boolean; aboutHouse: boolean },
+): string | null {
   const words = entryWords(entry);
   const category = wordsOf(entry.category);
   const labels = [category, ...entry.kinds];
   if (CARD_THANKS.test(words) || PAYS_A_CARD.test(`${words} ${category}`)) return PAID_CARD;
+  if (isAccount && PAYS_AN_ISSUER.test(words)) return PAID_CARD;
   // YNAB writes "Transfer : Savings" as the payee, and Quicken "[Savings]" as the category.
   const namesAccount = /^transfer ?:/i.test(entry.contractor) || /^\[.+\]$/.test(entry.category);
   const isLabeled =
@@ -33,11 +40,13 @@ export function moneyMovement(entry: Entry, isMoneyIn: boolean, isAccount: boole
   if (namesAccount || isLabeled || OWN_ACCOUNTS.test(words)) return 'It is a transfer between your own accounts.';
   if (!isMoneyIn) return null;
 
-  const all = `${words} ${labels.join(' ')}`;
-  if (INCOME.test(all)) return MONEY_IN;
-  if (!isAccount || SAYS_REFUND.test(`${words} ${entry.kinds.join(' ')}`)) return null;
+  const noteWords = wordsOf(entry.notes.join(' '));
+  if (INCOME.test(`${words} ${labels.join(' ')}`)) return MONEY_IN;
+  if (!isAccount || SAYS_REFUND.test(`${words} ${entry.kinds.join(' ')} ${noteWords}`)) return null;
+  if (DEPOSIT.test(words) || INCOME.test(noteWords)) return MONEY_IN;
   if (CARD_PAYMENT.test(words) || entry.kinds.includes('payment')) return PAID_CARD;
-  return DEPOSIT.test(words) ? MONEY_IN : null;
+  // Some banks also give a store's refund the type "Deposit".
+  return !aboutHouse && entry.kinds.some((kind) => kind.includes('deposit')) ? MONEY_IN : null;
 }
 
 const PAID_CARD = 'It is a payment to a card or an account, not a purchase or a refund.';

@@ -1,84 +1,102 @@
-import type { CalendarDate } from '../../dates';
+import type { CalendarDate, PartialDate } from '../../dates';
 import type { Result } from '../../result';
 import { NEVER_PAID, UNSETTLED } from '../cells/keywords';
 import { couldBeDate } from '../cells/value';
 import { filledCells } from '../files/sheet';
 import type { ImportRow } from '../import-row';
+import { isOwnExport } from '../layout/own-export';
 import type { Table } from '../layout/table';
 import type { Ask } from '../questions';
-import { describe } from './describe';
+import { describeEntry, type MerchantCache } from './describe';
+import { findDirection } from './direction';
 import type { Entry } from './entry';
-import { entryAmount, NO_AMOUNT, type EntryAmount } from './entry-amount';
-import { createDater } from './entry-dates';
-import { homePriceWording } from './home-price';
-import { entryWords, moneyMovement, SAYS_REFUND } from './money-movement';
+import { readEntryAmount, NO_AMOUNT, type EntryAmount } from './entry-amount';
+import { createDateReader } from './entry-dates';
+import { matchHomePrice } from './home-price';
+import { entryWords, matchMoneyMovement, SAYS_REFUND } from './money-movement';
 import type { Spelling } from './spelling';
-import { findDirection } from './spending-sign';
-import { findTotals } from './totals';
+import { findRepeatedOrderTotals, findTotals } from './totals';
 
 export interface Reading extends Spelling {
   today: CalendarDate;
   ask: Ask;
 }
 
-/** One row for every line of the table: an expense, or the reason that it is none. */
+const LARGE_AMOUNT_CENTS = 100_000_00;
+
+/** Returns one row for every line of `table`: an expense, or the reason that it is none. */
 export function readTable(table: Table, entries: readonly Entry[], reading: Reading): ImportRow[] {
-  const lines = entries.map((entry) => ({ entry, amount: entryAmount(entry, table, reading.decimalMark) }));
+  const isLiteral = isOwnExport(table);
+  const lines = entries.map((entry) => ({ entry, amount: readEntryAmount(entry, table, reading.decimalMark) }));
   const totals = findTotals(
     entries,
     lines.map(({ amount }) => (amount.ok ? amount.value.cents : 0)),
   );
-  const isTotal = (entry: Entry): boolean => totals.has(entry) && !isClassified(entry);
+  const repeatedTotals = findRepeatedOrderTotals(table, entries);
+  // A row that the user added to an export, such as a total, has no classification.
+  const isExported = (entry: Entry): boolean => isLiteral && entry.standing !== null;
+  const isTotal = (entry: Entry): boolean => totals.has(entry) && !isExported(entry);
   const direction = findDirection(
     table,
     lines.flatMap(({ entry, amount }) => (amount.ok && !isTotal(entry) ? [{ entry, amount: amount.value }] : [])),
     reading.ask,
   );
-  const dateOf = createDater(table, reading, reading.ask);
+  const readEntryDate = createDateReader(table, entries, reading, reading.ask);
+  const merchantCache: MerchantCache = new Map();
 
-  return lines.map(({ entry: written, amount }) => {
-    // A total borrows no date from above, but the sum at the head of a split lends its own.
-    const dated = isTotal(written) && !couldBeDate(written.date) ? null : dateOf(written);
-    const entry = dated?.entry ?? written;
-    const date = dated && !isTotal(written) ? dated.date : null;
-    const cents = amount.ok ? direction.spentCents({ entry, amount: amount.value }) + 0 : null;
-    const description = describe(entry, table, direction.isAccount);
-    const partOfPrice = date && cents && !isClassified(entry) ? homePriceWording(description.title) : null;
-    const leftOut =
-      date === null
-        ? 'It is a total or a balance of other rows.'
-        : (partOfPrice ?? whyNoCost(entry, amount, cents, direction.isAccount) ?? (date.ok ? null : date.message));
-    return {
-      key: `${table.sheetIndex}:${entry.line.number}`,
+  return lines.map(({ entry: original, amount }) => {
+    // A total inherits no date, but the sum at the head of a split passes its own to the next lines.
+    const dated = isTotal(original) && !couldBeDate(original.date) ? null : readEntryDate(original);
+    const entry = dated?.entry ?? original;
+    const date = dated && !isTotal(original) ? dated.date : null;
+    // Adding 0 turns -0 into 0.
+    const cents = amount.ok ? direction.getSpentCents({ entry: original, amount: amount.value }) + 0 : null;
+    const row: ImportRow = {
+      key: `${table.sheetIndex}:${table.firstColumn}:${entry.line.number}`,
       sheetName: table.sheetName,
       line: entry.line,
-      ...description,
+      ...describeEntry(entry, table, direction.isAccount, merchantCache),
       date: date?.ok ? date.value : null,
       amountCents: cents,
       estimated: amount.ok && amount.value.estimated,
-      leftOut,
-      flag: partOfPrice ?? (leftOut === null ? doubtAbout(entry, cents ?? 0) : null),
+      leftOut: null,
+      flag: null,
     };
+    if (date === null) return { ...row, leftOut: 'It is a total or a balance of other rows.' };
+    if (repeatedTotals.has(original))
+      return { ...row, leftOut: 'Its order’s total is counted once, on an earlier row.' };
+    if (isExported(entry) && date.ok && amount.ok) return row;
+    return { ...row, ...checkRow(row, entry, { date, amount }, direction.isAccount) };
   });
 }
 
-/** A dated line that the file itself calls an improvement or a repair is taken at its word, whatever its title. */
-function isClassified(entry: Entry): boolean {
-  return entry.standing !== null && /\d/.test(entry.date + entry.year);
+/** A row is flagged when it may be a real cost that is left out, or a wrong one that is included. */
+function checkRow(
+  row: ImportRow,
+  entry: Entry,
+  { date, amount }: { date: Result<PartialDate>; amount: Result<EntryAmount> },
+  isAccount: boolean,
+): Partial<Pick<ImportRow, 'leftOut' | 'flag'>> {
+  const cents = row.amountCents ?? 0;
+  if (amount === NO_AMOUNT && filledCells(entry.line).length <= 1) return { leftOut: 'It is a heading or a note.' };
+  const unpaidStatus = entry.kinds.find((kind) => NEVER_PAID.test(kind));
+  if (unpaidStatus !== undefined) return { leftOut: `It is marked “${unpaidStatus}”.` };
+  if (!amount.ok) return { leftOut: amount.message, flag: date.ok ? amount.message : null };
+  if (cents === 0) return { leftOut: 'Its amount is zero.' };
+
+  const homePrice = matchHomePrice(entry, row.title, cents);
+  if (homePrice !== null) return { leftOut: homePrice, flag: homePrice };
+  const movement = matchMoneyMovement(entry, { isMoneyIn: cents < 0, isAccount, aboutHouse: row.aboutHouse });
+  if (movement !== null) return { leftOut: movement };
+  return date.ok ? { flag: findWarning(row, entry, cents) } : { leftOut: date.message, flag: date.message };
 }
 
-function whyNoCost(entry: Entry, amount: Result<EntryAmount>, cents: number | null, isAccount: boolean): string | null {
-  if (amount === NO_AMOUNT && filledCells(entry.line).length <= 1) return 'It is a heading or a note.';
-  const status = entry.kinds.find((kind) => NEVER_PAID.test(kind));
-  if (status !== undefined) return `It is marked “${status}”.`;
-  if (!amount.ok) return amount.message;
-  if (isClassified(entry)) return null;
-  return cents ? moneyMovement(entry, cents < 0, isAccount) : 'Its amount is zero.';
-}
-
-function doubtAbout(entry: Entry, cents: number): string | null {
+function findWarning({ standing }: ImportRow, entry: Entry, cents: number): string | null {
   const status = entry.kinds.find((kind) => UNSETTLED.test(kind));
   if (status !== undefined) return `It is marked “${status}”. Check that this is what you paid in the end.`;
-  const soundsLikeRefund = cents > 0 && !isClassified(entry) && SAYS_REFUND.test(entryWords(entry));
-  return soundsLikeRefund ? 'It sounds like money back, but the file shows it as spending.' : null;
+  if (cents >= LARGE_AMOUNT_CENTS && standing === 'unsure')
+    return 'It is large enough to be the price of a home. If it is, leave it out.';
+  return cents > 0 && SAYS_REFUND.test(entryWords(entry))
+    ? 'It sounds like money back, but the file shows it as spending.'
+    : null;
 }

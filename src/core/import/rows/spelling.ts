@@ -1,6 +1,6 @@
 import { formatDate, type CalendarDate } from '../../dates';
 import { formatMoney } from '../../money';
-import { amountIn, type DecimalMark } from '../cells/amount';
+import { parseAmount, roundCents, type DecimalMark } from '../cells/amount';
 import { leadingNumbers, readDate, type DateOrder } from '../cells/date';
 import type { Ask } from '../questions';
 import type { Entry } from './entry';
@@ -12,6 +12,7 @@ export interface Spelling {
 }
 
 const FULL_NUMERIC_DATE = /^\d{1,2}[/.-]\d{1,2}[/.-]\d\d/;
+const EUROPEAN_DATE = /^\d\d\.\d\d\./;
 /** Money has two decimals, so three digits after one mark are most likely thousands. */
 const ONE_GROUP = /^\D*[1-9]\d{0,2}([.,])\d{3}\D*$/;
 
@@ -22,7 +23,7 @@ export function findSpelling(entries: readonly Entry[], today: CalendarDate, ask
 function findDateOrder(entries: readonly Entry[], today: CalendarDate, ask: Ask): DateOrder {
   let monthFirst = 0;
   let dayFirst = 0;
-  let open: string | undefined;
+  let ambiguousCell: string | undefined;
   for (const { date, line } of entries) {
     // A second date column, such as the day that a charge was posted, is evidence too.
     for (const cell of line.cells.filter((each) => each === date || FULL_NUMERIC_DATE.test(each))) {
@@ -30,18 +31,23 @@ function findDateOrder(entries: readonly Entry[], today: CalendarDate, ask: Ask)
       if (first > 31 || second > 31 || first === second || first * second === 0) continue;
       if (first > 12 && second <= 12) dayFirst += 1;
       else if (second > 12 && first <= 12) monthFirst += 1;
-      else if (cell === date && readDate(cell, { today, order: 'day_first', year: 2000 })) open ??= cell;
+      else if (
+        ambiguousCell === undefined &&
+        cell === date &&
+        readDate(cell, { today, order: 'day_first', year: 2000 })
+      )
+        ambiguousCell = cell;
     }
   }
 
-  const leansDayFirst = dayFirst === monthFirst ? open?.includes('.') : dayFirst > monthFirst;
+  const leansDayFirst = dayFirst === monthFirst ? EUROPEAN_DATE.test(ambiguousCell ?? '') : dayFirst > monthFirst;
   const guess = leansDayFirst ? 'day_first' : 'month_first';
-  if (open === undefined || (monthFirst === 0) !== (dayFirst === 0)) return guess;
+  if (ambiguousCell === undefined || (monthFirst === 0) !== (dayFirst === 0)) return guess;
   const example = (order: DateOrder): string =>
-    formatDate(readDate(open, { today, order, year: 2000 }) ?? today).replace(/, \d+$/, '');
+    formatDate(readDate(ambiguousCell, { today, order, year: 2000 }) ?? today).replace(/, \d+$/, '');
   return ask({
     id: 'date-order',
-    text: `In dates like ${open}, which comes first, the month or the day?`,
+    text: `In dates like ${ambiguousCell}, which comes first, the month or the day?`,
     options: [
       { value: 'month_first', label: `The month: ${example('month_first')}` },
       { value: 'day_first', label: `The day: ${example('day_first')}` },
@@ -56,19 +62,22 @@ function findDecimalMark(entries: readonly Entry[], ask: Ask): DecimalMark {
   for (const cell of entries.flatMap((entry) => [...entry.amounts, ...entry.moneyIn])) {
     const [, groupMark] = ONE_GROUP.exec(cell) ?? [];
     const [, lastMark] = /([.,])\d\d?\D*$/.exec(cell) ?? [];
-    if (groupMark && amountIn(cell, '.')) likely[groupMark === ',' ? '.' : ','].push(cell);
+    if (groupMark && parseAmount(cell, '.')) likely[groupMark === ',' ? '.' : ','].push(cell);
     else if (lastMark === '.' || lastMark === ',') sure[lastMark] += 1;
   }
 
   const guess = sure[','] + likely[','].length > sure['.'] + likely['.'].length ? ',' : '.';
   const against = likely[guess === '.' ? ',' : '.'][0];
-  const open = against ?? (guess === ',' && sure[','] === 0 ? likely[','][0] : undefined);
-  if (open === undefined) return guess;
+  const ambiguousCell = against ?? (guess === ',' && sure[','] === 0 ? likely[','][0] : undefined);
+  if (ambiguousCell === undefined) return guess;
   const marks: DecimalMark[] = ['.', ','];
   return ask({
     id: 'decimal-mark',
-    text: `How much is ${open} in this file?`,
-    options: marks.map((value) => ({ value, label: formatMoney(Math.abs(amountIn(open, value)?.cents ?? 0), true) })),
+    text: `How much is ${ambiguousCell} in this file?`,
+    options: marks.map((value) => ({
+      value,
+      label: formatMoney(roundCents(Math.abs(parseAmount(ambiguousCell, value)?.cents ?? 0)), true),
+    })),
     guess,
   });
 }

@@ -5,5 +5,5 @@ export interface InventedFile {
   /** Date and dollars, then the title and the contractor where they matter. */
   rows: [string, number, string?, (string | null)?][];
   /** The kinds of question that it has to raise, in any order. */
-  asks?: ('date-order' | 'decimal-mark' | 'sign' | 'amount' | 'undated')[];
+  asks?: ('date-order' | 'decimal-mark' | 'sign' | 'amount' | 'undated' | 'missing-year')[];
 }

@@ -3,7 +3,7 @@ import { openImport } from '../../../src/core/import/open-import';
 
 export const TODAY = '2027-01-07';
 
-export async function read(source, corrections = {}) {
+export async function readImport(source, corrections = {}) {
   const opened = await openImport(source);
   if (!opened.ok) throw new Error(opened.message);
   const file = opened.value.read(TODAY, corrections);
