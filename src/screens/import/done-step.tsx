@@ -3,10 +3,11 @@ import { useState, type ReactNode } from 'react';
 import { adjustedBasis } from '../../core/basis/adjusted-basis';
 import { formatMoney } from '../../core/money';
 import { countOf } from '../../core/text';
-import { Button } from '../../ui/button';
+import { Button, ButtonRow } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
-import { Row } from '../../ui/layout';
+import { Column } from '../../ui/layout';
 import { FailureNotice, Notice } from '../../ui/notice';
+import { useAnnouncement } from '../../ui/use-announcement';
 import { usePropertyRecords } from '../shared/app-context';
 import { Screen } from '../shared/screen';
 import { useGoBack } from '../shared/use-go-back';
@@ -17,17 +18,21 @@ export function DoneStep({ importId, onStartOver }: { importId: string; onStartO
   const goBack = useGoBack();
   const { undo, busy, failure } = useUndoImport();
   const imported = records.expenses.filter((expense) => expense.importId === importId);
-  const [count] = useState(imported.length);
+  const [title] = useState(`${countOf(imported.length, 'expense')} imported`);
   const unsureCount = imported.filter((expense) => expense.classification === 'unsure').length;
+  useAnnouncement(title);
+
+  async function undoImport(): Promise<void> {
+    if (await undo(imported)) onStartOver();
+  }
+
   return (
     <Screen title="Import expenses">
       <EmptyState
         drawing="done"
-        title={`${countOf(count, 'expense')} imported`}
+        title={title}
         message={`Your adjusted basis is now ${formatMoney(adjustedBasis(records).adjustedBasisCents)}.`}
-      >
-        <Button kind="filled" label="Go to the overview" onPress={goBack} />
-      </EmptyState>
+      />
       {unsureCount > 0 && (
         <Notice
           tone="caution"
@@ -35,10 +40,13 @@ export function DoneStep({ importId, onStartOver }: { importId: string; onStartO
         />
       )}
       <FailureNotice message={failure} />
-      <Row wrap justify="center">
-        <Button label="Undo import" busy={busy} onPress={async () => (await undo(imported)) && onStartOver()} />
-        <Button label="Import another file" onPress={onStartOver} />
-      </Row>
+      <Column gap="sm">
+        <Button kind="filled" label="Go to the overview" onPress={goBack} />
+        <ButtonRow>
+          <Button label="Import more" onPress={onStartOver} />
+          <Button label="Undo import" busy={busy} onPress={undoImport} />
+        </ButtonRow>
+      </Column>
     </Screen>
   );
 }

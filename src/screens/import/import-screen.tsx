@@ -8,12 +8,19 @@ export function ImportScreen(): ReactNode {
   const [file, setFile] = useState<ChosenFile | null>(null);
   const [importId, setImportId] = useState<string | null>(null);
 
+  const [pastedText, setPastedText] = useState('');
+
+  function showResult(id: string): void {
+    setImportId(id);
+    setPastedText('');
+  }
+
   function startOver(): void {
     setFile(null);
     setImportId(null);
   }
 
   if (importId !== null) return <DoneStep importId={importId} onStartOver={startOver} />;
-  if (file !== null) return <FileSteps file={file} onImported={setImportId} onStartOver={startOver} />;
-  return <SourceStep onOpened={setFile} />;
+  if (file !== null) return <FileSteps file={file} onImported={showResult} onStartOver={startOver} />;
+  return <SourceStep pastedText={pastedText} onPastedTextChange={setPastedText} onOpened={setFile} />;
 }

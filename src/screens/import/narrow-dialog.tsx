@@ -3,6 +3,7 @@ import { useMemo, useState, type ReactNode } from 'react';
 import { isIncluded } from '../../core/import/import-row';
 import { GROUPING_LABELS, groupRows, type RowGroup } from '../../core/import/narrowing';
 import { INCLUDE, LEAVE_OUT } from '../../core/import/row-changes';
+import { formatMoney } from '../../core/money';
 import { countOf } from '../../core/text';
 import { Button } from '../../ui/button';
 import { Dialog } from '../../ui/dialog';
@@ -23,8 +24,8 @@ export function NarrowingOffer({ preview: { rows, change } }: { preview: Preview
   if (unrelated.length * 2 <= included.length || unrelated.length === included.length) return null;
   return (
     <Notice
-      tone="caution"
-      message={`${countOf(unrelated.length, 'row')} do not look like work on a home. You can leave them out now, and bring any back afterwards.`}
+      title={`${countOf(unrelated.length, 'row')} do not look like work on a home`}
+      message="Leave them out, then use Narrow down to bring back any that belong, such as checks."
     >
       <Button label="Leave them out" onPress={() => change(unrelated, LEAVE_OUT)} />
     </Notice>
@@ -44,24 +45,25 @@ export function NarrowDialog({
   const [limit, setLimit] = useState(PAGE_SIZE);
   const groups = useMemo(() => groupRows(rows, grouping), [rows, grouping]);
   const matches = groups.filter(({ name }) => name.toLowerCase().includes(query.trim().toLowerCase()));
-  const keep = (chosen: readonly RowGroup[], kept: boolean): void =>
+  const setKept = (chosen: readonly RowGroup[], kept: boolean): void =>
     change(
       chosen.flatMap((group) => group.rows),
       kept ? INCLUDE : LEAVE_OUT,
     );
   return (
     <Dialog
-      title="Keep what is about this home"
+      title="Narrow down"
       onDismiss={onDismiss}
       actions={<Button kind="filled" label="Done" onPress={onDismiss} />}
     >
+      <Text>Uncheck whatever is not about this home.</Text>
       {groupings.length > 1 && (
         <Choice label="Choose by" layout="chips" options={groupings} value={grouping} onChange={setGrouping} />
       )}
       <SearchField label="Search the list" value={query} onChangeText={setQuery} />
       <Row wrap justify="space-between">
-        <Button kind="text" label="Keep all" onPress={() => keep(matches, true)} />
-        <Button kind="text" label="Keep none" onPress={() => keep(matches, false)} />
+        <Button kind="text" label="Keep all" onPress={() => setKept(matches, true)} />
+        <Button kind="text" label="Keep none" onPress={() => setKept(matches, false)} />
       </Row>
       <Column gap="sm">
         {matches.slice(0, limit).map((group) => {
@@ -71,9 +73,9 @@ export function NarrowDialog({
             <Checkbox
               key={group.name}
               label={group.name || 'None given'}
-              hint={`${isPartly ? `${keptCount} of ` : ''}${countOf(group.rows.length, 'row')}`}
+              hint={`${isPartly ? `${keptCount} of ` : ''}${countOf(group.rows.length, 'row')} · ${formatMoney(group.totalCents)}`}
               value={keptCount > 0}
-              onChange={(kept) => keep([group], kept)}
+              onChange={(kept) => setKept([group], kept)}
             />
           );
         })}

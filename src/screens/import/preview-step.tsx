@@ -1,4 +1,4 @@
-import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
+import type { ListRenderItemInfo } from '@shopify/flash-list';
 import { useCallback, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
@@ -14,6 +14,8 @@ import { Text } from '../../ui/text';
 import { SPACE } from '../../ui/theme';
 import { Screen } from '../shared/screen';
 import type { Action } from '../shared/use-action';
+import { VirtualList } from '../shared/virtual-list';
+import { BulkChanges } from './bulk-changes';
 import { PreviewControls, type RowFilter } from './preview-controls';
 import { PreviewRow } from './preview-row';
 import { RowDialog } from './row-dialog';
@@ -28,52 +30,50 @@ interface PreviewStepProps {
   onBack(): void;
 }
 
-const EVERY_ROW: RowFilter = { view: 'all', query: '' };
-const STAY_AT_THE_TOP = { disabled: true };
-const keyOf = (row: ImportRow): string => row.key;
+const NO_FILTER: RowFilter = { view: 'all', query: '' };
+const getRowKey = (row: ImportRow): string => row.key;
 
 export function PreviewStep({ fileName, preview, saving, onImport, onColumns, onBack }: PreviewStepProps): ReactNode {
   const { rows, limits, change } = preview;
   const wide = useIsWide();
   const [search] = useState(createRowSearch);
-  const [filter, setFilter] = useState(EVERY_ROW);
-  const [opened, setOpened] = useState<ImportRow | null>(null);
-  const shown = useMemo(() => search(rows.filter(VIEWS[filter.view].has), filter.query), [rows, filter, search]);
-  const count = useMemo(() => rows.filter(isIncluded).length, [rows]);
+  const [filter, setFilter] = useState(NO_FILTER);
+  const [editedRow, setEditedRow] = useState<ImportRow | null>(null);
+  const visibleRows = useMemo(() => search(rows.filter(VIEWS[filter.view].has), filter.query), [rows, filter, search]);
+  const includedCount = useMemo(() => rows.filter(isIncluded).length, [rows]);
 
-  const toggle = useCallback(
+  const toggleRow = useCallback(
     (row: ImportRow): void => {
       if (isIncluded(row)) change([row], LEAVE_OUT);
       else if (canBeImported(row, limits)) change([row], INCLUDE);
-      else setOpened(row);
+      else setEditedRow(row);
     },
     [change, limits],
   );
   const renderItem = useCallback(
-    ({ item }: ListRenderItemInfo<ImportRow>): ReactElement => (
-      <PreviewRow row={item} onToggle={toggle} onOpen={setOpened} />
+    ({ item, index }: ListRenderItemInfo<ImportRow>): ReactElement => (
+      <PreviewRow
+        row={item}
+        isFirst={index === 0}
+        isLast={index === visibleRows.length - 1}
+        onToggle={toggleRow}
+        onOpen={setEditedRow}
+      />
     ),
-    [toggle],
+    [toggleRow, visibleRows.length],
   );
 
   const controls = (
-    <PreviewControls
-      fileName={fileName}
-      preview={preview}
-      shown={shown}
-      filter={filter}
-      onFilter={setFilter}
-      onColumns={onColumns}
-    />
+    <PreviewControls fileName={fileName} preview={preview} filter={filter} onFilter={setFilter} onColumns={onColumns} />
   );
   const footer = (
     <Column gap="sm" align={wide ? 'flex-end' : undefined}>
       <FailureNotice message={saving.failure && `Nothing was imported. ${saving.failure}`} />
-      {count === 0 && <Text variant="caption">Every row is left out. Check at least one to import it.</Text>}
+      {includedCount === 0 && <Text variant="caption">Every row is left out. Check at least one to import it.</Text>}
       <Button
         kind="filled"
-        label={`Import ${countOf(count, 'expense')}`}
-        disabled={count === 0}
+        label={`Import ${countOf(includedCount, 'expense')}`}
+        disabled={includedCount === 0}
         busy={saving.busy}
         onPress={onImport}
       />
@@ -88,39 +88,53 @@ export function PreviewStep({ fileName, preview, saving, onImport, onColumns, on
           </ScrollView>
         )}
         <Column fill>
-          <FlashList
-            data={shown}
+          <VirtualList
+            data={visibleRows}
             renderItem={renderItem}
-            keyExtractor={keyOf}
-            ListHeaderComponent={wide ? null : controls}
-            ListEmptyComponent={
-              <EmptyState
-                drawing="search"
-                title="No rows match"
-                message={`Nothing under “${VIEWS[filter.view].label}” fits.`}
-              >
-                <Button label="Show every row" onPress={() => setFilter(EVERY_ROW)} />
-              </EmptyState>
+            keyExtractor={getRowKey}
+            ListHeaderComponent={
+              <Column gap="sm" style={styles.listHeader}>
+                {!wide && controls}
+                <BulkChanges preview={preview} visibleRows={visibleRows} />
+              </Column>
             }
-            maintainVisibleContentPosition={STAY_AT_THE_TOP}
-            keyboardShouldPersistTaps="handled"
+            ListEmptyComponent={<NoRows filter={filter} onClear={() => setFilter(NO_FILTER)} />}
             contentContainerStyle={styles.content}
           />
         </Column>
       </Row>
-      {opened && (
+      {editedRow && (
         <RowDialog
-          row={opened}
+          row={editedRow}
           limits={limits}
-          onSave={(fields) => change([opened], fields)}
-          onDismiss={() => setOpened(null)}
+          onSave={(fields) => change([editedRow], fields)}
+          onDismiss={() => setEditedRow(null)}
         />
       )}
     </Screen>
   );
 }
 
+function NoRows({ filter: { view, query }, onClear }: { filter: RowFilter; onClear(): void }): ReactNode {
+  const { label } = VIEWS[view];
+  const clearButton = <Button label="Show every row" onPress={onClear} />;
+  return query.trim() === '' ? (
+    <EmptyState drawing="done" title="None left" message={`No rows remain under “${label}”.`}>
+      {clearButton}
+    </EmptyState>
+  ) : (
+    <EmptyState
+      drawing="search"
+      title="No rows match"
+      message={`No row${view === 'all' ? '' : ` under “${label}”`} mentions “${query.trim()}”.`}
+    >
+      {clearButton}
+    </EmptyState>
+  );
+}
+
 const styles = StyleSheet.create({
-  side: { flexGrow: 0, flexShrink: 0, width: '40%' },
+  side: { flexGrow: 0, flexShrink: 0, width: '40%', maxWidth: 440 },
+  listHeader: { paddingBottom: SPACE.xs },
   content: { paddingHorizontal: SPACE.md, paddingBottom: SPACE.md },
 });

@@ -4,7 +4,7 @@ import { useForm } from 'react-hook-form';
 
 import type { ExpenseDateLimits } from '../../core/expenses/expense-date';
 import { filledCells } from '../../core/import/files/sheet';
-import { placeOf, type ImportRow } from '../../core/import/import-row';
+import { formatRowNumber, type ImportRow } from '../../core/import/import-row';
 import type { RowChange } from '../../core/import/row-changes';
 import { rowFormSchema, rowValuesOf } from '../../core/import/row-form';
 import { CATEGORY_LABELS, STANDING_LABELS } from '../../core/records/expense';
@@ -36,17 +36,24 @@ export function RowDialog({ row, limits, onSave, onDismiss }: RowDialogProps): R
   const standings = optionsOf(STANDING_LABELS).filter(({ value }) => value !== 'replaced' || row.standing === value);
   const actions = (
     <>
-      <Button kind="text" label="Cancel" onPress={onDismiss} />
+      <Button label="Cancel" onPress={onDismiss} />
       <Button kind="filled" label={row.leftOut === null ? 'Save' : 'Save and include'} onPress={save} />
     </>
   );
   return (
-    <Dialog title={placeOf(row)} onDismiss={onDismiss} actions={actions}>
+    <Dialog title={formatRowNumber(row)} onDismiss={onDismiss} actions={actions}>
       <Text variant="secondary">{`In the file: ${filledCells(row.line).join(' · ')}`}</Text>
       {warning !== null && <Notice tone="caution" message={warning} />}
-      <FormChoice control={control} name="standing" label="Classification" layout="chips" options={standings} />
-      <FormSelect control={control} name="category" label="Category" options={optionsOf(CATEGORY_LABELS)} />
       <FormText control={control} name="title" label="Title" />
+      <FormChoice
+        control={control}
+        name="standing"
+        label="Classification"
+        hint="Only an improvement adds to the basis."
+        layout="chips"
+        options={standings}
+      />
+      <FormSelect control={control} name="category" label="Category" options={optionsOf(CATEGORY_LABELS)} />
       <FormDate control={control} name="date" label="Date" today={limits.today} />
       <FormMoney control={control} name="amount" label="Amount" />
       <FormCheckbox control={control} name="moneyBack" label="Money back" hint="A return, refund or rebate" />

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 
 import { cellAt, filledCells, type Sheet } from '../../core/import/files/sheet';
-import { columnLabel, ROLE_LABELS, type Table } from '../../core/import/layout/table';
+import { columnLabel, formatColumnLetters, ROLE_LABELS, type Table } from '../../core/import/layout/table';
 import { optionsOf, type Option } from '../../ui/fields/choice';
 import { Select } from '../../ui/fields/select';
 import type { Preview } from './use-preview';
@@ -22,7 +22,7 @@ export function SheetColumns({ sheets, preview }: { sheets: readonly Sheet[]; pr
       {tables.length > 1 && (
         <Select
           label="Part of the file"
-          options={tables.map((each) => ({ value: each.key, label: tableLabel(each) }))}
+          options={tables.map((each) => ({ value: each.key, label: formatTableLabel(each) }))}
           value={table?.key ?? null}
           onChange={(key) => setChosen(tables.find((each) => each.key === key))}
         />
@@ -39,7 +39,7 @@ export function SheetColumns({ sheets, preview }: { sheets: readonly Sheet[]; pr
           return examples === '' ? null : (
             <Select
               key={index}
-              label={columnLabel(table, index)}
+              label={table.names[index] ? `The “${table.names[index]}” column` : columnLabel(table, index)}
               hint={examples}
               options={ROLES}
               value={role}
@@ -53,8 +53,9 @@ export function SheetColumns({ sheets, preview }: { sheets: readonly Sheet[]; pr
   );
 }
 
-function tableLabel({ sheetName, header }: Table): string {
-  return `${sheetName === null ? 'From' : `${sheetName}, from`} row ${header?.number ?? 1}`;
+function formatTableLabel({ sheetName, header, firstColumn }: Table): string {
+  const start = `row ${header?.number ?? 1}, column ${formatColumnLetters(firstColumn)}`;
+  return sheetName === null ? `From ${start}` : `${sheetName}, from ${start}`;
 }
 
 function headerOptions(sheet: Sheet | undefined): Option<number>[] {

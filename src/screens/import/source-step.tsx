@@ -1,5 +1,5 @@
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import { FILE_TOO_LARGE, MAX_IMPORT_BYTES, MAX_IMPORT_MEGABYTES, MAX_IMPORT_ROWS } from '../../core/import/limits';
 import type { OpenedImport } from '../../core/import/open-import';
@@ -21,15 +21,21 @@ export interface ChosenFile extends OpenedImport {
   name: string;
 }
 
+const EXAMPLE_ROWS = 'For example:\n2004 New roof $8,500\nJune 2011 Deck $3,200';
 const NOT_LOADED = failure('offline', 'The importer could not be loaded. Check your connection, and try again.');
 
-export function SourceStep({ onOpened }: { onOpened(file: ChosenFile): void }): ReactNode {
+interface SourceStepProps {
+  pastedText: string;
+  onPastedTextChange(text: string): void;
+  onOpened(file: ChosenFile): void;
+}
+
+export function SourceStep({ pastedText, onPastedTextChange, onOpened }: SourceStepProps): ReactNode {
   const { pickers } = useServices();
   const choosing = useAction();
   const pasting = useAction();
-  const [pasted, setPasted] = useState('');
 
-  async function open(name: string, source: Uint8Array | string): Promise<Result<unknown>> {
+  async function openSource(name: string, source: Uint8Array | string): Promise<Result<unknown>> {
     const reader = await import('../../core/import/open-import').catch(() => null);
     const opened = reader ? await reader.openImport(source) : NOT_LOADED;
     if (opened.ok) onOpened({ ...opened.value, name });
@@ -39,7 +45,7 @@ export function SourceStep({ onOpened }: { onOpened(file: ChosenFile): void }): 
   async function openFile([file, ...others]: PickedFile[]): Promise<Result<unknown>> {
     if (!file) return success();
     if (others.length > 0) return failure('several', 'Choose one file at a time.');
-    return file.sizeBytes > MAX_IMPORT_BYTES ? FILE_TOO_LARGE : open(file.name, await file.read());
+    return file.sizeBytes > MAX_IMPORT_BYTES ? FILE_TOO_LARGE : openSource(file.name, await file.read());
   }
 
   async function pickFile(): Promise<Result<unknown>> {
@@ -47,8 +53,10 @@ export function SourceStep({ onOpened }: { onOpened(file: ChosenFile): void }): 
     return picked.ok ? openFile(picked.value) : picked;
   }
 
-  async function readPasted(): Promise<Result<unknown>> {
-    return pasted.trim() === '' ? failure('empty', 'Paste some rows into the box first.') : open('Pasted rows', pasted);
+  async function readPastedText(): Promise<Result<unknown>> {
+    return pastedText.trim() === ''
+      ? failure('empty', 'Paste or type some rows first.')
+      : openSource('your list', pastedText);
   }
 
   const dragging = useDroppedFiles((files) => choosing.run(() => openFile(files)));
@@ -57,9 +65,7 @@ export function SourceStep({ onOpened }: { onOpened(file: ChosenFile): void }): 
       <Text>Bring in years of expenses at once. You see every row before anything is saved.</Text>
       <Card>
         <Heading>From a file</Heading>
-        <Text variant="secondary">
-          {`Your own spreadsheet, or a download from a bank, card, store or budgeting app. CSV, TSV or XLSX, up to ${countOf(MAX_IMPORT_ROWS, 'row')} and ${MAX_IMPORT_MEGABYTES} MB. The file stays on this device.`}
-        </Text>
+        <Text variant="secondary">Your own spreadsheet, or a download from a bank, card, store or budgeting app.</Text>
         {dragging && <Notice tone="positive" message="Drop the file to read it." />}
         <FailureNotice message={choosing.failure} />
         <Button
@@ -69,21 +75,23 @@ export function SourceStep({ onOpened }: { onOpened(file: ChosenFile): void }): 
           busy={choosing.busy}
           onPress={() => choosing.run(pickFile)}
         />
+        <Text variant="caption">{`Excel (.xlsx), CSV or TSV, up to ${countOf(MAX_IMPORT_ROWS, 'row')} and ${MAX_IMPORT_MEGABYTES}\u00a0MB. The file is read on this device, and only the rows that you import are saved.`}</Text>
       </Card>
       <Card>
-        <Heading>Or copy and paste</Heading>
+        <Heading>Or paste a list</Heading>
         <TextField
-          label="Rows from a spreadsheet"
+          label="Rows from a spreadsheet or a note"
           hint="Each row needs a date and an amount. A year is enough for the date."
           multiline
           numberOfLines={5}
           autoCapitalize="none"
           autoCorrect={false}
-          value={pasted}
-          onChangeText={setPasted}
+          placeholder={EXAMPLE_ROWS}
+          value={pastedText}
+          onChangeText={onPastedTextChange}
         />
         <FailureNotice message={pasting.failure} />
-        <Button label="Read these rows" busy={pasting.busy} onPress={() => pasting.run(readPasted)} />
+        <Button label="Read these rows" busy={pasting.busy} onPress={() => pasting.run(readPastedText)} />
       </Card>
       <PastImports />
     </Screen>
