@@ -41,7 +41,7 @@ async function trustCertificate(name: string) {
 
 /** Requests a mail while an SMTP server with `options` is listening. Returns the HTTP status and the SMTP logins. */
 async function requestMailThrough(options: SMTPServerOptions) {
-  const logins: { username?: string; password?: string; isEncrypted: boolean }[] = [];
+  const logins: { username?: string; password?: string | null; isEncrypted: boolean }[] = [];
   const smtpServer = new SMTPServer({
     ...options,
     allowInsecureAuth: true,
