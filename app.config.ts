@@ -73,6 +73,10 @@ const config: ExpoConfig = {
         microphonePermission: false,
       },
     ],
+    [
+      '@react-native-community/datetimepicker',
+      { android: { datePicker: { colorAccent: { light: '#14594A', dark: '#8AD5BD' } } } },
+    ],
     ['expo-secure-store', { faceIDPermission: false }],
     ['expo-dev-client', { addGeneratedScheme: !isRelease }],
   ],
