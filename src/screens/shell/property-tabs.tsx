@@ -2,7 +2,6 @@ import { useIsFocused, useRouter } from 'expo-router';
 import { Tabs } from 'expo-router/js-tabs';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { memo, type ReactNode } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
 
 import { IconButton } from '../../ui/button';
 import { useIsWide } from '../../ui/layout';
@@ -10,6 +9,7 @@ import { Page } from '../../ui/page';
 import { usePropertyRecords } from '../shared/app-context';
 import { SettingsButton } from '../shared/settings-button';
 import { WindowTitle } from '../shared/window-title';
+import { HiddenWhenUnfocused } from './hidden-when-unfocused';
 import { TabBar, TABS } from './tab-bar';
 
 export function PropertyTabs(): ReactNode {
@@ -46,26 +46,16 @@ const TabScreens = memo(function TabScreens({ propertyId }: { propertyId: string
           onSelect={(name) => navigation.navigate(name, { propertyId })}
         />
       )}
-      screenLayout={({ options, children }) => <TabScreen title={options.title ?? ''}>{children}</TabScreen>}
+      screenLayout={({ options, children }) => (
+        <HiddenWhenUnfocused>
+          <WindowTitle title={options.title ?? ''} />
+          {children}
+        </HiddenWhenUnfocused>
+      )}
     >
       {TABS.map(({ name, title }) => (
         <Tabs.Screen key={name} name={name} options={{ title }} />
       ))}
     </Tabs>
   );
-});
-
-/** In a browser the navigator only stacks the other tabs behind this one, where the keyboard would still reach them. */
-function TabScreen({ title, children }: { title: string; children: ReactNode }): ReactNode {
-  return (
-    <View style={useIsFocused() || Platform.OS !== 'web' ? styles.shown : styles.hidden}>
-      <WindowTitle title={title} />
-      {children}
-    </View>
-  );
-}
-
-const styles = StyleSheet.create({
-  shown: { flex: 1 },
-  hidden: { display: 'none' },
 });
