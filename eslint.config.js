@@ -78,5 +78,7 @@ module.exports = defineConfig([
     rules: { '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }] },
   },
   { files: ['src/**/*.{ts,tsx}'], ignores: ['**/*.web.*'], rules: hermesRules },
+  // Playwright requires a destructuring pattern as the first parameter of a fixture, even an empty one.
+  { files: ['test/**'], rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] } },
   { files: ['**/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
 ]);

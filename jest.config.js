@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 /** Packages that publish JSX, Flow or ES modules. Each is the start of a name. */
 const UNCOMPILED_PACKAGES = [
   '@?expo',
@@ -30,6 +32,10 @@ function phoneProject(platform) {
 
 module.exports = {
   testTimeout: 60_000,
+  // Jest's default leaves one core idle, which halves the speed on two cores. The cap limits concurrent JVMs.
+  maxWorkers: Math.min(availableParallelism(), 4),
+  // Each screen test file loads the whole app, and a worker retains part of every load.
+  workerIdleMemoryLimit: '1.5GB',
   projects: [
     { ...everyProject, displayName: 'core', testMatch: ['<rootDir>/test/core/**/*.test.ts'] },
     {

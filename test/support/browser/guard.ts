@@ -14,6 +14,4 @@ export async function guardContext(context: BrowserContext, appUrl: string, prob
   await context.addInitScript(`addEventListener('securitypolicyviolation', (event) => reportToTest(
     'Content security policy: ' + event.violatedDirective + ' blocked ' + event.blockedURI +
     ' at ' + event.sourceFile + ':' + event.lineNumber + ':' + event.columnNumber));`);
-  // Metro's sockets would reload the page in the middle of a test whenever a file is saved.
-  if (process.env.USE_DEV_STACK) await context.routeWebSocket(/./, () => {});
 }

@@ -1,7 +1,6 @@
 import { readdirSync } from 'node:fs';
 import path from 'node:path';
 
-import { devAddresses } from '../../../dev/stack/addresses';
 import { fillDevPublicFolder } from '../../../dev/stack/public-folder';
 import { isStale } from '../../../scripts/build/staleness';
 import { ensureWebApp, exportWeb, WEB_SOURCES } from '../../../scripts/build/web-app';
@@ -19,14 +18,8 @@ async function ensureDevEntryBuild() {
   return webDir;
 }
 
-/** Playwright's global set-up: one real server for each entry's build, on one database, folder and mailbox. */
+/** Playwright's global set-up: one real server for each entry's build, on one database, file directory and mailbox. */
 export default async function startServers() {
-  if (process.env.USE_DEV_STACK) {
-    const dev = devAddresses();
-    shareStack(dev);
-    process.env.APP_URLS = JSON.stringify({ production: dev.appUrl, dev: dev.appUrl });
-    return;
-  }
   const [webDir, devWebDir] = [await ensureWebApp(), await ensureDevEntryBuild()];
   const stack = await startStack({ WEB_DIR: webDir });
   const devServer = await stack.startServer({ WEB_DIR: devWebDir });
