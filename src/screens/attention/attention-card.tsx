@@ -8,17 +8,17 @@ import { Heading, Text } from '../../ui/text';
 interface AttentionCardProps {
   reason: string;
   title: string;
-  place: string;
+  subtitle: string;
   children: ReactNode;
 }
 
-export function AttentionCard({ reason, title, place, children }: AttentionCardProps): ReactNode {
+export function AttentionCard({ reason, title, subtitle, children }: AttentionCardProps): ReactNode {
   return (
     <Card role="group" aria-label={title}>
       <Column gap="xs">
         <Badge tone="caution" icon={TriangleAlert} label={reason} />
         <Heading>{title}</Heading>
-        <Text variant="secondary">{place}</Text>
+        <Text variant="secondary">{subtitle}</Text>
       </Column>
       {children}
     </Card>

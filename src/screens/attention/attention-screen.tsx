@@ -44,7 +44,7 @@ function ItemCard({ item }: { item: AttentionItem }): ReactNode {
   if (item.kind === 'conflict') return <ConflictCard item={item} />;
   if (item.kind === 'refused') return <RefusedCard item={item} />;
   return (
-    <AttentionCard reason="New work in a deleted property" title={item.property.nickname} place="Property">
+    <AttentionCard reason="New work in a deleted property" title={item.property.nickname} subtitle="Property">
       <Text>
         One device deleted this property while another made {countOf(item.changeCount, 'change')} in it. Restore it to
         get everything back, that work included.

@@ -19,19 +19,17 @@ const VERSIONS = [
   { version: 'other', heading: 'The other version' },
 ] as const;
 
-export function ConflictCard({ item }: { item: Extract<AttentionItem, { kind: 'conflict' }> }): ReactNode {
+type ConflictItem = Extract<AttentionItem, { kind: 'conflict' }>;
+
+export function ConflictCard({ item }: { item: ConflictItem }): ReactNode {
   const account = useAccount();
   const colors = useColors();
   const settling = useAction();
-  const { title, place, titleOf } = useSubject(item.current);
+  const { title, subtitle, titleOf } = useSubject(item.current);
   const differences = rowDifferences(item.current.row, item.other.row, titleOf);
   return (
-    <AttentionCard reason="Changed on two devices" title={title} place={place}>
-      <Text>
-        {differences.length > 0
-          ? 'It counts only once. Here is what differs. Which version is right?'
-          : 'The two versions read the same, so you can keep either.'}
-      </Text>
+    <AttentionCard reason="Changed on two devices" title={title} subtitle={subtitle}>
+      <Text>{describeConflict(item, differences.length)}</Text>
       <Row wrap align="stretch">
         {VERSIONS.map(({ version, heading }) => (
           <Card
@@ -62,6 +60,13 @@ export function ConflictCard({ item }: { item: Extract<AttentionItem, { kind: 'c
       <FailureNotice message={settling.failure} />
     </AttentionCard>
   );
+}
+
+function describeConflict({ current, other }: ConflictItem, differenceCount: number): string {
+  if (differenceCount === 0) return 'The two versions read the same, so you can keep either.';
+  if (current.row.deleted !== other.row.deleted)
+    return 'One device deleted this while another changed it. Which is right?';
+  return 'It counts only once. Here is what differs. Which version is right?';
 }
 
 const styles = StyleSheet.create({

@@ -17,7 +17,7 @@ export function RefusedCard({ item }: { item: Extract<AttentionItem, { kind: 're
   const account = useAccount();
   const settling = useAction();
   const [discarding, setDiscarding] = useState(false);
-  const { title, place, titleOf } = useSubject(item.change);
+  const { title, subtitle, titleOf } = useSubject(item.change);
 
   function settle(choice: 'retry' | 'discard'): void {
     setDiscarding(false);
@@ -25,7 +25,7 @@ export function RefusedCard({ item }: { item: Extract<AttentionItem, { kind: 're
   }
 
   return (
-    <AttentionCard reason="Not accepted by the server" title={title} place={place}>
+    <AttentionCard reason="Not accepted by the server" title={title} subtitle={subtitle}>
       <Text>This change is kept on this device, but is not counted. Try again, or retype it and discard this one.</Text>
       <Notice message={item.message} />
       <Disclosure title="What you saved">

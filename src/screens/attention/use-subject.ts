@@ -6,7 +6,7 @@ import { useAccountRecords } from '../shared/app-context';
 interface Subject {
   title: string;
   /** Such as "Expense at Maple Street". */
-  place: string;
+  subtitle: string;
   titleOf: TitleOf;
 }
 
@@ -18,7 +18,7 @@ export function useSubject(change: TableRow): Subject {
   const { title, kind } = identify(change);
   return {
     title,
-    place: home && 'propertyId' in row ? `${kind} at ${home.property.nickname}` : kind,
+    subtitle: home && 'propertyId' in row ? `${kind} at ${home.property.nickname}` : kind,
     titleOf(id) {
       for (const table of ['expenses', 'adjustments', 'projects'] as const) {
         const linked = home?.[table].find((candidate) => candidate.id === id);

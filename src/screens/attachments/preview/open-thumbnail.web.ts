@@ -6,7 +6,7 @@ import { enqueueThumbnail } from './thumbnail-queue';
 import { DAMAGED_FILE } from './unviewable';
 import type { FileOpener } from './use-opened-file';
 
-const THUMBNAIL_WIDTH_PIXELS = 480;
+const THUMBNAIL_WIDTH_PIXELS = 400;
 const THUMBNAIL_JPEG_QUALITY = 0.8;
 /** At about 30 KB each. */
 const MAX_CACHED_THUMBNAILS = 300;
