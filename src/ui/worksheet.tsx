@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { hasCents } from '../core/money';
@@ -6,10 +6,8 @@ import type { WorksheetLine } from '../core/worksheet';
 import { Column, Divider, Row } from './layout';
 import { LargeMoney, Money } from './money';
 import { Heading, Text } from './text';
-import { RADIUS, SPACE, useColors, type Colors } from './theme';
+import { RADIUS, SPACE, useColors } from './theme';
 import { Touchable } from './touchable';
-
-type Inks = Omit<Colors['hero'], 'fill'>;
 
 const SIGNS: Partial<Record<WorksheetLine['role'], string>> = { add: '+', subtract: '−' };
 
@@ -21,19 +19,23 @@ interface WorksheetProps {
 
 /** Label, sign, amount, a rule, the total. Tapping a line explains it. */
 export function Worksheet({ lines, onHero }: WorksheetProps): ReactNode {
-  const colors = useColors();
-  const inks = onHero ? colors.hero : { ink: colors.text, softInk: colors.secondaryText, rule: colors.outline };
   const showCents = lines.some((line) => hasCents(line.amountCents ?? 0));
   return (
     <View>
-      {lines.map((line) => (
-        <Line key={line.key} line={line} inks={inks} showCents={showCents} />
+      {lines.map(({ key, ...line }) => (
+        <Line key={key} {...line} onHero={onHero} showCents={showCents} />
       ))}
     </View>
   );
 }
 
-function Line({ line, inks, showCents }: { line: WorksheetLine; inks: Inks; showCents: boolean }): ReactNode {
+interface LineProps extends Omit<WorksheetLine, 'key'>, Pick<WorksheetProps, 'onHero'> {
+  showCents: boolean;
+}
+
+const Line = memo(function Line({ onHero, showCents, ...line }: LineProps): ReactNode {
+  const colors = useColors();
+  const inks = onHero ? colors.hero : { ink: colors.text, softInk: colors.secondaryText, rule: colors.outline };
   const [explained, setExplained] = useState(false);
   const total = line.role === 'total';
   const color = line.role === 'note' ? inks.softInk : inks.ink;
@@ -57,7 +59,7 @@ function Line({ line, inks, showCents }: { line: WorksheetLine; inks: Inks; show
       )}
     </>
   );
-}
+});
 
 interface FigureCardProps {
   label: string;

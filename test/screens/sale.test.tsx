@@ -120,6 +120,12 @@ test('a spouse with other dates shares the owner’s time away, unless they stay
   expectTaxable('$82,000');
 });
 
+test('no income is asked for when no gain is taxable', async () => {
+  await openSale(homeWithEstimate());
+  await type('Sale price', '700,000');
+  expect(screen.queryByLabelText('Your income that year')).toBeNull();
+});
+
 test('an invalid income keeps the result on the screen', async () => {
   await openSale(homeWithEstimate());
   await type('Your income that year', 'plenty');

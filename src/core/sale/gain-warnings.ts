@@ -7,7 +7,7 @@ import type { Gain, Remark, Sale } from './sale-result';
 
 export function listGainWarnings(property: Property, sale: Sale, gain: Gain, holding: Holding): Remark[] {
   const warnings: Remark[] = [];
-  if (gain.homeGainCents < 0) warnings.push(createLossWarning(sale));
+  if (gain.homeGainCents < 0) warnings.push(createLossWarning(property, sale));
   if (gain.separateUnit && gain.separateUnit.gainCents < 0) {
     warnings.push({
       key: 'unit-loss',
@@ -41,12 +41,19 @@ function createShortTermWarning({ history: { acquisition } }: Property, sinceDat
   };
 }
 
-function createLossWarning(sale: Sale): Remark {
-  return {
-    key: 'loss',
-    title: 'A loss on your own home cannot be deducted',
-    text: isRentedAtSale(sale)
-      ? 'It is rented out at the sale, though, so the fall in value since it became a rental may be deductible. Ask a tax professional.'
-      : 'It brings no tax, and it does not lower the tax on your other income.',
-  };
+function createLossWarning(property: Property, sale: Sale): Remark {
+  const warning = { key: 'loss', title: 'A loss on your own home cannot be deducted' };
+  if (isRentedAtSale(sale)) {
+    return {
+      ...warning,
+      text: 'It is rented out at the sale, though, so the fall in value since it became a rental may be deductible. Ask a tax professional.',
+    };
+  }
+  if (!property.primaryResidence) {
+    return {
+      ...warning,
+      text: 'That goes for a second home too. If you never used it yourself, as with an inherited home that you held only to sell, the loss may be deductible. Ask a tax professional.',
+    };
+  }
+  return { ...warning, text: 'It brings no tax, and it does not lower the tax on your other income.' };
 }

@@ -30,20 +30,22 @@ export function SaleOutcome({ form }: Pick<SaleForm, 'form'>): ReactNode {
         result.warnings.map(({ key, title, text }) => <Notice key={key} tone="caution" title={title} message={text} />)}
       <Disclaimer />
       {isComplete && deferredResult.kind === 'figures' && (
-        <DetailCards control={form.control} figures={deferredResult} />
+        <DetailCards control={form.control} figures={deferredResult} hasTaxFieldError={problems.length > 0} />
       )}
     </>
   );
 }
 
-const DetailCards = memo(function DetailCards({
-  control,
-  figures,
-}: SalePartProps & { figures: SaleFigures }): ReactNode {
+interface DetailCardsProps extends SalePartProps {
+  figures: SaleFigures;
+  hasTaxFieldError: boolean;
+}
+
+const DetailCards = memo(function DetailCards({ control, figures, hasTaxFieldError }: DetailCardsProps): ReactNode {
   return (
     <>
       <PriceBar figures={figures} />
-      <TaxCard control={control} tax={figures.tax} />
+      {(figures.taxableCents > 0 || hasTaxFieldError) && <TaxCard control={control} tax={figures.tax} />}
       <Card>
         <Heading>Before you decide</Heading>
         {figures.aids.map((aid) => (

@@ -5,6 +5,7 @@ import { SaveBar } from '../../ui/form/save-bar';
 import { Column, Row, useIsWide } from '../../ui/layout';
 import { PageBody } from '../../ui/page';
 import { SPACE } from '../../ui/theme';
+import { RestoredDraftNotice } from '../shared/restored-draft-notice';
 import { ExclusionCard } from './exclusion-card';
 import { LiveEstimateProvider } from './live-estimate';
 import { QuestionsCard } from './questions-card';
@@ -17,11 +18,12 @@ import { useSaleForm } from './use-sale-form';
 export function SaleScreen(): ReactNode {
   const saleForm = useSaleForm();
   const isWide = useIsWide();
-  const { form, schema, opened, saving, save } = saleForm;
+  const { form, restored, schema, opened, saving, save } = saleForm;
   const { control } = form;
   const sections = {
     inputs: (
       <>
+        {restored && <RestoredDraftNotice />}
         <SaleCard control={control} />
         <QuestionsCard control={control} />
         <ExclusionCard control={control} />

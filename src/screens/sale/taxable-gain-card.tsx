@@ -22,12 +22,17 @@ export function TaxableGainCard({ figures }: { figures: SaleFigures }): ReactNod
   );
 }
 
-function describeFigures({ gainCents, taxableCents, tax }: SaleFigures, { barredBy }: Exclusion): string {
+function describeFigures({ gainCents, taxableCents, tax }: SaleFigures, { barredBy, limitCents }: Exclusion): string {
   if (taxableCents === 0) {
-    return gainCents > 0 ? 'The exclusion covers all of your gain.' : 'There is no gain, so there is nothing to tax.';
+    return gainCents > 0
+      ? 'The exclusion covers all of your gain, so there is no federal tax.'
+      : 'There is no gain, so there is nothing to tax.';
   }
   if (barredBy === 'unconfirmed') {
     return 'This is before any exclusion. Answer the questions, then check the 2-of-5-years box if it is true.';
+  }
+  if (tax === null && barredBy === null && limitCents === 0) {
+    return 'No exclusion applies so far. Your answers and your reason for selling can change that.';
   }
   if (tax === null) return 'This is the amount that gets taxed. The tax itself is a fraction of it.';
   return `This is the amount that gets taxed. The estimated tax on it is ${formatMoney(tax.totalCents)}.`;

@@ -16,7 +16,7 @@ export interface SalePartProps {
   control: Control<TypedSale, unknown, Sale>;
 }
 
-export interface SaleForm extends Pick<DraftForm<TypedSale, Sale>, 'form' | 'changed'> {
+export interface SaleForm extends Pick<DraftForm<TypedSale, Sale>, 'form' | 'changed' | 'restored'> {
   schema: z.ZodType<Sale, TypedSale>;
   /** The saved estimate that is in the form. */
   opened: SaleEstimate | null;
@@ -32,18 +32,18 @@ export function useSaleForm(): SaleForm {
   const today = useToday();
   const records = usePropertyRecords();
   const { property } = records;
-  const formOf = (estimate: SaleEstimate | null): { values: TypedSale; changeId?: string } => ({
+  const toFormState = (estimate: SaleEstimate | null): { values: TypedSale; changeId?: string } => ({
     values: toTypedSale(estimate, today, () => services.newId()),
     changeId: estimate?.changeId,
   });
 
   const schema = useMemo(() => saleFormSchema(property, today), [property, today]);
-  const [{ values: initial, changeId }] = useState(() => formOf(latestSaleEstimate(records)));
+  const [{ values: initial, changeId }] = useState(() => toFormState(latestSaleEstimate(records)));
   const draft = useDraftForm({ draftKey: `sale/${property.id}`, schema, initial, changeId });
-  const { form, changed, openedChangeId } = draft;
+  const { form, changed, restored, openedChangeId } = draft;
   const estimateId = useWatch({ control: form.control, name: 'estimateId' });
   const opened = records.saleEstimates.find(({ id }) => id === estimateId) ?? null;
-  const open = (estimate: SaleEstimate | null): void => draft.clear(formOf(estimate));
+  const open = (estimate: SaleEstimate | null): void => draft.clear(toFormState(estimate));
 
   // While nothing is typed, the form follows what is saved, on this device or on another.
   useEffect(() => {
@@ -70,5 +70,5 @@ export function useSaleForm(): SaleForm {
     toast('Estimate saved.');
   }
 
-  return { form, changed, schema, opened, open, saving, save };
+  return { form, changed, restored, schema, opened, open, saving, save };
 }

@@ -40,6 +40,15 @@ test('a loss is a word, is not deductible, and leaves nothing taxable', () => {
   expect(warnings[0]?.title).toMatch(/cannot be deducted/);
 });
 
+test('a loss on an inherited home that was never lived in may be deductible', () => {
+  const { warnings } = figuresFor({
+    property: { primaryResidence: false },
+    acquisition: { kind: 'inherited' },
+    sale: at(450_000),
+  });
+  expect(warnings).toMatchObject([{ key: 'loss', text: expect.stringContaining('may be deductible') }]);
+});
+
 test.each<[string, Owner, number]>([
   ['a commission of 5.5%', { sale: { sellingExpenses: [aSellingExpense({ rateBasisPoints: 550 })] } }, 78_000],
   ['exactly a third', { share: { numerator: 1, denominator: 3 }, sale: at(1_368_000) }, 50_000],
