@@ -1,4 +1,4 @@
-import { addDays, formatDate, precisionOf } from '../dates';
+import { addDays, formatDate, precisionOf, yearOf } from '../dates';
 import { signedAmountCents, type Expense } from '../records/expense';
 import { wordsOf } from './cells/words';
 import { isIncluded, type CompleteRow, type ImportRow } from './import-row';
@@ -15,9 +15,9 @@ export function flagDuplicates(rows: readonly ImportRow[], expenses: readonly Ex
   const firstLines = new Map<string, number>();
   return rows.map((row) => {
     if (!isIncluded(row)) return row;
-    const twin = recorded.get(row);
-    if (twin) {
-      const reason = `It looks like a duplicate of “${twin.title}” (${formatDate(twin.date)}), which you already have.`;
+    const duplicate = recorded.get(row);
+    if (duplicate) {
+      const reason = `It looks like a duplicate of “${duplicate.title}” (${formatDate(duplicate.date)}), which you already have.`;
       return { ...row, leftOut: reason, flag: reason };
     }
     const identity = `${exactKey(row.amountCents, row)} ${row.contractor}`;
@@ -31,29 +31,31 @@ export function flagDuplicates(rows: readonly ImportRow[], expenses: readonly Ex
 
 type Dated = Pick<Expense, 'date' | 'title' | 'contractor'>;
 
-/** Exact twins pair off first, so that a near one cannot take their place. */
+/** Exact duplicates are matched first, so that a near duplicate cannot claim their expense. */
 function matchRecorded(rows: readonly CompleteRow[], expenses: readonly Expense[]): Map<ImportRow, Expense> {
   const matches = new Map<ImportRow, Expense>();
-  const pairOff = (
-    keyOf: (cents: number, item: Dated) => string,
-    fits: (row: Dated, expense: Dated) => boolean,
+  const matchByKey = (
+    getKey: (cents: number, item: Dated) => string,
+    isMatch: (row: Dated, expense: Dated) => boolean,
   ): void => {
-    const taken = new Set(matches.values());
+    const matchedExpenses = new Set(matches.values());
     const candidates = new Map<string, Expense[]>();
-    for (const expense of expenses.filter((each) => !taken.has(each))) {
-      const key = keyOf(signedAmountCents(expense), expense);
+    for (const expense of expenses.filter((each) => !matchedExpenses.has(each))) {
+      const key = getKey(signedAmountCents(expense), expense);
       if (!candidates.get(key)?.push(expense)) candidates.set(key, [expense]);
     }
     for (const row of rows.filter((each) => !matches.has(each))) {
-      const alike = candidates.get(keyOf(row.amountCents, row)) ?? [];
-      const twin = alike.find((expense) => fits(row, expense));
-      if (!twin) continue;
-      matches.set(row, twin);
-      alike.splice(alike.indexOf(twin), 1);
+      const bucket = candidates.get(getKey(row.amountCents, row)) ?? [];
+      const duplicate = bucket.find((expense) => isMatch(row, expense));
+      if (!duplicate) continue;
+      matches.set(row, duplicate);
+      bucket.splice(bucket.indexOf(duplicate), 1);
     }
   };
-  pairOff(exactKey, () => true);
-  pairOff((cents, { date }) => `${cents} ${date.slice(0, 4)}`, isNearTwin);
+  matchByKey(exactKey, () => true);
+  matchByKey((cents, { date }) => `${cents} ${date.slice(0, 4)}`, isNearDuplicate);
+  // A payment in late December can post in January.
+  matchByKey((cents, { date }) => `${cents} ${yearOf(date) + (date.slice(5, 7) === '12' ? 1 : 0)}`, isNearDuplicate);
   return matches;
 }
 
@@ -62,7 +64,7 @@ function exactKey(cents: number, { date, title }: Dated): string {
 }
 
 /** The same amount on the same day, or at about that time with a word in common. */
-function isNearTwin(one: Dated, other: Dated): boolean {
+function isNearDuplicate(one: Dated, other: Dated): boolean {
   const [earlier = '', later = ''] = [one.date, other.date].sort();
   const areDays = precisionOf(earlier) === 'day' && precisionOf(later) === 'day';
   if (areDays && earlier === later) return true;

@@ -25,7 +25,7 @@ interface ColumnsStepProps {
 }
 
 export function ColumnsStep({ sheets, preview, questionsFirst, onDone, onBack }: ColumnsStepProps): ReactNode {
-  const { questions, assumptions, problem, corrections } = preview;
+  const { questions, assumptions, problem } = preview;
   const [isOnlyQuestions] = useState(questionsFirst && problem === null);
   const questionTitle = questions.length > 1 ? 'A few questions' : 'One question';
 
@@ -34,7 +34,7 @@ export function ColumnsStep({ sheets, preview, questionsFirst, onDone, onBack }:
       key={id}
       label={text}
       options={options}
-      value={corrections.answers[id] ?? answer}
+      value={answer}
       onChange={(value) => preview.correct({ answers: { [id]: value } })}
     />
   );

@@ -16,7 +16,7 @@ export function SheetColumns({ sheets, preview }: { sheets: readonly Sheet[]; pr
   const sheetIndex = chosen?.sheetIndex ?? 0;
   const ofSheet = tables.filter((each) => each.sheetIndex === sheetIndex);
   const table = ofSheet.find(({ key }) => key === chosen?.key) ?? ofSheet[0];
-  const roles = table ? (corrections.roles[table.key] ?? table.roles) : [];
+  const roles = table?.roles ?? [];
   return (
     <>
       {tables.length > 1 && (

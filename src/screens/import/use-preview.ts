@@ -1,4 +1,4 @@
-import { useCallback, useDeferredValue, useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 
 import { expenseDateLimits, type ExpenseDateLimits } from '../../core/expenses/expense-date';
 import type { ImportRow } from '../../core/import/import-row';
@@ -27,8 +27,7 @@ export function usePreview(file: OpenedImport, isSaving: boolean): Preview {
 
   const [corrections, setCorrections] = useState<Corrections>({ answers: {}, headers: {}, roles: {} });
   const [changes, setChanges] = useState<RowChanges>(new Map());
-  const settled = useDeferredValue(corrections);
-  const read = useMemo(() => file.read(today, settled), [file, today, settled]);
+  const read = useMemo(() => file.read(today, corrections), [file, today, corrections]);
   const limits = useMemo(() => expenseDateLimits(records, today), [records, today]);
   const reviewed = useMemo(() => reviewRows(read.rows, records, today), [read, records, today]);
   const rows = useMemo(() => applyChanges(reviewed, changes, limits), [reviewed, changes, limits]);

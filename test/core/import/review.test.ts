@@ -2,7 +2,7 @@ import { expenseDateLimits } from '../../../src/core/expenses/expense-date';
 import { groupRows } from '../../../src/core/import/narrowing';
 import { reviewRows } from '../../../src/core/import/review';
 import { applyChanges, INCLUDE, withChange } from '../../../src/core/import/row-changes';
-import { aHomeWithRoof } from '../../support/records';
+import { aHome, aHomeWithRoof, anExpense } from '../../support/records';
 import { readImport, TODAY } from './read-import';
 
 // Bought on June 15, 2010 for $400,000, with $8,000 of closing costs and a $20,000 roof on May 10, 2018.
@@ -26,6 +26,12 @@ test.each([
 ])('leaves out and flags %s', async (line, reason) => {
   const [row] = await reviewLines(line, '2021,New fence,900');
   expect(row).toMatchObject({ leftOut: expect.stringMatching(reason), flag: expect.stringMatching(reason) });
+});
+
+test('a payment that posts in January duplicates an expense from late December', async () => {
+  const { rows } = await readImport('Date,What,Cost\n2019-01-02,ACME ROOFING,20000');
+  const [row] = reviewRows(rows, aHome({ expenses: [anExpense({ date: '2018-12-30' })] }), TODAY);
+  expect(row!.leftOut).toMatch(/duplicate of “New roof”/);
 });
 
 test('one saved expense matches at most one row', async () => {

@@ -19,11 +19,11 @@ export function findSpendingSign(entries: readonly PricedEntry[], table: Table, 
   const amountName = names[table.roles.indexOf('amount')] ?? '';
   const { sign, isConfident } = guessSpendingSign(positive, negative, amountName, hasBalance);
   const { entry, amount } = negative[0];
-  const example = `${formatMoney(amount.cents, true)} for “${entry.title || entry.contractor || entry.date}”`;
+  const example = `${formatMoney(-amount.cents, true)} for “${entry.title || entry.contractor || entry.date}”`;
   const answer = ask({
     // Tables with the same columns share a question, but each keeps its own assumption.
     id: `sign:${isConfident ? table.key : names.join()}`,
-    text: `Some amounts are negative, like ${example}. What are those?`,
+    text: `Some amounts are negative, like the ${example}. What are those?`,
     options: [
       { value: 'negative', label: 'Money that I spent' },
       { value: 'positive', label: 'Money that came in, such as a refund' },
