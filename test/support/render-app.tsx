@@ -22,6 +22,13 @@ afterEach(async () => {
   jest.useRealTimers();
 });
 
+const FRAME_DURATION_MS = 20;
+
+/** `renderRouter` installs fake timers, so work that waits for a paint runs only when they advance. */
+function advanceOneFrame() {
+  return act(async () => jest.advanceTimersByTime(FRAME_DURATION_MS));
+}
+
 interface AppState extends StoredState {
   /** An earlier render's, to open the app again on the same device, or new ones for a signed-out device. */
   services?: MemoryServices;
@@ -41,6 +48,7 @@ export async function renderApp(url: string, state: AppState = {}) {
     wrapper: ({ children }) => <AppContext value={app}>{children}</AppContext>,
   });
   await act(async () => {});
+  await advanceOneFrame();
   return {
     ...standIns,
     device,
@@ -57,9 +65,11 @@ export async function renderApp(url: string, state: AppState = {}) {
 export async function press(name: string | RegExp, role = 'button') {
   const controls = await screen.findAllByRole(role, { name });
   await act(async () => fireEvent.press(controls.at(-1)!));
+  await advanceOneFrame();
 }
 
 export async function type(label: string | RegExp, text: string) {
   const field = await screen.findByLabelText(label);
   await act(async () => fireEvent.changeText(field, text));
+  await advanceOneFrame();
 }

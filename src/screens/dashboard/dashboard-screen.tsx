@@ -1,7 +1,7 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { useRouter } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
-import { useCallback, useDeferredValue, useMemo, useRef, useState, type ReactNode } from 'react';
+import { useCallback, useMemo, useRef, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { filterExpenses, NO_FILTER, type ExpenseFilter } from '../../core/dashboard/expense-list';
@@ -18,6 +18,7 @@ import { SelectionBar } from './selection-bar';
 import { Summary } from './summary';
 import { useOverview } from './use-overview';
 import { useSelection } from './use-selection';
+import { useValueAfterPaint } from './use-value-after-paint';
 
 export function DashboardScreen(): ReactNode {
   const router = useRouter();
@@ -27,7 +28,7 @@ export function DashboardScreen(): ReactNode {
   const [search] = useState(createExpenseSearch);
   const [filter, setFilter] = useState(NO_FILTER);
   // The controls update first, and a further keystroke interrupts the rendering of the rows.
-  const listFilter = useDeferredValue(filter);
+  const listFilter = useValueAfterPaint(filter);
   const shown = useMemo(
     () => filterExpenses(overview.expenses, listFilter, overview.toDo, search),
     [overview, listFilter, search],

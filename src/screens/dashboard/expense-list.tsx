@@ -1,5 +1,5 @@
 import type { FlashListRef, ListRenderItemInfo } from '@shopify/flash-list';
-import { useCallback, useDeferredValue, useMemo, type ReactElement, type ReactNode, type Ref } from 'react';
+import { useCallback, useMemo, type ReactElement, type ReactNode, type Ref } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { describeFilter, withHeadings, type ExpenseFilter, type GroupHeading } from '../../core/dashboard/expense-list';
@@ -14,6 +14,7 @@ import { VirtualList } from '../shared/virtual-list';
 import { ExpenseRow } from './expense-row';
 import type { Overview } from './use-overview';
 import { useUploadsByExpense } from './use-uploads-by-expense';
+import { useValueAfterPaint } from './use-value-after-paint';
 
 export type ListItem = GroupHeading | Expense;
 
@@ -51,7 +52,7 @@ export function ExpenseList({
   const uploads = useUploadsByExpense(overview.records.documents);
   const items = useMemo(() => withHeadings(expenses, filter.showing), [expenses, filter.showing]);
   // The rows start below the fold, so they mount after the first paint, which shows the basis.
-  const shouldRenderRows = useDeferredValue(true, false);
+  const shouldRenderRows = useValueAfterPaint(true, false);
   const renderItem = useCallback(
     ({ item, index }: ListRenderItemInfo<ListItem>): ReactElement =>
       isHeading(item) ? (
