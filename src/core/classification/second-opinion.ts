@@ -1,9 +1,7 @@
 import type { Classification, HelperAnswers } from '../records/expense';
 import { helperResult } from './helper';
-import { RULINGS, type Guidance, type Ruling } from './rulings';
-import { suggestForTitle, type Suggestion } from './suggest';
-
-const NEVER_COUNTED: readonly Ruling[] = ['own_labor', 'movable', 'running_cost'];
+import { RULINGS, type Guidance } from './rulings';
+import { isNeverCounted, suggestForTitle, type Suggestion } from './suggest';
 
 /** The IRS guidance for the work if it contradicts the helper's result, and null otherwise. */
 export function getSecondOpinion(answers: HelperAnswers, title: string, isCasualty: boolean = false): Guidance | null {
@@ -14,14 +12,14 @@ export function getSecondOpinion(answers: HelperAnswers, title: string, isCasual
 /** True if the work would count only as a casualty repair, which none of the five questions asks about. */
 export function canBeCasualty(answers: HelperAnswers, title: string): boolean {
   const suggestion = suggestForTitle(title);
-  if (suggestion !== null && NEVER_COUNTED.includes(suggestion.ruling)) return false;
+  if (isNeverCounted(suggestion)) return false;
   const outcomes = [helperResult(answers), lawfulGuidance(answers, suggestion)];
   return outcomes.every((outcome) => outcome?.classification !== 'improvement');
 }
 
 /** What the IRS's text says of the work, going by its title and by whether it was part of a remodel. */
 export function lawfulGuidance(answers: HelperAnswers | null, suggestion: Suggestion | null): Guidance | null {
-  if (suggestion !== null && NEVER_COUNTED.includes(suggestion.ruling)) return suggestion;
+  if (isNeverCounted(suggestion)) return suggestion;
   return answers?.partOfRemodel ? RULINGS.remodel : suggestion;
 }
 

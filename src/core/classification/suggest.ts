@@ -27,8 +27,15 @@ export function suggestForTitle(title: string): Suggestion | null {
     category,
     ruling: finding.ruling,
     components: getComponents(finding, phrases),
-    offset: offsetFor(finding),
+    offset: getOffset(finding),
   };
+}
+
+const NEVER_COUNTED_RULINGS: readonly Ruling[] = ['own_labor', 'movable', 'running_cost'];
+
+/** True for a cost that stays out of the basis even as part of a larger job. */
+export function isNeverCounted(suggestion: Suggestion | null): boolean {
+  return suggestion !== null && NEVER_COUNTED_RULINGS.includes(suggestion.ruling);
 }
 
 const CONCLUSIVE_PAYEE_RULINGS: readonly Ruling[] = ['running_cost', 'movable', 'upkeep', 'store'];
@@ -62,9 +69,9 @@ function isWholeJob(phrase: Phrase): boolean {
   return isListItem(phrase) || phrase.cues.has('remodel');
 }
 
-function offsetFor({ ruling, subject }: Finding): Offset | null {
+function getOffset({ ruling, subject }: Finding): Offset | null {
   if (ruling === 'casualty') return 'insurance_payout';
-  return ruling === 'improvement' && subject?.energy ? 'energy_credit' : null;
+  return (ruling === 'improvement' || ruling === 'remodel') && subject?.energy ? 'energy_credit' : null;
 }
 
 function categoryOf({ ruling, subject }: Finding, phrases: readonly Phrase[]): Category | undefined {

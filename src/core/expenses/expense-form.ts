@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import { suggestForTitle, type Suggestion } from '../classification/suggest';
+import { isNeverCounted, suggestForTitle, type Suggestion } from '../classification/suggest';
 import type { PartialDate } from '../dates';
 import { parseTypedMoney } from '../money';
 import {
@@ -81,7 +81,7 @@ export function expenseChoices(
 ): ExpenseChoices {
   const { title, projectId, newProjectName } = values;
   const projectName = projectId === NEW_PROJECT ? newProjectName : projects.find(({ id }) => id === projectId)?.name;
-  const description = describeWork(title, projectName);
+  const description = isNeverCounted(suggestForTitle(title)) ? title : describeWork(title, projectName);
   const suggestion = title.trim() === '' ? null : suggestForTitle(description);
   return {
     description,

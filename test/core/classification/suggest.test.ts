@@ -57,6 +57,7 @@ test.each([
 test.each([
   ['Solar panels', 'energy_credit'],
   ['Attic insulation', 'energy_credit'],
+  ['Heat pump for attic remodel', 'energy_credit'],
   ['New roof after hail', 'insurance_payout'],
   ['New roof', null],
   ['Solar panel cleaning', null],

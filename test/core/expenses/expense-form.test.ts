@@ -29,6 +29,12 @@ test('a title, an amount and a date are enough', () => {
 test.each<[string, Partial<ExpenseValues>, string, string]>([
   ['an unknown title', { title: 'Bob' }, 'other', 'unsure'],
   ['the owner’s own choices', { category: 'exterior', classification: 'repair' }, 'exterior', 'repair'],
+  [
+    'furniture in a project',
+    { title: 'Chairs', projectId: NEW_PROJECT, newProjectName: 'New deck' },
+    'other',
+    'repair',
+  ],
   ['painting alone', { title: 'Painting' }, 'other', 'repair'],
   ['painting in a remodel project', { title: 'Painting', projectId: kitchen.id }, 'kitchen', 'improvement'],
   [
