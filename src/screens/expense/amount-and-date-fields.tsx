@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { Platform, useWindowDimensions, type DimensionValue, type ViewStyle } from 'react-native';
 
@@ -8,14 +8,18 @@ import { useToday } from '../shared/app-context';
 import type { ExpenseForm } from './use-expense-editor';
 
 const AMOUNT_MIN_WIDTH = 132;
+/** The dollar sign and the padding around the typed amount. */
+const AMOUNT_FRAME_WIDTH = 50;
+const CHARACTER_WIDTH = 9;
 const DATE_MIN_WIDTH = 180;
 
 /** Side by side where both fit at the user's text size, and stacked otherwise. */
-export function AmountAndDateFields({ form }: { form: ExpenseForm }): ReactNode {
+export const AmountAndDateFields = memo(function AmountAndDateFields({ form }: { form: ExpenseForm }): ReactNode {
   const { control } = form;
   const today = useToday();
   const { fontScale } = useWindowDimensions();
-  const [moneyBack, estimated] = useWatch({ control, name: ['moneyBack', 'estimated'] });
+  const [amount, moneyBack, estimated] = useWatch({ control, name: ['amount', 'moneyBack', 'estimated'] });
+  const amountWidth = Math.max(AMOUNT_MIN_WIDTH, AMOUNT_FRAME_WIDTH + amount.length * CHARACTER_WIDTH);
   return (
     <Row wrap gap="md" align="flex-start">
       <FormMoney
@@ -26,7 +30,7 @@ export function AmountAndDateFields({ form }: { form: ExpenseForm }): ReactNode 
         enterKeyHint="next"
         submitBehavior="submit"
         onSubmitEditing={() => form.setFocus('date')}
-        style={getColumnStyle(AMOUNT_MIN_WIDTH, fontScale)}
+        style={getColumnStyle(amountWidth, fontScale)}
       />
       <FormDate
         control={control}
@@ -39,7 +43,7 @@ export function AmountAndDateFields({ form }: { form: ExpenseForm }): ReactNode 
       />
     </Row>
   );
-}
+});
 
 function getAmountHint(moneyBack: boolean, estimated: boolean): string {
   if (moneyBack) return 'What you got back';

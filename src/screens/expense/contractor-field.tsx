@@ -1,4 +1,4 @@
-import { useMemo, useRef, type ReactNode } from 'react';
+import { memo, useMemo, useRef, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import type { LayoutChangeEvent, TextInput } from 'react-native';
 
@@ -9,8 +9,10 @@ import { Column, Row, useIsWide } from '../../ui/layout';
 import { usePropertyRecords } from '../shared/app-context';
 import type { ExpenseEditor } from './use-expense-editor';
 
+type ContractorFieldProps = Pick<ExpenseEditor, 'form' | 'scrollRef'>;
+
 /** Must be a direct child of the editor's ScrollView, so that its layout `y` is a scroll offset. */
-export function ContractorField({ editor: { form, scrollRef } }: { editor: ExpenseEditor }): ReactNode {
+export const ContractorField = memo(function ContractorField({ form, scrollRef }: ContractorFieldProps): ReactNode {
   const { expenses } = usePropertyRecords();
   const isWide = useIsWide();
   const inputRef = useRef<TextInput>(null);
@@ -49,4 +51,4 @@ export function ContractorField({ editor: { form, scrollRef } }: { editor: Expen
       )}
     </Column>
   );
-}
+});

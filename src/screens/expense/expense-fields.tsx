@@ -1,5 +1,5 @@
-import { useEffect, type ReactNode } from 'react';
-import { Controller } from 'react-hook-form';
+import { memo, useEffect, type ReactNode } from 'react';
+import { useController } from 'react-hook-form';
 
 import { FormText } from '../../ui/form/form-fields';
 import { Column } from '../../ui/layout';
@@ -20,7 +20,10 @@ interface ExpenseFieldsProps {
   lastSavedTitle?: string;
 }
 
-/** The form without its footer, shared by the editor and the receipt pile. The most used fields come first. */
+/**
+ * The form without its footer, shared by the editor and the receipt pile. The fields are memoized, because `editor`
+ * changes several times during a save.
+ */
 export function ExpenseFields({ editor, autoFocus, lastSavedTitle }: ExpenseFieldsProps): ReactNode {
   const { form } = editor;
   const { control } = form;
@@ -41,18 +44,23 @@ export function ExpenseFields({ editor, autoFocus, lastSavedTitle }: ExpenseFiel
         <ClassificationField form={form} />
         <OffsetOffer editor={editor} />
       </Column>
-      <Controller
-        control={control}
-        name="attachments"
-        render={({ field: { value, onChange } }) => (
-          <AttachArea saved={editor.documents} value={value} onChange={onChange} onBusyChange={editor.setAttaching} />
-        )}
-      />
+      <AttachmentsField form={form} documents={editor.documents} setAttaching={editor.setAttaching} />
       <CategoryField form={form} />
-      <ContractorField editor={editor} />
+      <ContractorField form={form} scrollRef={editor.scrollRef} />
       <FormText control={control} name="notes" label="Notes" placeholder="Optional" multiline />
       <MoreDetails editor={editor} />
       {editor.dialogs}
     </>
   );
 }
+
+type AttachmentsFieldProps = Pick<ExpenseEditor, 'form' | 'documents' | 'setAttaching'>;
+
+const AttachmentsField = memo(function AttachmentsField({
+  form,
+  documents,
+  setAttaching,
+}: AttachmentsFieldProps): ReactNode {
+  const { field } = useController({ control: form.control, name: 'attachments' });
+  return <AttachArea saved={documents} value={field.value} onChange={field.onChange} onBusyChange={setAttaching} />;
+});

@@ -79,7 +79,10 @@ export function useExpenseEditor({ opened, preset = {}, receipt }: EditorOptions
   const { form } = draft;
   const discardFiles = (): void => void discardAttachments(account.files, form.getValues('attachments'));
   const guard = useLeaveGuard(draft, discardFiles);
-  const documents = records.documents.filter((row) => row.id === receipt?.id || row.expenseId === opened?.id);
+  const documents = useMemo(
+    () => records.documents.filter((row) => row.id === receipt?.id || row.expenseId === opened?.id),
+    [records.documents, receipt, opened],
+  );
 
   async function writeExpense(
     plan: ExpenseSave,

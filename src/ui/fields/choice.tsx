@@ -48,7 +48,7 @@ export function Choice<Value>({ options, value, onChange, layout = 'list', ...fi
   return (
     <FieldFrame {...field}>
       {layout === 'chips' ? (
-        <Row wrap {...group}>
+        <Row wrap {...group} gap="xs">
           {radios}
         </Row>
       ) : (
