@@ -4,16 +4,16 @@ import path from 'node:path';
 import { expectAccessible } from '../support/browser/accessibility';
 import { expect, test } from '../support/browser/fixtures';
 import { pickFiles } from '../support/browser/pick-files';
-import { type ExpenseInput, getButton, openTab, startExpense } from '../support/browser/steps';
+import { getButton, openTab, startExpense } from '../support/browser/steps';
 import { aPdf, aPicture, documentsOf } from '../support/receipts';
 import { aHome, anExpense } from '../support/records';
 
-const HEATER: ExpenseInput = {
+const HEATER = {
   title: 'New water heater',
   amount: '1,800',
   date: '3/9/2021',
   classification: 'Improvement',
-};
+} as const;
 
 test('check 8: an expense with a photo, added offline, is pending, then uploaded and on a second device', async ({
   page,

@@ -26,6 +26,13 @@ test.each([
   expect(screen.getByText('Nothing needs your attention')).toBeOnTheScreen();
 });
 
+test('a conflict between a deletion and an edit says so', async () => {
+  const loser = { ...roof, changeId: anExpense().changeId, deleted: true };
+  await renderApp('/attention', { homes: [home], rows: [aConflict({ table: 'expenses', row: loser })] });
+  expect(screen.getByText(/One device deleted this while another changed it/)).toBeOnTheScreen();
+  expect(screen.getByLabelText('The other version')).toHaveTextContent(/DeletedYes/);
+});
+
 describe('a refused change', () => {
   const row = anExpense({ propertyId: home.property.id, title: 'Deck', contractor: 'Birch & Sons' });
   const stored = { homes: [home], refused: [{ table: 'expenses' as const, row, message: 'The account is full.' }] };

@@ -8,7 +8,8 @@ import { Row } from '../../../ui/layout';
 import { Text } from '../../../ui/text';
 import { SPACE, useColors } from '../../../ui/theme';
 
-export const MAX_ZOOM = 5;
+/** Enough for a full-page screenshot to fill the width of a phone. */
+export const MAX_ZOOM = 10;
 export const ZOOM_STEP = 1.5;
 
 export function limitZoom(zoom: number): number {
