@@ -74,6 +74,19 @@ test('an export can be retried after the PDF worker fails to load', async ({
   expect(readPdfPages(pdf!.bytes)[0]!.text).toContain('Adjusted basis $428,000.00');
 });
 
+test('an export in a hidden tab does not wait for timers', async ({ page, openHome }) => {
+  await openHome(aHomeWithRoof(), { path: '/export' });
+  await page.getByRole('radio', { name: 'CSV' }).click();
+  await page.evaluate(() => {
+    Object.defineProperty(document, 'visibilityState', { value: 'hidden' });
+    Object.defineProperty(window, 'setTimeout', { value: () => 0 });
+  });
+
+  const [csv] = await downloadFiles(page, 'Export');
+
+  expect(csv!.bytes.toString()).toContain('New roof');
+});
+
 test('text outside the PDF font is embedded as images within its column', async ({ page, openHome }) => {
   const expenses = [
     anExpense({ title: 'New roof 🏠', contractor: '王氏屋顶工程公司'.repeat(8) }),

@@ -1,4 +1,5 @@
 import { useEffect, useRef, useState } from 'react';
+import { AppState, Platform } from 'react-native';
 
 import type { Progress, ReportProgress } from '../../core/report/job';
 import type { Result } from '../../core/result';
@@ -39,7 +40,7 @@ export function useJob<Value>(): RunningJob<Value> {
     async function progress(next: Progress): Promise<void> {
       if (!signal.aborted && (next.label !== shown.label || performance.now() - shown.at > TURN_MS)) {
         setState({ phase: 'running', progress: next });
-        await new Promise((resolve) => setTimeout(resolve));
+        await yieldToEventLoop();
         shown = { label: next.label, at: performance.now() };
       }
       if (signal.aborted) throw new Canceled();
@@ -65,6 +66,12 @@ export function useJob<Value>(): RunningJob<Value> {
   }
 
   return { state, busy: state.phase === 'running' || state.phase === 'stopping', start, cancel };
+}
+
+async function yieldToEventLoop(): Promise<void> {
+  // A hidden browser tab has nothing to draw, and its timers are throttled to one per second or slower.
+  if (Platform.OS === 'web' && AppState.currentState === 'background') return;
+  await new Promise((resolve) => setTimeout(resolve));
 }
 
 class Canceled extends Error {}
