@@ -15,6 +15,7 @@
       body {
         margin: 0;
         overflow: hidden;
+        text-underline-offset: 0.3em;
         background: light-dark(#f7f5f0, #111614);
       }
       #root {
