@@ -8,20 +8,26 @@ import type { RenderReply } from './pdfmake/pdf-worker.web';
 export function createPrinter(): Printer {
   let sharedWorker: Worker | null = null;
 
-  return {
-    renderPdf(html: string): Promise<Uint8Array> {
-      sharedWorker ??= new Worker(new URL('./pdfmake/pdf-worker.web', window.location.href));
-      const worker = sharedWorker;
-      return new Promise((resolve, reject) => {
-        worker.onerror = (): void => {
-          // The next call creates a new worker, which requests the script again.
-          sharedWorker = null;
-          reject(new Error('The PDF worker failed to start.'));
-        };
-        requestPdf(worker, html).then(resolve, reject);
-      });
-    },
-  };
+  function renderPdf(html: string): Promise<Uint8Array> {
+    sharedWorker ??= new Worker(new URL('./pdfmake/pdf-worker.web', window.location.href));
+    const worker = sharedWorker;
+    return new Promise((resolve, reject) => {
+      worker.onerror = (): void => {
+        // The next call creates a new worker, which requests the script again.
+        sharedWorker = null;
+        reject(new Error('The PDF worker failed to start.'));
+      };
+      requestPdf(worker, html).then(resolve, reject);
+    });
+  }
+
+  function preload(): void {
+    if (sharedWorker) return;
+    // Rendering loads the worker and both font weights. A failure recurs in the export itself, which reports it.
+    renderPdf('<p>Regular <b>bold</b></p>').catch(() => undefined);
+  }
+
+  return { renderPdf, preload };
 }
 
 async function requestPdf(worker: Worker, html: string): Promise<Uint8Array> {

@@ -62,8 +62,8 @@ test('an export can be retried after the PDF worker fails to load', async ({
   openHome,
   pageProblems,
 }) => {
-  await openHome(aHomeWithRoof(), { path: '/export' });
   await context.route(/pdf-worker/, (route) => route.abort());
+  await openHome(aHomeWithRoof(), { path: '/export' });
   await getButton(page, 'Export').click();
   await expect(page.getByRole('alert')).toHaveText(/That did not work/, { timeout: 60_000 });
   await expect.poll(() => pageProblems.splice(0)).toEqual([expect.stringContaining('The PDF worker failed to start.')]);

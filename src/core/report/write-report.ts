@@ -26,8 +26,8 @@ export async function writeCsv(report: Report, sink: FileSink): Promise<void> {
 
 /** The report alone. With `enclosures`, its table points to files that travel beside it. */
 export async function writePdf(report: Report, enclosures: Enclosures | null, job: Job, sink: FileSink): Promise<void> {
-  const volume = await openVolume();
-  await print(report, enclosures, volume, job);
+  const [volume, parts] = await Promise.all([openVolume(), printParts(report, enclosures, job)]);
+  await mergeParts(parts, volume, job);
   await sink(await finishVolume(report, volume, null));
 }
 
@@ -64,7 +64,8 @@ export async function writePdfWithExhibits(report: Report, job: Job, sink: FileS
   const note = split
     ? `This is volume 1 of ${filling.number}. The exhibits are in the other volumes, each a file of its own.`
     : 'The exhibits follow this list, each scaled to fit the page.';
-  await print(report, { exhibits, omissions, whereIs, note }, first, job);
+  const parts = await printParts(report, { exhibits, omissions, whereIs, note }, job);
+  await mergeParts(parts, first, job);
   await sink(await finishVolume(report, first, split ? 1 : null));
   return omissions;
 }
@@ -74,14 +75,22 @@ async function openVolume(): Promise<Volume> {
   return createVolume();
 }
 
-async function print(report: Report, enclosures: Enclosures | null, volume: Volume, job: Job): Promise<void> {
-  const parts = renderReportHtml(report.records, report.selection, report.today, enclosures);
-  const progress = { label: 'Laying out the report', total: parts.length };
-  for (const [done, html] of parts.entries()) {
-    await job.progress({ ...progress, done });
-    await volume.addPrinted(await job.renderPdf(html));
+/** Returns one PDF for each part of the report's HTML. */
+async function printParts(report: Report, enclosures: Enclosures | null, job: Job): Promise<Uint8Array[]> {
+  const htmlParts = renderReportHtml(report.records, report.selection, report.today, enclosures);
+  const pdfParts: Uint8Array[] = [];
+  for (const html of htmlParts) {
+    await job.progress({ label: 'Laying out the report', done: pdfParts.length, total: htmlParts.length });
+    pdfParts.push(await job.renderPdf(html));
   }
-  await job.progress({ ...progress, done: parts.length });
+  return pdfParts;
+}
+
+async function mergeParts(parts: readonly Uint8Array[], volume: Volume, job: Job): Promise<void> {
+  for (const [index, part] of parts.entries()) {
+    await volume.addPrinted(part);
+    await job.progress({ label: 'Joining the pages', done: index + 1, total: parts.length });
+  }
 }
 
 async function finishVolume(report: Report, volume: Volume, volumeNumber: number | null): Promise<MadeFile> {

@@ -1,7 +1,7 @@
 import { useRouter } from 'expo-router';
 import FolderArchive from 'lucide-react-native/icons/folder-archive';
 import Share from 'lucide-react-native/icons/share';
-import { useMemo, useRef, useState, type ReactNode } from 'react';
+import { useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
 import type { ScrollView } from 'react-native';
 
 import { yearOf } from '../../core/dates';
@@ -35,6 +35,9 @@ export function ExportScreen(): ReactNode {
   const [format, setFormat] = useState<Format>('pdf');
   const [includeReceipts, setIncludeReceipts] = useState(false);
   const [selection, setSelection] = useState<Selection>({ fromYear: null, toYear: null, includeRepairs: false });
+
+  const { printer } = device.services;
+  useEffect(() => printer.preload?.(), [printer]);
 
   const { expenses } = records;
   const years = useMemo(() => [...new Set(expenses.map(({ date }) => yearOf(date)))].sort(), [expenses]);
