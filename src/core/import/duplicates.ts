@@ -1,6 +1,7 @@
 import { addDays, formatDate, precisionOf, yearOf } from '../dates';
 import { signedAmountCents, type Expense } from '../records/expense';
 import { wordsOf } from './cells/words';
+import { groupBy } from './group-by';
 import { isIncluded, type CompleteRow, type ImportRow } from './import-row';
 
 /** A bank can post a payment some days after the date on its receipt. */
@@ -39,11 +40,8 @@ function matchRecorded(rows: readonly CompleteRow[], expenses: readonly Expense[
     isMatch: (row: Dated, expense: Dated) => boolean,
   ): void => {
     const matchedExpenses = new Set(matches.values());
-    const candidates = new Map<string, Expense[]>();
-    for (const expense of expenses.filter((each) => !matchedExpenses.has(each))) {
-      const key = getKey(signedAmountCents(expense), expense);
-      if (!candidates.get(key)?.push(expense)) candidates.set(key, [expense]);
-    }
+    const unmatchedExpenses = expenses.filter((expense) => !matchedExpenses.has(expense));
+    const candidates = groupBy(unmatchedExpenses, (expense) => getKey(signedAmountCents(expense), expense));
     for (const row of rows.filter((each) => !matches.has(each))) {
       const bucket = candidates.get(getKey(row.amountCents, row)) ?? [];
       const duplicate = bucket.find((expense) => isMatch(row, expense));

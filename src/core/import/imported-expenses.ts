@@ -1,6 +1,7 @@
 import { signedAmountCents, type Expense } from '../records/expense';
 import type { PropertyRecords } from '../records/property-records';
 import type { Edit } from '../records/tables';
+import { groupBy } from './group-by';
 import { isIncluded, type ImportRow } from './import-row';
 
 export interface PastImport {
@@ -43,17 +44,16 @@ export function importEdits(
 
 /** The imports that still have expenses in the home, the latest first. */
 export function pastImports({ expenses }: PropertyRecords): PastImport[] {
-  const byImport = new Map<string, Expense[]>();
-  for (const expense of expenses) {
-    if (expense.importId !== null && !byImport.get(expense.importId)?.push(expense))
-      byImport.set(expense.importId, [expense]);
-  }
-  return [...byImport]
-    .map(([importId, imported]) => ({
-      importId,
-      expenses: imported,
-      totalCents: imported.reduce((total, expense) => total + signedAmountCents(expense), 0),
-      importedAt: imported.map((expense) => expense.updatedAt).reduce((a, b) => (a < b ? a : b)),
-    }))
+  return [...groupBy(expenses, (expense) => expense.importId)]
+    .flatMap(([importId, imported]) => (importId === null ? [] : summarizeImport(importId, imported)))
     .sort((a, b) => (a.importedAt < b.importedAt ? 1 : -1));
+}
+
+function summarizeImport(importId: string, expenses: readonly Expense[]): PastImport {
+  return {
+    importId,
+    expenses,
+    totalCents: expenses.reduce((total, expense) => total + signedAmountCents(expense), 0),
+    importedAt: expenses.map((expense) => expense.updatedAt).reduce((a, b) => (a < b ? a : b)),
+  };
 }

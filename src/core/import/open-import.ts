@@ -5,6 +5,7 @@ import { readFile } from './files/read-file';
 import { readText } from './files/read-text';
 import type { Sheet } from './files/sheet';
 import { readRows, type Corrections, type FileRows } from './read-rows';
+import { createSuggester } from './rows/suggester';
 
 export interface OpenedImport {
   sheets: readonly Sheet[];
@@ -17,5 +18,6 @@ export async function openImport(source: Uint8Array | string): Promise<Result<Op
   if (!opened.ok) return opened;
   const sheets = opened.value;
   if (sheets.every((sheet) => sheet.lines.length === 0)) return failure('empty', 'This file is empty.');
-  return success({ sheets, read: (today, corrections) => readRows(sheets, today, corrections) });
+  const suggester = createSuggester();
+  return success({ sheets, read: (today, corrections) => readRows(sheets, suggester, today, corrections) });
 }

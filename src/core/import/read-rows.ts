@@ -9,6 +9,7 @@ import { collectQuestions, type Ask, type Question } from './questions';
 import { readEntries } from './rows/entry';
 import { readTable } from './rows/read-table';
 import { findSpelling } from './rows/spelling';
+import type { Suggester } from './rows/suggester';
 
 /** What the user has said about a file, in place of the reader's guesses. */
 export interface Corrections {
@@ -34,6 +35,7 @@ const NOT_THE_LIST =
 
 export function readRows(
   sheets: readonly Sheet[],
+  suggester: Suggester,
   today: CalendarDate,
   corrections: Partial<Corrections> = {},
 ): FileRows {
@@ -43,7 +45,7 @@ export function readRows(
     .filter((block) => block.lines.length > 0)
     .map((block): Table => ({ ...block, roles: corrections.roles?.[block.key] ?? findRoles(block, ask) }));
   const entries = tables.map((table) => readEntries(table, today));
-  const reading = { ...findSpelling(entries.flat(), today, ask), today, ask };
+  const reading = { ...findSpelling(entries.flat(), today, ask), today, ask, suggester };
 
   const readAsLeftOut = (table: Table, reason: string): ImportRow[] =>
     readTable(table, readEntries(table, today), { ...reading, ask: ({ guess }) => guess }).map((row) =>

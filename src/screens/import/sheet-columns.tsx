@@ -35,7 +35,7 @@ export function SheetColumns({ sheets, preview }: { sheets: readonly Sheet[]; pr
       />
       {table &&
         roles.map((role, index) => {
-          const examples = examplesOf(table, index);
+          const examples = formatExamples(table, index);
           return examples === '' ? null : (
             <Select
               key={index}
@@ -67,10 +67,12 @@ function headerOptions(sheet: Sheet | undefined): Option<number>[] {
   return [{ value: NO_HEADER, label: 'There is none' }, ...rows];
 }
 
-function examplesOf({ lines }: Table, column: number): string {
+function formatExamples({ lines }: Table, columnIndex: number): string {
   const examples = new Set<string>();
   for (const line of lines) {
-    if (cellAt(line, column) !== '' && examples.add(cellAt(line, column).slice(0, 40)).size === 3) break;
+    const cell = cellAt(line, columnIndex);
+    if (cell !== '') examples.add(cell.slice(0, 40));
+    if (examples.size === 3) break;
   }
   return [...examples].join(' · ');
 }

@@ -38,6 +38,23 @@ test.each([
   ['a PDF', encode('%PDF-1.7'), /This is a PDF/],
   ['an .xls file', Uint8Array.of(0xd0, 0xcf, 0x11, 0xe0), /Save it as \.xlsx/],
   ['an unclosed quotation mark', 'Date,What,Cost\n2019,"Door,5\n2020,Roof,9', /Row 2 has a quotation mark/],
+  [
+    'a stray quotation mark that merges two cells',
+    'Date,What,Who,Cost\n2019,"Big" door,"Al",5',
+    /Row 2 has a quotation mark/,
+  ],
 ])('refuses %s', async (_, source, message) => {
   expect(await openImport(source)).toMatchObject({ ok: false, message: expect.stringMatching(message) });
+});
+
+test.each([
+  '2011 Deck $3,200.',
+  '1. 2011 Deck $3,200',
+  '• Deck 2011 $3,200',
+  'Deck $3,200 (2011)',
+  'Deck $3,200.00 2011',
+  '$3,200 Deck, 2011',
+  'In 2011, Deck for $3,200',
+])('reads the plain line "%s"', async (line) => {
+  expect((await readImport(line)).included).toMatchObject([{ date: '2011', title: 'Deck', amountCents: 3_200_00 }]);
 });

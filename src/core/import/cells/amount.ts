@@ -38,7 +38,8 @@ export function parseAmount(text: string, decimalMark: DecimalMark): CellAmount 
     return { cents: Number(`${text}e2`), estimated: false, credit: false };
   }
   if (text.length > 40 || !/[\d０-９]/.test(text)) return null;
-  const plain = plainLowerCase(text).replace(TRAILING_REMARK, '');
+  // Some banks negate every amount as text, so that a deposit reads "--2400.00".
+  const plain = plainLowerCase(text).replace(TRAILING_REMARK, '').replace(/^--/, '');
   const exact = plain.replace(ROUGHLY, '');
   const [, before, digits = '', exponent, thousands, after] =
     SIGNED_NUMBER.exec(exact.replace(DOLLARS, '').trim()) ?? [];

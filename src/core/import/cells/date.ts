@@ -15,7 +15,7 @@ export interface DateContext {
 export const SHORT_YEAR = /^['’]?(\d\d)$/;
 
 const TIME = /(\d)(?:t|,? (?:at )?)\d{1,2}:\d\d.*$/;
-const WEEKDAY = /^(?:mon|tues?|wed(?:nes)?|thu(?:rs?)?|fri|sat(?:ur)?|sun)(?:day)?\b\.?,?/;
+const WEEKDAY = /\b(?:mon|tues?|wed(?:nes)?|thu(?:rs?)?|fri|sat(?:ur)?|sun)(?:day)?\b\.?,?/;
 const VAGUE =
   /\b(?:about|around|approx(?:imately)?|circa|ca?|est|maybe|sometime|early|mid|late|end|in|of|spring|summer|fall|autumn|winter|christmas|xmas|thanksgiving|easter|q[1-4])\b[.-]?|-?ish\b|[~≈?()*]/g;
 const TWO_NUMBERS_FIRST = /^(\d{1,2}) ?[/. -] ?(\d{1,2})(?!\d)/;

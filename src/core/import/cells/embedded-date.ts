@@ -3,7 +3,7 @@ const YEAR = '(?:19|20)\\d\\d';
 const DATE = `\\d{1,2}/\\d{1,4}(?:/\\d{2,4})?|${YEAR}-\\d\\d(?:-\\d\\d)?|(?:${MONTH} (?:\\d{1,2},? )?)?${YEAR}`;
 const SEPARATOR = '[,:]? (?:[–—-] )?';
 
-const LEADING_DATE = new RegExp(`^(${DATE})${SEPARATOR}(.+)$`, 'i');
+const LEADING_DATE = new RegExp(`^(?:in )?(${DATE})${SEPARATOR}(.+)$`, 'i');
 const TRAILING_DATE = new RegExp(`^(.+?)${SEPARATOR}(?:in )?\\(?(${DATE})\\)?$`, 'i');
 
 /** Splits a leading or trailing date from `text`, such as "June 2004 - New roof" or "Deck (2009)". */

@@ -15,7 +15,7 @@ export const NEVER_PAID =
   /^(?:order )?(?:cancell?ed|void(?:ed)?|declined|denied|failed|planned|planning|scheduled|upcoming|future|quoted?|not started|to ?do|wish ?list|idea|on hold|unpaid|not paid)$/;
 export const UNSETTLED = /^(?:pending|partial\w*(?: \w+)?)$/;
 export const TRANSFER =
-  /^(?:acct |account |balance |internal )?(?:transfers?|xfer)$|^transfers? (?!tax|fee|switch)|^credit card payments?$/;
+  /^(?:(?:acct|account|balance|internal|savings|standard|instant) )?(?:transfers?|xfer)$|^transfers? (?!tax|fee|switch)|^credit card payments?$/;
 
 const STANDINGS: readonly [RegExp, Standing][] = [
   [/^replaced$/, 'replaced'],

@@ -2,9 +2,9 @@ import { parse } from 'papaparse';
 
 import { failure, type Result } from '../../result';
 import { cleanLine } from '../../text';
-import { extractDate } from '../cells/embedded-date';
 import { isValue } from '../cells/value';
 import { FILE_TOO_LARGE, MAX_IMPORT_BYTES, TOO_MANY_ROWS } from '../limits';
+import { splitPlainLine } from './plain-line';
 import { createSheets, MAX_LINE_COUNT, type Sheet } from './sheet';
 
 /** Null stands for lines with no delimiter, as copied from a note or a PDF. */
@@ -18,10 +18,6 @@ const COMMA_IN_VALUE = /(\$\d{1,3}|[a-z] \d\d?),(?=\d{3}\b| \d{4})/gi;
 
 /** Excel's own limit, blank rows included. */
 const MAX_ROW_NUMBER = 1_048_576;
-
-/** A statement's line ends with two amounts when it has a running balance. */
-const TRAILING_AMOUNTS = /^(.*?)(?:[,:]| [–—-])? (?:([-(]?\$?[\d,]+\.\d\d\)?) )?([-(~]?\$?\d[\d,]*(?:\.\d\d)?\)?)$/;
-const MAX_PLAIN_LINE_LENGTH = 300;
 
 /** Reads CSV, TSV, or text pasted from a spreadsheet or a list. */
 export function readText(source: string): Result<Sheet[]> {
@@ -70,7 +66,8 @@ function splitRows(
     fastMode: delimiter === null || ignoreQuotes,
     step({ data: cells, errors }, parser) {
       rows.push(delimiter === null ? splitPlainLine(cleanLine(cells.join())) : cells);
-      if (errors.length > 0) malformedRowNumber ??= rows.length;
+      const isMalformed = errors.length > 0 && (delimiter === '\t' || !isIntact(cells, rows.at(-2)));
+      if (isMalformed) malformedRowNumber ??= rows.length;
       if (cells.some(Boolean)) lineCount += 1;
       if (lineCount > MAX_LINE_COUNT) parser.abort();
     },
@@ -78,16 +75,12 @@ function splitRows(
   return { rows, malformedRowNumber };
 }
 
+/** Banks and stores leave quotes unescaped, as in `"1/2" pipe"`. That is harmless unless cells or rows were merged. */
+function isIntact(cells: readonly string[], previousCells: readonly string[] = []): boolean {
+  return cells.length === previousCells.length && !cells.some((cell) => cell.includes('\n'));
+}
+
 /** After a space, a quotation mark would not open a quoted cell. */
 function trimBeforeQuotes(text: string, delimiter: string): string {
   return text.replace(new RegExp(`([${delimiter}]) +"(?!"[^${delimiter}\n])`, 'g'), '$1"');
-}
-
-/** "2004 - New roof - $8,500" becomes a date, a title and an amount. */
-function splitPlainLine(line: string): string[] {
-  const match = line.length <= MAX_PLAIN_LINE_LENGTH && TRAILING_AMOUNTS.exec(line);
-  if (!match) return [line];
-  const [, text = '', ...amounts] = match;
-  const { date, title } = extractDate(text) ?? { date: '', title: text };
-  return [date, title, ...amounts.filter(Boolean)];
 }

@@ -46,7 +46,7 @@ function cleanCell(cell: string): string {
   return cleanLine(text.replace(/[\u200b\u200e\u200f]/g, '')).normalize('NFC');
 }
 
-const STANDS_FOR_NOTHING = /^(?:n\/a|none|null|\$? ?[-–—*]*)$/i;
+const STANDS_FOR_NOTHING = /^(?:n\/a|none|null|no description|not (?:available|applicable)|\$? ?[-–—*]*)$/i;
 
 /** The cell's text, or '' where the file only marks it as empty. */
 export function cellAt(line: Line, column: number): string {

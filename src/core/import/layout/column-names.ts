@@ -42,6 +42,7 @@ const VOCABULARY = {
   plannedCost: { names: [PLANNED], unless: anyOf(CODE, NOT_A_COST, /\b(?:date|year|life)\b/) },
   partOfCost: { names: [PART], unless: anyOf(CODE, NOT_A_COST, PLANNED, PER_UNIT) },
   unitPrice: { names: [/\bnet unit\b/, PER_UNIT, /^(?:item )?price$/], unless: anyOf(PLANNED, /^unit$|\btax\b/) },
+  extendedPrice: { names: [/^ext(?:ended)?\b/] },
   quantity: { names: [/\b(?:qty|quantity)\b/, /^(?:units|count|hours)$/] },
   moneyOut: {
     names: [
@@ -62,17 +63,17 @@ const VOCABULARY = {
   title: {
     names: [
       /^(?:title|what)\b/,
-      /^(?:(?:sku|item|product|work|job|project|transaction|simple) )?(?:description|desc)\b|^(?:item|product)(?: name)?$/,
+      /^(?:(?:sku|item|product|work|job|project|transaction|simple|memo) )?(?:description|desc)\b|^(?:item|product)(?: name)?$/,
       /\b(?:improvements?|work|project|task|service|upgrades?|renovations?|items?|expense|repairs?|descripci.n)\b|^(?:job|purchase)$/,
       /\b(?:description|details?|narrative|particulars|scope|purpose|activity|summary)\b|^(?:name|for|transaction|action)$/,
       /^(?:job name|po(?: number| name| job name)?)$/,
     ],
-    unless: /\b(?:id|code|type|status|category|date|cost|price|total|by)\b|^(?!po\b).*\b(?:number|no)$/,
+    unless: /\b(?:id|code|type|status|category|account|date|cost|price|total|by)\b|^(?!po\b).*\b(?:number|no)$/,
   },
   contractor: {
     names: [
       /\b(?:(?:sub)?contractors?|vendor|payee|merchant|supplier|installer|paid to|who|(?:done|performed|installed|work) by)\b/,
-      /\b(?:company|provider|seller|retailer|business|builder|recipient|counterparty)\b|^(?:store|shop|by|to)(?: name)?$|\b(?:bought|purchased) (?:from|at)\b/,
+      /\b(?:company|provider|seller|retailer|business|builder|recipient|receiver|counterparty)\b|^(?:store|shop|by|to)(?: name)?$|\b(?:bought|purchased) (?:from|at)\b/,
     ],
     unless: anyOf(CODE, /\b(?:category|city|state|contact|license|type|who paid)\b/),
   },

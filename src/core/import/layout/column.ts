@@ -21,7 +21,9 @@ export function columnsOf(block: Block): Column[] {
   return block.names.map((name, index) => {
     const values: string[] = [];
     for (const line of lines) {
-      if (cellAt(line, index) !== '' && values.push(cellAt(line, index)) === SAMPLE_SIZE) break;
+      const cell = cellAt(line, index);
+      if (cell !== '') values.push(cell);
+      if (values.length === SAMPLE_SIZE) break;
     }
     const cents = lines.slice(0, SAMPLE_SIZE).map((line) => guessCents(cellAt(line, index)));
     return { index, name: nameWords(name), values, cents };

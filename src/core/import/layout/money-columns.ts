@@ -19,14 +19,19 @@ export function findMoneyColumns(columns: readonly Column[]): MoneyColumns[] {
   const costs = numbers.filter((column) => /^(?:amount|cost)$/.test(column.name) || !isRunning(column, numbers));
   const empty = columns.filter((column) => column.values.length === 0);
   const nonZero = costs.filter((column) => column.values.some((value) => /[1-9]/.test(value)));
-  const ways = [outAndIn([...costs, ...empty]), findByName(nonZero), findByName(costs), findByContents(nonZero)];
+  const ways = [
+    findDebitAndCredit([...costs, ...empty]),
+    findByName(nonZero),
+    findByName(costs),
+    findByContents(nonZero),
+  ];
   return ways.find((found) => found.length > 0) ?? [];
 }
 
-function outAndIn(columns: readonly Column[]): MoneyColumns[] {
+function findDebitAndCredit(columns: readonly Column[]): MoneyColumns[] {
   const [out] = named(columns, 'moneyOut');
   const moneyIn = named(columns, 'moneyIn').find((column) => column !== out);
-  const isPair = out && moneyIn && out.values.length + moneyIn.values.length > 0 && takeTurns(out, moneyIn);
+  const isPair = out && moneyIn && out.values.length + moneyIn.values.length > 0 && areRarelyBothFilled(out, moneyIn);
   return isPair ? [{ amounts: [out], moneyIn }] : [];
 }
 
@@ -38,6 +43,9 @@ function findByName(columns: readonly Column[]): MoneyColumns[] {
   const costs = [...new Set([...named(columns, 'cost'), ...named(columns, 'moneyOut')])];
   const [cost, ...alternatives] = rankCosts(costs.filter((column) => !quantity || column !== unitPrice));
   if (!cost) {
+    const [extendedPrice] = named(columns, 'extendedPrice');
+    if (extendedPrice && !(unitPrice && quantity && isDiscountedUnitPrice(unitPrice, quantity, extendedPrice)))
+      return [{ amounts: [extendedPrice], surcharges: parts }];
     if (unitPrice && !parts.some((part) => /sub ?total/.test(part.name)))
       return [{ amounts: [unitPrice], quantity, surcharges: parts }];
     if (parts.length > 0) return [{ amounts: parts, moneyIn: refund }];
@@ -72,12 +80,21 @@ function rankCosts(costs: readonly Column[]): Column[] {
   ];
 }
 
+/** A store's "Net unit price" can hold the whole line's price, which must not be multiplied by `quantity` again. */
+function isDiscountedUnitPrice(unitPrice: Column, quantity: Column, extendedPrice: Column): boolean {
+  const discounts = extendedPrice.cents.map((extendedCents, index) => {
+    const lineCents = ((unitPrice.cents[index] ?? 0) * (quantity.cents[index] ?? 100)) / 100;
+    return Math.abs(extendedCents ?? 0) - Math.round(Math.abs(lineCents));
+  });
+  return discounts.some((cents) => cents > 0) && discounts.every((cents) => cents >= 0);
+}
+
 function hasUnknownQualifier({ name }: Column): boolean {
   return name.split(' ').some((word) => !COST_WORD.test(word));
 }
 
 function findByContents(columns: readonly Column[]): MoneyColumns[] {
-  const possible = columns.filter((column) => nameRank(column.name, 'notMoney') === 0 && !countsUp(column));
+  const possible = columns.filter((column) => nameRank(column.name, 'notMoney') === 0 && !isSequence(column));
   const withCents = possible.filter((column) => shareOf(column, (value) => /[$(-]|[.,]\d\d/.test(value)) >= 0.3);
   const likely = highestFirst(
     withCents.length > 0 ? withCents : possible,
@@ -86,7 +103,7 @@ function findByContents(columns: readonly Column[]): MoneyColumns[] {
   const [left, right] = withCents;
   // Banks put withdrawals before deposits.
   const options: MoneyColumns[] =
-    left && right && takeTurns(left, right)
+    left && right && areRarelyBothFilled(left, right)
       ? [
           { amounts: [left], moneyIn: right },
           { amounts: [right], moneyIn: left },
@@ -100,10 +117,12 @@ function findByContents(columns: readonly Column[]): MoneyColumns[] {
 }
 
 function areMutuallyExclusive(columns: readonly Column[]): boolean {
-  return columns.every((column, index) => columns.slice(index + 1).every((other) => takeTurns(column, other)));
+  return columns.every((column, index) =>
+    columns.slice(index + 1).every((other) => areRarelyBothFilled(column, other)),
+  );
 }
 
-function takeTurns(one: Column, other: Column): boolean {
+function areRarelyBothFilled(one: Column, other: Column): boolean {
   const both = one.cents.filter((cents, line) => cents && other.cents[line]).length;
   // A line of totals fills both.
   return both <= (one.cents.length > 2 ? 1 : 0) + one.cents.length / 10;
@@ -117,7 +136,7 @@ function addUpTo(whole: Column, parts: readonly Column[]): boolean {
 }
 
 /** Row or check numbers. */
-function countsUp({ cents }: Column): boolean {
+function isSequence({ cents }: Column): boolean {
   return (
     cents.length > 1 && cents.every((hundredths, line) => line === 0 || hundredths === (cents[line - 1] ?? 0) + 100)
   );

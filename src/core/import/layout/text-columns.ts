@@ -11,6 +11,7 @@ const DIRECTIONS = [keywords.ACCOUNT_DEBIT, keywords.ACCOUNT_CREDIT, keywords.CA
 const KINDS = [...DIRECTIONS, keywords.RETURN, keywords.NEVER_PAID, keywords.UNSETTLED, keywords.TRANSFER];
 const WAYS_TO_PAY = /^(?:cash|visa|amex|mastercard|discover|credit card|venmo|financed|heloc)$/;
 const WAYS_TO_SHOP = /^(?:(?:in )?store|online|app)$/;
+const RAW_WORDING = /^(?:original|extended|full)\b/;
 
 /** In the order in which they choose from the columns that are still free. */
 export const TEXT_FINDERS: readonly [Role, Finder][] = [
@@ -20,7 +21,7 @@ export const TEXT_FINDERS: readonly [Role, Finder][] = [
   ['kind', (free) => free.filter(isKind)],
   ['source', (free) => named(filterTextColumns(free), 'source').slice(0, 1)],
   ['contractor', findContractor],
-  ['title', (free) => findTitleColumns(free).slice(0, 1)],
+  ['title', findTitle],
   [
     'job',
     (free) =>
@@ -60,21 +61,32 @@ function isKind(column: Column): boolean {
 
 function findContractor(free: readonly Column[]): Column[] {
   const columns = filterTextColumns(free).filter((column) => shareSaying(column, [WAYS_TO_SHOP]) < 0.8);
-  // Beside a description, "Name" is whose name.
-  const name = columns.filter((column) => column.name === 'name' && named(columns, 'title')[0] !== column);
+  const sender = columns.find(({ name }) => name === 'from');
+  const recipient = columns.find(({ name }) => name === 'to');
+  // A payment app lists the account holder on either side.
+  if (sender && recipient?.values.some((value) => sender.values.includes(value))) return [sender, recipient];
+  // "Name" is the payee beside a description, or beside the check numbers of a ledger.
+  const isLedger = free.some(({ name }) => name === 'num');
+  const name = columns.filter(
+    (column) => column.name === 'name' && (isLedger || named(columns, 'title')[0] !== column),
+  );
   return [...named(columns, 'contractor'), ...name].slice(0, 1);
 }
 
 /** A bank's raw wording beside its tidied one adds nothing. */
 function findTitleColumns(free: readonly Column[]): Column[] {
-  const columns = named(filterTextColumns(free), 'title');
-  return columns
-    .filter(({ name }) => nameRank(name, 'notes') === 0 || /\bdesc/.test(name))
-    .filter(({ name }) => !/^(?:original|extended|full)\b/.test(name));
+  return named(filterTextColumns(free), 'title').filter(
+    ({ name }) => !RAW_WORDING.test(name) && (nameRank(name, 'notes') === 0 || /\bdesc/.test(name)),
+  );
 }
 
-function isBestCategory(column: Column, place: number): boolean {
-  return place === 0 || /^sub ?category$/.test(column.name);
+function findTitle(free: readonly Column[]): Column[] {
+  const rawDescriptions = filterTextColumns(free).filter(({ name }) => RAW_WORDING.test(name) && /\bdesc/.test(name));
+  return [...findTitleColumns(free), ...rawDescriptions].slice(0, 1);
+}
+
+function isBestCategory(column: Column, index: number): boolean {
+  return index === 0 || /^sub ?category$/.test(column.name);
 }
 
 function filterTextColumns(columns: readonly Column[]): Column[] {

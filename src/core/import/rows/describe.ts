@@ -1,4 +1,4 @@
-import { suggestForMerchant, suggestForTitle, type Suggestion } from '../../classification/suggest';
+import type { Suggestion } from '../../classification/suggest';
 import { describeWork } from '../../expenses/projects';
 import { categorySchema, MAX_CONTRACTOR_LENGTH, MAX_NOTES_LENGTH, MAX_TITLE_LENGTH } from '../../records/expense';
 import { cleanText } from '../../text';
@@ -7,6 +7,7 @@ import { wordsOf } from '../cells/words';
 import type { ImportRow } from '../import-row';
 import type { Table } from '../layout/table';
 import type { Entry } from './entry';
+import type { Suggester } from './suggester';
 
 type Description = Pick<
   ImportRow,
@@ -18,11 +19,9 @@ const LIKE_A_PAYEE = /#\s?\d{3}|\w ?\*|\d{3}-\d{3}|\b(?:inc|llc|ltd|corp|co|comp
 const HOUSE_CATEGORY =
   /\b(?:home|house) (?:improvement|repair|maintenance|project|service)|\b(?:remodel|renovation|capital|hardware)/;
 
-/** Suggestions by merchant name. A bank's history repeats a few names with different store numbers. */
-export type MerchantCache = Map<string, Suggestion | null>;
-
 /** Maps the text of `entry` to an expense's fields, with a suggested category and classification. */
-export function describeEntry(entry: Entry, table: Table, isAccount: boolean, cache: MerchantCache): Description {
+export function describeEntry(entry: Entry, table: Table, isAccount: boolean, suggester: Suggester): Description {
+  const { suggestForMerchant, suggestForTitle } = suggester;
   const describesPayee = isAccount && !table.roles.includes('contractor');
   const payee = describesPayee ? entry.title : entry.contractor;
   const [title = '', ...rest] = new Set([entry.title, entry.job, ...entry.notes].filter(Boolean));
@@ -31,7 +30,7 @@ export function describeEntry(entry: Entry, table: Table, isAccount: boolean, ca
   const ownWords = describesPayee ? rest.join('. ') : describeWork(title, (entry.title && entry.job) || undefined);
   const suggestions = [
     ownWords && (LIKE_A_PAYEE.test(ownWords) ? suggestForMerchant(ownWords) : suggestForTitle(ownWords)),
-    ...[payee, entry.category].map((name) => name && getMerchantSuggestion(name, cache)),
+    ...[payee, entry.category].map((name) => name && suggestForMerchant(name)),
   ].filter((suggestion) => suggestion !== null && suggestion !== '');
   const categoryWords = wordsOf(entry.category);
   const statedCategory = categorySchema.options.find((category) => category === categoryWords);
@@ -51,12 +50,6 @@ export function describeEntry(entry: Entry, table: Table, isAccount: boolean, ca
   };
 }
 
-function getMerchantSuggestion(payee: string, cache: MerchantCache): Suggestion | null {
-  const name = payee.replace(/\d{3,}/g, '');
-  if (!cache.has(name)) cache.set(name, suggestForMerchant(name));
-  return cache.get(name) ?? null;
-}
-
 function isHouseWork(suggestion: Suggestion | undefined): boolean {
   return suggestion !== undefined && suggestion.ruling !== 'running_cost' && suggestion.ruling !== 'movable';
 }
@@ -65,7 +58,7 @@ function isHouseWork(suggestion: Suggestion | undefined): boolean {
 function normalizePayee(payee: string): string {
   const name = payee
     .replace(
-      /^(?:(?:pos|ach|debit|checkcard|card|purchase|return|authorized on|recurring payment|visa|[\d/-]+) +)+/i,
+      /^(?:(?:pos|point of sale|external|withdrawal|deposit|ach|debit|checkcard|card|purchase|return|authorized on|recurring payment|visa|[\d/-]+) +)+/i,
       '',
     )
     .replace(/^(?:sq|tst|paypal|pp|in) ?\* ?/i, '')

@@ -13,6 +13,8 @@ import { findSpendingSign } from './spending-sign';
 export interface Direction {
   /** A bank's, card's or budget's history, where descriptions are payees and not every line is a cost. */
   isAccount: boolean;
+  /** A "Payment" or a "Charge" is between two people and can go either way, so only its sign tells. */
+  isPaymentApp?: boolean;
   /** Positive for spending, negative for money in. */
   getSpentCents(priced: PricedEntry): number;
 }
@@ -23,6 +25,8 @@ const ACCOUNT_COLUMN =
 export function findDirection(table: Table, entries: readonly PricedEntry[], ask: Ask): Direction {
   if (isOwnExport(table)) return { isAccount: false, getSpentCents: ({ amount }) => amount.cents };
   const names = table.names.map(nameWords);
+  if (names.includes('from') && names.includes('to') && entries.some(isOutgoingPeerPayment))
+    return { isAccount: true, isPaymentApp: true, getSpentCents: ({ amount }) => -amount.cents };
   const hasAccountColumn = names.some((name) => ACCOUNT_COLUMN.test(name));
   const creditKinds = findCreditKinds(entries, hasAccountColumn || names.some(isBalance), ask);
   const moneyIn = new Set(
@@ -51,6 +55,10 @@ export function findDirection(table: Table, entries: readonly PricedEntry[], ask
 
 function hasKind(entry: Entry, pattern: RegExp): boolean {
   return entry.kinds.some((kind) => pattern.test(kind));
+}
+
+function isOutgoingPeerPayment({ entry, amount }: PricedEntry): boolean {
+  return amount.cents < 0 && hasKind(entry, /^(?:payment|charge)$/);
 }
 
 function isUnsigned(entries: readonly PricedEntry[]): boolean {

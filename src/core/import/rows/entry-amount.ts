@@ -72,14 +72,16 @@ function parseQuantity(text: string, decimalMark: DecimalMark): number | null {
   return amount && amount.cents / 100;
 }
 
-/** In a CSV typed by hand, $3,200 with no quotes around it becomes "$3" and "200". */
+/** In a CSV, $3,200 with no quotes around it becomes "$3" and "200". */
 function isSplitAtComma({ line: { cells } }: Entry, { header, roles }: Table): boolean {
-  const hasExtraCell = cells.length > (header?.cells.length ?? Infinity) && cells.at(-1) !== '';
-  return roles.some(
-    (role, index) =>
-      role === 'amount' &&
-      (hasExtraCell || TEXT_ROLES.includes(roles[index + 1] ?? 'unused')) &&
-      /^\D*\d{1,3}$/.test(cells[index] ?? '') &&
-      /^\d{3}(?:\.\d\d)?\)?$/.test(cells[index + 1] ?? ''),
-  );
+  const isWiderThanHeader = cells.length > (header?.cells.length ?? Infinity);
+  return roles.some((role, index) => {
+    if (role !== 'amount' && role !== 'moneyIn') return false;
+    const [cell = '', nextCell = ''] = cells.slice(index, index + 2);
+    if (!/^\D*\d{1,3}$/.test(cell) || !/^\d{3}(?:\.\d\d)?\)?$/.test(nextCell)) return false;
+    // An empty last cell may be only a trailing comma, unless the two numbers are also formatted differently.
+    const isFormatMixed = cell.includes('$') || nextCell.includes('.');
+    const hasExtraCell = isWiderThanHeader && (cells.at(-1) !== '' || isFormatMixed);
+    return hasExtraCell || TEXT_ROLES.includes(roles[index + 1] ?? 'unused');
+  });
 }

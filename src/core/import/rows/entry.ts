@@ -47,6 +47,7 @@ export function readEntries(table: Table, today: CalendarDate): Entry[] {
   }));
   // In the app's own CSV, "None" or "N/A" is text that the user typed.
   const readCell = isOwnExport(table) ? (line: Line, index: number): string => line.cells[index] ?? '' : cellAt;
+  const accountHolder = findAccountHolder(table.lines, columns.contractor ?? []);
 
   return table.lines.map((line) => {
     const getAll = (role: Role): string[] =>
@@ -68,7 +69,7 @@ export function readEntries(table: Table, today: CalendarDate): Entry[] {
       estimated: allEstimated || YES.test(wordsOf(getFirst('estimated'))),
       title: getFirst('title'),
       job: getFirst('job'),
-      contractor: getFirst('contractor'),
+      contractor: getAll('contractor').find((name) => name !== accountHolder) ?? '',
       notes: getAll('notes'),
       category: getAll('category').join(': '),
       source: getFirst('source'),
@@ -76,6 +77,15 @@ export function readEntries(table: Table, today: CalendarDate): Entry[] {
       kinds: classification === '' ? kinds : [...kinds, classification],
     };
   });
+}
+
+/** With both a sender and a recipient column, returns the name that is on every payment. Otherwise returns null. */
+function findAccountHolder(lines: readonly Line[], partyIndexes: readonly number[]): string | null {
+  if (partyIndexes.length !== 2) return null;
+  const pairs = lines
+    .map((line) => partyIndexes.map((index) => cellAt(line, index)))
+    .filter((parties) => !parties.includes(''));
+  return pairs[0]?.find((name) => pairs.every((pair) => pair.includes(name))) ?? null;
 }
 
 function findScale(amountName: string): number {

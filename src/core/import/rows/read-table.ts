@@ -7,19 +7,21 @@ import type { ImportRow } from '../import-row';
 import { isOwnExport } from '../layout/own-export';
 import type { Table } from '../layout/table';
 import type { Ask } from '../questions';
-import { describeEntry, type MerchantCache } from './describe';
-import { findDirection } from './direction';
+import { describeEntry } from './describe';
+import { findDirection, type Direction } from './direction';
 import type { Entry } from './entry';
 import { readEntryAmount, NO_AMOUNT, type EntryAmount } from './entry-amount';
 import { createDateReader } from './entry-dates';
 import { matchHomePrice } from './home-price';
-import { entryWords, matchMoneyMovement, SAYS_REFUND } from './money-movement';
+import { entryWords, leaveOutUnexplainedCredits, matchMoneyMovement, SAYS_REFUND } from './money-movement';
 import type { Spelling } from './spelling';
+import type { Suggester } from './suggester';
 import { findRepeatedOrderTotals, findTotals } from './totals';
 
 export interface Reading extends Spelling {
   today: CalendarDate;
   ask: Ask;
+  suggester: Suggester;
 }
 
 const LARGE_AMOUNT_CENTS = 100_000_00;
@@ -42,9 +44,8 @@ export function readTable(table: Table, entries: readonly Entry[], reading: Read
     reading.ask,
   );
   const readEntryDate = createDateReader(table, entries, reading, reading.ask);
-  const merchantCache: MerchantCache = new Map();
 
-  return lines.map(({ entry: original, amount }) => {
+  const rows = lines.map(({ entry: original, amount }): ImportRow => {
     // A total inherits no date, but the sum at the head of a split passes its own to the next lines.
     const dated = isTotal(original) && !couldBeDate(original.date) ? null : readEntryDate(original);
     const entry = dated?.entry ?? original;
@@ -55,7 +56,7 @@ export function readTable(table: Table, entries: readonly Entry[], reading: Read
       key: `${table.sheetIndex}:${table.firstColumn}:${entry.line.number}`,
       sheetName: table.sheetName,
       line: entry.line,
-      ...describeEntry(entry, table, direction.isAccount, merchantCache),
+      ...describeEntry(entry, table, direction.isAccount, reading.suggester),
       date: date?.ok ? date.value : null,
       amountCents: cents,
       estimated: amount.ok && amount.value.estimated,
@@ -66,8 +67,9 @@ export function readTable(table: Table, entries: readonly Entry[], reading: Read
     if (repeatedTotals.has(original))
       return { ...row, leftOut: 'Its order’s total is counted once, on an earlier row.' };
     if (isExported(entry) && date.ok && amount.ok) return row;
-    return { ...row, ...checkRow(row, entry, { date, amount }, direction.isAccount) };
+    return { ...row, ...checkRow(row, entry, { date, amount }, direction) };
   });
+  return direction.isAccount ? leaveOutUnexplainedCredits(rows) : rows;
 }
 
 /** A row is flagged when it may be a real cost that is left out, or a wrong one that is included. */
@@ -75,7 +77,7 @@ function checkRow(
   row: ImportRow,
   entry: Entry,
   { date, amount }: { date: Result<PartialDate>; amount: Result<EntryAmount> },
-  isAccount: boolean,
+  { isAccount, isPaymentApp }: Direction,
 ): Partial<Pick<ImportRow, 'leftOut' | 'flag'>> {
   const cents = row.amountCents ?? 0;
   if (amount === NO_AMOUNT && filledCells(entry.line).length <= 1) return { leftOut: 'It is a heading or a note.' };
@@ -86,7 +88,12 @@ function checkRow(
 
   const homePrice = matchHomePrice(entry, row.title, cents);
   if (homePrice !== null) return { leftOut: homePrice, flag: homePrice };
-  const movement = matchMoneyMovement(entry, { isMoneyIn: cents < 0, isAccount, aboutHouse: row.aboutHouse });
+  const movement = matchMoneyMovement(entry, {
+    isMoneyIn: cents < 0,
+    isAccount,
+    isPaymentApp,
+    aboutHouse: row.aboutHouse,
+  });
   if (movement !== null) return { leftOut: movement };
   return date.ok ? { flag: findWarning(row, entry, cents) } : { leftOut: date.message, flag: date.message };
 }

@@ -1,4 +1,5 @@
 import { formatMoney } from '../../money';
+import { CARD_CHARGE } from '../cells/keywords';
 import { wordsOf } from '../cells/words';
 import { nameWords } from '../layout/column-names';
 import type { Table } from '../layout/table';
@@ -45,6 +46,7 @@ function guessSpendingSign(
     const mayBeReturns = negative.length <= 3 && /^(?:order total|total amount paid)$/.test(amountName);
     return { sign: mayBeReturns ? 1 : -1, isConfident: !mayBeReturns };
   }
+  if (negative.some(isTypedAsSpending) && !positive.some(isTypedAsSpending)) return { sign: -1, isConfident: true };
   const majoritySign = (positive.length - negative.length || sizeOf(positive) - sizeOf(negative)) < 0 ? -1 : 1;
   const [majority, minority] = majoritySign === 1 ? [positive, negative] : [negative, positive];
   if (majoritySign === 1 && /\b(?:cost|price|paid|spent|total|debit|extended)\b/.test(amountName))
@@ -56,9 +58,13 @@ function guessSpendingSign(
   if (minorityMoneyIn > majorityMoneyIn || (majorityMoneyIn === 0 && isDominant))
     return { sign: majoritySign, isConfident: true };
   return {
-    sign: majorityMoneyIn >= 0.5 || (hasBalance && majoritySign === 1) ? -majoritySign : majoritySign,
+    sign: majorityMoneyIn >= 0.3 || (hasBalance && majoritySign === 1) ? -majoritySign : majoritySign,
     isConfident: majorityMoneyIn > 0.6 && minorityMoneyIn === 0,
   };
+}
+
+function isTypedAsSpending({ entry }: PricedEntry): boolean {
+  return entry.kinds.some((kind) => CARD_CHARGE.test(kind));
 }
 
 function sizeOf(entries: readonly PricedEntry[]): number {

@@ -13,6 +13,8 @@ const ONLY_A_BALANCE =
 const ONLY_A_SUMMARY =
   /^(?:(?:total|new|current|adjusted|adj|estimated|est|home|tax|cost|market) )+(?:basis|value)$|^total invest(?:ed|ment)\b|^all years$|^(?:spent )?(?:so far|to date)$|^average(?: per \w+| cost)?$/;
 
+const REPORT_PERIOD = /^\d+\/\d+\/\d+ - \d+\/\d+\/\d+$/;
+
 const WHOLE_JOB = /^total (?!for|of|cost).*\b(?:remodel|renovation|replacement|rebuild|rewire|repipe|rehab|gut)/;
 
 /**
@@ -63,8 +65,7 @@ function isLabeledTotal(entry: Entry, costsAddedUp: number): boolean {
         (isBare(entry) || !entry.notes.includes(cell)),
     )
     .map(wordsOf);
-  if (labels.length === 0)
-    return costsAddedUp >= 1 && isBare(entry) && (entry.date + entry.year === '' || / - /.test(entry.date));
+  if (labels.length === 0) return isBare(entry) && isUnlabeledTotal(entry, costsAddedUp);
 
   const isDated = couldBeDate(entry.date || entry.year);
   const subjects = isDated && !isBare(entry) ? [wordsOf(entry.title || entry.contractor || entry.category)] : labels;
@@ -76,6 +77,10 @@ function isLabeledTotal(entry: Entry, costsAddedUp: number): boolean {
     return true;
   const isLabeled = subjects.some((label) => /^(?:grand )?totals?\b|\btotals?$/.test(label) && !WHOLE_JOB.test(label));
   return isLabeled && (costsAddedUp >= 2 || !isDated);
+}
+
+function isUnlabeledTotal({ date, year }: Entry, costsAddedUp: number): boolean {
+  return REPORT_PERIOD.test(date) || (costsAddedUp >= 1 && (date + year === '' || date.includes(' - ')));
 }
 
 function isBare({ title, job, contractor, category }: Entry): boolean {

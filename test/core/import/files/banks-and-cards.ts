@@ -144,10 +144,7 @@ Transaction Number,Date,Description,Memo,Amount Debit,Amount Credit,Balance,Chec
   {
     name: 'as many negative amounts as positive, and nothing to tell them by',
     text: 'Date,Description,Amount\n2024-01-15,NORTH CO,-500.00\n2024-01-16,SOUTH CO,300.00',
-    rows: [
-      ['2024-01-15', 500],
-      ['2024-01-16', -300],
-    ],
+    rows: [['2024-01-15', 500]],
     asks: ['sign'],
   },
 ];
