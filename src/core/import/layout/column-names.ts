@@ -20,7 +20,7 @@ const VOCABULARY = {
     names: [
       /^(?:date|when)$|\b(?:trans(?:action)?|tran|txn|paid|payment) date|\bdate (?:paid|of payment)|^paid on/,
       /\b(?:purchase|order|completed?|completion|install(?:ed)?|finish(?:ed)?|end) date|\bdate (?:of )?(?:complet|finish|purchas|install|work|service)|^(?:finish|end)$/,
-      /^(?!.*\b(?:post|start|added|due|clear|settle)).*\b(?:dates?|dt|when|fecha|month year|mo yr)\b/,
+      /^(?!.*\b(?:post|start|added|due|clear|settle)).*\b(?:dates?|datetime|dt|when|fecha|month year|mo yr)\b/,
       /^(?:completed?|installed|finished|done|paid|purchased|bought|posted|period|time|timestamp|day)(?: on| in| at)?$|\bdate\b/,
     ],
     unless: /\b(?:warranty|expir\w+|next|export|range|to date)\b/,

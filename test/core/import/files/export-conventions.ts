@@ -114,6 +114,11 @@ export const EXPORT_CONVENTIONS: InventedFile[] = [
     ],
   },
   {
+    name: 'serial numbers in a Datetime column',
+    text: 'Datetime,Note,Amount\n45752.095,Deck stairs,1350',
+    rows: [['2025-04-05', 1350]],
+  },
+  {
     name: 'a weekday after the date',
     text: 'Date,Description,Amount\n03/14/2016  Mon,EXAMPLE TILE,310.20',
     rows: [['2016-03-14', 310.2]],
