@@ -21,11 +21,13 @@ test('an expense added offline survives a reload, and then shows in a second bro
   openHome,
   openBrowser,
 }) => {
-  await openHome(aHome());
+  const home = aHome();
+  await openHome(home);
   await waitForServiceWorker(page);
   await context.setOffline(true);
 
   await addExpense(page, ROOF);
+  await page.waitForURL(`/homes/${home.property.id}`);
   await page.reload();
   await expect(getFigure(page, 'Adjusted basis')).toHaveText('$428,000');
   await expect(page.getByRole('button', { name: /^Saved on this device/ })).toBeVisible();

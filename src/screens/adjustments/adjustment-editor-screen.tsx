@@ -57,11 +57,12 @@ function Editor({ draftKey, saved, initial }: EditorProps): ReactNode {
   const discardFiles = (): void => void discardAttachments(account.files, attachments.value);
   const guard = useLeaveGuard(draft, discardFiles);
   const saving = useAction();
+  // Fixed for the life of the form, so that a second tap on Save repeats the same row.
+  const [id] = useState(() => saved?.id ?? services.newId());
   const [preparingFile, setPreparingFile] = useState(false);
   const documents = records.documents.filter(({ adjustmentId }) => adjustmentId === saved?.id);
 
   const save = handleSubmit(async (entered) => {
-    const id = saved?.id ?? services.newId();
     const propertyId = records.property.id;
     const row = { ...entered.fields, id, propertyId, changeId: draft.openedChangeId };
     const documentEdits = attachmentEdits(entered.attachments, documents, { propertyId, adjustmentId: id });

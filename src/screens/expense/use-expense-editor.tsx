@@ -138,11 +138,11 @@ export function useExpenseEditor({ opened, preset = {}, receipt }: EditorOptions
     setAttaching,
     startAnother: (nextPreset) => {
       setExpenseId(services.newId());
-      draft.clear({ values: createEditorValues(nextPreset) });
+      void draft.clear({ values: createEditorValues(nextPreset) });
     },
     discardDraft: () => {
       discardFiles();
-      draft.clear({ values: initial, changeId: opened?.changeId });
+      void draft.clear({ values: initial, changeId: opened?.changeId });
     },
   };
 }

@@ -22,7 +22,7 @@ export function FileSteps({ file, onImported, onStartOver }: FileStepsProps): Re
   const propertyId = usePropertyRecords().property.id;
   const saving = useAction();
   const preview = usePreview(file, saving.busy);
-  const guard = useLeaveGuard({ changed: preview.changed, clear: () => undefined });
+  const guard = useLeaveGuard({ changed: preview.changed, clear: async () => undefined });
   const [step, setStep] = useState<'questions' | 'rows' | 'columns'>(
     preview.questions.length > 0 || preview.problem !== null ? 'questions' : 'rows',
   );

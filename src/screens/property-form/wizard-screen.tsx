@@ -37,6 +37,8 @@ export function WizardScreen(): ReactNode {
   const draft = useDraftForm({ draftKey: 'property/new', schema, initial });
   const guard = useLeaveGuard(draft);
   const saving = useAction();
+  // Fixed for the life of the form, so that a second tap on Save repeats the same row.
+  const [{ id, createdAt }] = useState(() => ({ id: services.newId(), createdAt: services.now().toISOString() }));
   const { control, getValues, handleSubmit } = draft.form;
   const [index, setIndex] = useState(0);
   const scrollRef = useRef<ScrollView>(null);
@@ -51,8 +53,7 @@ export function WizardScreen(): ReactNode {
 
   const save = handleSubmit(async (entered) => {
     const now = services.now().toISOString();
-    const id = services.newId();
-    const edits: Edit[] = [{ table: 'properties', row: { id, createdAt: now, ...propertyFieldsOf(entered, null) } }];
+    const edits: Edit[] = [{ table: 'properties', row: { id, createdAt, ...propertyFieldsOf(entered, null) } }];
     if (settings.disclaimerAckAt === null)
       edits.push({ table: 'settings', row: { ...settings, disclaimerAckAt: now } });
     if (await saving.run(() => account.save(edits))) guard.leave(() => router.replace(`/homes/${id}`));

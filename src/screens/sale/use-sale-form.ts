@@ -43,7 +43,7 @@ export function useSaleForm(): SaleForm {
   const { form, changed, restored, openedChangeId } = draft;
   const estimateId = useWatch({ control: form.control, name: 'estimateId' });
   const opened = records.saleEstimates.find(({ id }) => id === estimateId) ?? null;
-  const open = (estimate: SaleEstimate | null): void => draft.clear(toFormState(estimate));
+  const open = (estimate: SaleEstimate | null): void => void draft.clear(toFormState(estimate));
 
   // While nothing is typed, the form follows what is saved, on this device or on another.
   useEffect(() => {

@@ -25,7 +25,7 @@ export interface DraftForm<Values extends FieldValues, Output> {
   /** The version that the typing began from. Save it as the row's `changeId`, so that a newer one is not lost unseen. */
   openedChangeId: string | undefined;
   /** Drops the draft. With `next`, the form stays open and starts again from those values. */
-  clear(next?: { values: Values; changeId?: string }): void;
+  clear(next?: { values: Values; changeId?: string }): Promise<void>;
 }
 
 /** A form whose every keystroke is kept on the device, so that it survives the app being killed. */
@@ -61,13 +61,13 @@ export function useDraftForm<Values extends FieldValues, Output>(
     });
   }, [form, drafts, draftKey, opened]);
 
-  function clear(next?: { values: Values; changeId?: string }): void {
+  function clear(next?: { values: Values; changeId?: string }): Promise<void> {
     if (next) {
       form.reset(next.values);
       setOpened({ values: next.values, changeId: next.changeId, draftValues: undefined });
     }
     setChanged(false);
-    void drafts.remove(draftKey);
+    return drafts.remove(draftKey);
   }
 
   return { form, changed, restored, openedChangeId: opened.changeId, clear };

@@ -14,7 +14,7 @@ export interface LeaveGuard {
 }
 
 /** Asks before Back, Cancel or a swipe leaves a changed form. */
-export function useLeaveGuard(draft: { changed: boolean; clear(): void }, onDiscard?: () => void): LeaveGuard {
+export function useLeaveGuard(draft: { changed: boolean; clear(): Promise<void> }, onDiscard?: () => void): LeaveGuard {
   const navigation = useNavigation();
   const goBack = useGoBack();
   const isLeaving = useRef(false);
@@ -30,8 +30,8 @@ export function useLeaveGuard(draft: { changed: boolean; clear(): void }, onDisc
   function leaveScreen(navigate: () => void = goBack): void {
     if (isLeaving.current) return;
     isLeaving.current = true;
-    draft.clear();
-    navigate();
+    // If the tab closed before the removal was stored, the saved form would reappear as a draft and be saved twice.
+    void draft.clear().then(() => navigate());
   }
 
   const dialog = blockedNavigation && (
