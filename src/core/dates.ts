@@ -58,3 +58,8 @@ const READABLE_PATTERNS = { year: 'yyyy', month: 'MMM yyyy', day: 'MMM d, yyyy' 
 export function formatDate(date: PartialDate): string {
   return format(parseISO(firstDayOf(date)), READABLE_PATTERNS[precisionOf(date)]);
 }
+
+/** Formats the local calendar day of `instant`, an ISO 8601 timestamp. */
+export function formatLocalDate(instant: string): string {
+  return formatDate(calendarDateOf(new Date(instant)));
+}

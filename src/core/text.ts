@@ -13,7 +13,11 @@ export function cleanLine(text: string): string {
 // Hermes creates a native formatter on every toLocaleString() call, so one instance is reused.
 const COUNT_FORMAT = new Intl.NumberFormat('en-US');
 
+export function formatCount(count: number): string {
+  return COUNT_FORMAT.format(count);
+}
+
 /** "1 receipt", "1,200 receipts". */
 export function countOf(count: number, singular: string, plural: string = `${singular}s`): string {
-  return `${COUNT_FORMAT.format(count)} ${count === 1 ? singular : plural}`;
+  return `${formatCount(count)} ${count === 1 ? singular : plural}`;
 }

@@ -4,7 +4,7 @@ import * as z from 'zod';
 import { precisionOf, type CalendarDate, type PartialDate } from './dates';
 import { formatMoney, parseTypedMoney } from './money';
 import { failure, success, type Result } from './result';
-import { cleanLine, cleanText } from './text';
+import { cleanLine, cleanText, formatCount } from './text';
 import { parseTypedDate } from './typed-date';
 
 export type TypedField<Value> = z.ZodType<Value, string>;
@@ -59,6 +59,6 @@ function withinLength(text: string, maxLength: number): Result<string> {
   if (text.length <= maxLength) return success(text);
   return failure(
     'too_long',
-    `Shorten this to ${maxLength.toLocaleString('en-US')} characters. It has ${text.length.toLocaleString('en-US')}.`,
+    `Shorten this to ${formatCount(maxLength)} characters. It has ${formatCount(text.length)}.`,
   );
 }

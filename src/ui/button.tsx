@@ -76,15 +76,13 @@ interface IconButtonProps {
   icon: Glyph;
   label: string;
   onPress(): void;
-  color?: string;
-  disabled?: boolean;
 }
 
-export function IconButton({ icon, label, color, ...rest }: IconButtonProps): ReactNode {
+export function IconButton({ icon, label, onPress }: IconButtonProps): ReactNode {
   const colors = useColors();
   return (
-    <Touchable {...rest} aria-label={label} style={styles.round}>
-      <Icon glyph={icon} color={rest.disabled ? colors.outline : (color ?? colors.text)} size={24} />
+    <Touchable aria-label={label} onPress={onPress} style={styles.round}>
+      <Icon glyph={icon} color={colors.text} size={24} />
     </Touchable>
   );
 }

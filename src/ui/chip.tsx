@@ -10,9 +10,8 @@ import { Touchable } from './touchable';
 interface ChipProps {
   label: string;
   onPress(): void;
-  role?: 'button' | 'radio' | 'checkbox';
+  role?: 'button' | 'radio';
   selected?: boolean;
-  disabled?: boolean;
   icon?: Glyph;
 }
 

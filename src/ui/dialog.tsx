@@ -53,7 +53,7 @@ export function Dialog({ title, onDismiss, actions, scrollRef, children }: Dialo
   );
 }
 
-interface ConfirmDialogProps {
+export interface ConfirmDialogProps {
   title: string;
   message: string;
   confirmLabel: string;

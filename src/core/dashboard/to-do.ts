@@ -1,21 +1,10 @@
 import type { Basis } from '../basis/adjusted-basis';
 import { expenseEffect } from '../basis/expense-effect';
 import type { CalendarDate } from '../dates';
+import type { DocumentCounts } from '../documents/document-owners';
 import { checkExpenseDate, expenseDateLimits } from '../expenses/expense-date';
-import { MAX_DOCUMENTS_PER_EXPENSE, type DocumentRow } from '../records/document';
+import { MAX_DOCUMENTS_PER_EXPENSE } from '../records/document';
 import type { PropertyRecords } from '../records/property-records';
-
-/** By the id of an expense, adjustment or project. */
-export type DocumentCounts = ReadonlyMap<string, number>;
-
-export function countDocuments(documents: readonly DocumentRow[]): DocumentCounts {
-  const counts = new Map<string, number>();
-  for (const { expenseId, adjustmentId, projectId } of documents) {
-    const ownerId = expenseId ?? adjustmentId ?? projectId;
-    if (ownerId !== null) counts.set(ownerId, (counts.get(ownerId) ?? 0) + 1);
-  }
-  return counts;
-}
 
 /** What stands between the records and a basis that would satisfy an auditor. */
 export interface ToDo {

@@ -25,6 +25,18 @@ export function ownerTitle(owner: DocumentOwner): string {
   return owner.kind === 'expense' ? owner.row.title : owner.row.name;
 }
 
+/** By the id of an expense, adjustment or project. */
+export type DocumentCounts = ReadonlyMap<string, number>;
+
+export function countDocuments(documents: readonly DocumentRow[]): DocumentCounts {
+  const counts = new Map<string, number>();
+  for (const { expenseId, adjustmentId, projectId } of documents) {
+    const ownerId = expenseId ?? adjustmentId ?? projectId;
+    if (ownerId !== null) counts.set(ownerId, (counts.get(ownerId) ?? 0) + 1);
+  }
+  return counts;
+}
+
 export function documentCountsByExpense(documents: readonly DocumentRow[]): Map<string | null, number> {
   const counts = new Map<string | null, number>();
   for (const { expenseId } of documents) counts.set(expenseId, (counts.get(expenseId) ?? 0) + 1);

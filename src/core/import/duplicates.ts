@@ -1,7 +1,7 @@
 import { addDays, formatDate, precisionOf, yearOf } from '../dates';
+import { groupBy } from '../group-by';
 import { signedAmountCents, type Expense } from '../records/expense';
 import { wordsOf } from './cells/words';
-import { groupBy } from './group-by';
 import { isIncluded, type CompleteRow, type ImportRow } from './import-row';
 
 /** A bank can post a payment some days after the date on its receipt. */

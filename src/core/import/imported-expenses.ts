@@ -1,7 +1,7 @@
+import { groupBy } from '../group-by';
 import { signedAmountCents, type Expense } from '../records/expense';
 import type { PropertyRecords } from '../records/property-records';
 import type { Edit } from '../records/tables';
-import { groupBy } from './group-by';
 import { isIncluded, type ImportRow } from './import-row';
 
 export interface PastImport {

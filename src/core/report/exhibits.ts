@@ -1,6 +1,7 @@
 import { ADJUSTMENT_KINDS } from '../basis/adjustment-kinds';
 import { formatDate, type PartialDate } from '../dates';
 import { oldestFirst, ownerFinder } from '../documents/document-owners';
+import { groupBy } from '../group-by';
 import type { DocumentRow } from '../records/document';
 import type { Expense } from '../records/expense';
 import type { PropertyRecords } from '../records/property-records';
@@ -58,14 +59,7 @@ export function documentsByOwner(records: PropertyRecords): Map<string, Document
   const inOrder = [...records.documents].sort(
     (one, other) => Number(other.closingStatement) - Number(one.closingStatement) || oldestFirst(one, other),
   );
-  const byOwner = new Map<string, DocumentRow[]>();
-  for (const row of inOrder) {
-    const ownerId = ownerOf(row)?.row.id ?? row.propertyId;
-    const owned = byOwner.get(ownerId) ?? [];
-    owned.push(row);
-    byOwner.set(ownerId, owned);
-  }
-  return byOwner;
+  return groupBy(inOrder, (row) => ownerOf(row)?.row.id ?? row.propertyId);
 }
 
 export function describeSubject({ subject: { title, date } }: Exhibit): string {

@@ -4,7 +4,7 @@ import Paperclip from 'lucide-react-native/icons/paperclip';
 import type { ReactNode } from 'react';
 
 import type { PropertyRecords } from '../../core/records/property-records';
-import { countOf } from '../../core/text';
+import { countOf, formatCount } from '../../core/text';
 import { Icon } from '../../ui/icon';
 import { Card, Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
@@ -17,7 +17,7 @@ export function ArchiveContents({ homes }: { homes: readonly PropertyRecords[] }
   const documents = homes.flatMap((home) => home.documents);
   const expenseCount = homes.reduce((count, home) => count + home.expenses.length, 0);
   const totalBytes = documents.reduce((total, { sizeBytes }) => total + sizeBytes, 0);
-  const size = `${Math.ceil(totalBytes / BYTES_PER_MEGABYTE).toLocaleString('en-US')}\u00a0MB`;
+  const size = `${formatCount(Math.ceil(totalBytes / BYTES_PER_MEGABYTE))}\u00a0MB`;
   const items = [
     { icon: FileText, title: 'Reports', detail: `PDF and CSV for ${countOf(homes.length, 'home')}` },
     {

@@ -16,7 +16,7 @@ import type { Attachments, NewDocument } from './attachments';
 import { DocumentPreview } from './document-preview';
 import { FileIntake } from './file-intake';
 import { UploadBadge } from './upload-state';
-import { useLatest } from './use-latest';
+import { useLatest } from '../../ui/use-latest';
 
 interface AttachAreaProps {
   /** The documents that the record being edited already has. */

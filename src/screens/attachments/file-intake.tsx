@@ -13,8 +13,8 @@ import { useServices } from '../shared/app-context';
 import { DropHint } from './drop-hint';
 import { PickerFailureNotice, RefusalNotice } from './intake-notices';
 import { usePickerBookmark } from './picker-bookmark';
-import { StackedButton } from './stacked-button';
-import { useDroppedFiles } from './use-dropped-files';
+import { StackedButton } from '../../ui/stacked-button';
+import { useDroppedFiles } from '../shared/use-dropped-files';
 import { useIntakeQueue, type IntakeTarget } from './use-intake-queue';
 
 /** The camera, photo and PDF buttons and the drop target, with their progress and errors. */

@@ -9,7 +9,7 @@ import { useToast } from '../../ui/toast';
 import { useAccount, useServices } from '../shared/app-context';
 import type { NewDocument } from './attachments';
 import { prepareFile } from './prepare-file';
-import { useLatest } from './use-latest';
+import { useLatest } from '../../ui/use-latest';
 
 export interface IntakeTarget {
   /** Receives a file whose bytes are stored. If it fails, the bytes are discarded. */

@@ -18,18 +18,18 @@ import { SelectionBar } from './selection-bar';
 import { Summary } from './summary';
 import { useOverview } from './use-overview';
 import { useSelection } from './use-selection';
-import { useValueAfterPaint } from './use-value-after-paint';
+import { useValueAfterPaint } from '../../ui/use-value-after-paint';
 
 export function DashboardScreen(): ReactNode {
   const router = useRouter();
-  const wide = useIsWide();
+  const isWide = useIsWide();
   const overview = useOverview();
   const propertyId = overview.records.property.id;
   const [search] = useState(createExpenseSearch);
   const [filter, setFilter] = useState(NO_FILTER);
-  // The controls update first, and a further keystroke interrupts the rendering of the rows.
+  // The controls paint first, and the rows one frame later.
   const listFilter = useValueAfterPaint(filter);
-  const shown = useMemo(
+  const visibleExpenses = useMemo(
     () => filterExpenses(overview.expenses, listFilter, overview.toDo, search),
     [overview, listFilter, search],
   );
@@ -38,34 +38,36 @@ export function DashboardScreen(): ReactNode {
   const list = useRef<FlashListRef<ListItem>>(null);
   const summaryHeight = useRef(0);
 
-  const narrow = useCallback(
+  const updateFilter = useCallback(
     (change: Partial<ExpenseFilter>): void => setFilter((last) => ({ ...last, ...change })),
     [],
   );
-  const showOnly = useCallback(
+  const showFilteredList = useCallback(
     (only: Partial<ExpenseFilter>): void => {
       setFilter({ ...NO_FILTER, ...only });
-      list.current?.scrollToOffset({ offset: wide ? 0 : summaryHeight.current, animated: true });
+      list.current?.scrollToOffset({ offset: isWide ? 0 : summaryHeight.current, animated: true });
     },
-    [wide],
+    [isWide],
   );
-  const open = useCallback(
+  const openExpense = useCallback(
     (id: string): void => router.push(`/homes/${propertyId}/expenses/${id}`),
     [router, propertyId],
   );
 
   const hasExpenses = overview.expenses.length > 0;
-  const summary = <Summary overview={overview} onShow={showOnly} />;
+  const summary = <Summary overview={overview} onShow={showFilteredList} />;
   const header = (
     <>
-      {!wide && <View onLayout={(event) => (summaryHeight.current = event.nativeEvent.layout.height)}>{summary}</View>}
+      {!isWide && (
+        <View onLayout={(event) => (summaryHeight.current = event.nativeEvent.layout.height)}>{summary}</View>
+      )}
       {hasExpenses && (
         <ListControls
           filter={filter}
           years={overview.years}
-          count={shown.length}
+          count={visibleExpenses.length}
           selecting={selection.ids !== null}
-          onFilter={narrow}
+          onFilter={updateFilter}
           onSelecting={selection.setActive}
         />
       )}
@@ -75,11 +77,11 @@ export function DashboardScreen(): ReactNode {
     <PageBody
       width="wide"
       scroll={false}
-      footer={selection.ids && <SelectionBar shown={shown} selection={selection} />}
+      footer={selection.ids && <SelectionBar shown={visibleExpenses} selection={selection} />}
     >
-      {selection.ids === null && <FloatingButton icon={Plus} label="Add expense" onPress={() => open('new')} />}
+      {selection.ids === null && <FloatingButton icon={Plus} label="Add expense" onPress={() => openExpense('new')} />}
       <Row fill gap="none" align="stretch">
-        {wide && (
+        {isWide && (
           <ScrollView style={styles.side} contentContainerStyle={styles.sideContent}>
             {summary}
           </ScrollView>
@@ -87,10 +89,10 @@ export function DashboardScreen(): ReactNode {
         <ExpenseList
           ref={list}
           overview={overview}
-          expenses={shown}
+          expenses={visibleExpenses}
           filter={listFilter}
           selectedIds={selection.ids}
-          onPress={selection.ids ? selection.toggle : open}
+          onPress={selection.ids ? selection.toggle : openExpense}
           header={header}
           empty={
             hasExpenses ? (

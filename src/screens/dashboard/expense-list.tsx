@@ -14,7 +14,7 @@ import { VirtualList } from '../shared/virtual-list';
 import { ExpenseRow } from './expense-row';
 import type { Overview } from './use-overview';
 import { useUploadsByExpense } from './use-uploads-by-expense';
-import { useValueAfterPaint } from './use-value-after-paint';
+import { useValueAfterPaint } from '../../ui/use-value-after-paint';
 
 export type ListItem = GroupHeading | Expense;
 
@@ -34,8 +34,8 @@ const DRAW_DISTANCE_PX = 250;
 
 const isHeading = (item: ListItem | undefined): item is GroupHeading | undefined =>
   item === undefined || 'heading' in item;
-const keyOf = (item: ListItem): string => (isHeading(item) ? item.heading : item.id);
-const typeOf = (item: ListItem): string => (isHeading(item) ? 'heading' : 'expense');
+const getItemKey = (item: ListItem): string => (isHeading(item) ? item.heading : item.id);
+const getItemType = (item: ListItem): string => (isHeading(item) ? 'heading' : 'expense');
 
 export function ExpenseList({
   ref,
@@ -77,8 +77,8 @@ export function ExpenseList({
       ),
     [items, documentCounts, uploads, toDo, selectedIds, showCents, onPress],
   );
-  // Room below a short result keeps the search box from jumping while the user types.
-  const roomBelow = describeFilter(filter) === '' ? FLOATING_BUTTON_CLEARANCE : height / 2;
+  // A tall footer under a short result keeps the search box from jumping while the user types.
+  const footerHeight = describeFilter(filter) === '' ? FLOATING_BUTTON_CLEARANCE : height / 2;
   return (
     <Column fill>
       <VirtualList
@@ -86,11 +86,11 @@ export function ExpenseList({
         data={shouldRenderRows ? items : []}
         drawDistance={DRAW_DISTANCE_PX}
         renderItem={renderItem}
-        keyExtractor={keyOf}
-        getItemType={typeOf}
+        keyExtractor={getItemKey}
+        getItemType={getItemType}
         ListHeaderComponent={header}
         ListEmptyComponent={items.length === 0 ? empty : null}
-        ListFooterComponent={<View style={{ height: roomBelow }} />}
+        ListFooterComponent={<View style={{ height: footerHeight }} />}
         contentContainerStyle={styles.content}
         {...usePullToSync()}
       />

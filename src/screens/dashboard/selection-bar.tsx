@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { classificationSchema, STANDING_LABELS, type Expense } from '../../core/records/expense';
+import { formatCount } from '../../core/text';
 import { Button } from '../../ui/button';
 import { OptionDialog } from '../../ui/fields/option-dialog';
 import { Row } from '../../ui/layout';
@@ -31,11 +32,7 @@ export function SelectionBar({ shown, selection }: { shown: readonly Expense[]; 
     <>
       <FailureNotice message={bulk.failure} />
       <Row wrap gap="none">
-        <Text
-          strong
-          aria-live="polite"
-          style={styles.action}
-        >{`${chosen.length.toLocaleString('en-US')} selected`}</Text>
+        <Text strong aria-live="polite" style={styles.action}>{`${formatCount(chosen.length)} selected`}</Text>
         <Button
           kind="text"
           label={all ? 'Select none' : 'Select all'}

@@ -2,8 +2,9 @@ import { useMemo } from 'react';
 
 import { adjustedBasis, type Basis } from '../../core/basis/adjusted-basis';
 import { newestFirst } from '../../core/dashboard/expense-list';
-import { countDocuments, toDoOf, type DocumentCounts, type ToDo } from '../../core/dashboard/to-do';
+import { toDoOf, type ToDo } from '../../core/dashboard/to-do';
 import { yearOf } from '../../core/dates';
+import { countDocuments, type DocumentCounts } from '../../core/documents/document-owners';
 import { hasCents } from '../../core/money';
 import type { Expense } from '../../core/records/expense';
 import type { PropertyRecords } from '../../core/records/property-records';

@@ -1,7 +1,7 @@
 import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { calendarDateOf, formatDate } from '../../core/dates';
+import { formatDate, formatLocalDate } from '../../core/dates';
 import { signedAmountCents } from '../../core/records/expense';
 import type { DeletedItem } from '../../data/account';
 import { EmptyState } from '../../ui/empty-state';
@@ -74,7 +74,7 @@ function DeletedCard({ item }: { item: DeletedItem }): ReactNode {
             ? `${formatDate(row.date)} · Expense at ${nickname ?? 'a deleted property'}`
             : 'Property, with its expenses and documents'}
         </Text>
-        <Text variant="secondary">Deleted {formatDate(calendarDateOf(new Date(row.updatedAt)))}</Text>
+        <Text variant="secondary">Deleted {formatLocalDate(row.updatedAt)}</Text>
       </Column>
       {/* The list reuses a card for other rows, and an open question must not pass to one of them. */}
       <DeletedActions key={row.id} item={item} />

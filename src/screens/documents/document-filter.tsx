@@ -7,8 +7,8 @@ import { countOf } from '../../core/text';
 import { Chip } from '../../ui/chip';
 import type { Option } from '../../ui/fields/choice';
 import { OptionDialog } from '../../ui/fields/option-dialog';
-import { THE_HOME_ITSELF } from '../attachments/placement-label';
-import { ALL_DOCUMENTS, UNATTACHED, type DocumentGroups } from './document-groups';
+import { THE_HOME_ITSELF } from '../../core/documents/placement-label';
+import { ALL_DOCUMENTS, UNATTACHED, type DocumentGroups } from '../../core/documents/document-groups';
 
 const TITLE = 'Filter by expense';
 

@@ -15,7 +15,7 @@ import { useToast } from '../../ui/toast';
 import { AddDocuments } from '../attachments/add-documents';
 import { usePropertyRecords } from '../shared/app-context';
 import { DocumentFilter, type DocumentFilterProps } from './document-filter';
-import { ALL_DOCUMENTS, UNATTACHED } from './document-groups';
+import { ALL_DOCUMENTS, UNATTACHED } from '../../core/documents/document-groups';
 import { TILE_MARGIN } from './document-tile';
 import { FailedUploads } from './failed-uploads';
 

@@ -3,14 +3,14 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { PageBody } from '../../ui/page';
 import { MAX_WIDTH, SPACE } from '../../ui/theme';
-import { placementLabel } from '../attachments/placement-label';
+import { placementLabel } from '../../core/documents/placement-label';
 import { usePropertyRecords } from '../shared/app-context';
 import { usePullToSync } from '../shared/use-pull-to-sync';
 import { VirtualList } from '../shared/virtual-list';
-import { ALL_DOCUMENTS, groupDocuments } from './document-groups';
+import { ALL_DOCUMENTS, groupDocuments } from '../../core/documents/document-groups';
 import { DocumentTile, TILE_MARGIN } from './document-tile';
 import { DocumentsHeader } from './documents-header';
-import { useFontScale } from './use-font-scale';
+import { useFontScale } from '../../ui/use-font-scale';
 
 const TILE_WIDTH = 210;
 

@@ -10,7 +10,7 @@ import { useMemo, useState, type ReactNode } from 'react';
 import { isIncluded, type ImportRow } from '../../core/import/import-row';
 import { INCLUDE, isCandidate, LEAVE_OUT, type RowChange } from '../../core/import/row-changes';
 import { CATEGORY_LABELS } from '../../core/records/expense';
-import { countOf } from '../../core/text';
+import { countOf, formatCount } from '../../core/text';
 import { Button } from '../../ui/button';
 import { Dialog } from '../../ui/dialog';
 import { Choice, optionsOf } from '../../ui/fields/choice';
@@ -35,11 +35,7 @@ export function BulkChanges({
     <Row wrap gap="none" justify="space-between">
       <Text variant="secondary">Open a row to edit it.</Text>
       {rows.length > 1 && (
-        <Button
-          kind="text"
-          label={`Change all ${rows.length.toLocaleString('en-US')}`}
-          onPress={() => setIsOpen(true)}
-        />
+        <Button kind="text" label={`Change all ${formatCount(rows.length)}`} onPress={() => setIsOpen(true)} />
       )}
       {isOpen && <BulkChangeDialog title={title} preview={preview} rows={rows} onDismiss={() => setIsOpen(false)} />}
     </Row>

@@ -1,6 +1,6 @@
 import { useMemo, type ReactNode } from 'react';
 
-import { calendarDateOf, formatDate } from '../../core/dates';
+import { formatLocalDate } from '../../core/dates';
 import { pastImports } from '../../core/import/imported-expenses';
 import { formatMoney } from '../../core/money';
 import { countOf } from '../../core/text';
@@ -25,7 +25,7 @@ export function PastImports(): ReactNode {
       <FailureNotice message={failure} />
       {imports.map(({ importId, expenses, totalCents, importedAt }) => {
         const count = countOf(expenses.length, 'expense');
-        const day = formatDate(calendarDateOf(new Date(importedAt)));
+        const day = formatLocalDate(importedAt);
         return (
           <Row key={importId}>
             <Column gap="none" fill>

@@ -4,6 +4,7 @@ import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { VIEWS, type View } from '../../core/import/narrowing';
+import { formatCount } from '../../core/text';
 import { Button, ButtonRow } from '../../ui/button';
 import { Chip } from '../../ui/chip';
 import { SearchField } from '../../ui/fields/search-field';
@@ -60,7 +61,7 @@ export function PreviewControls({ fileName, preview, filter, onFilter, onColumns
             <Chip
               key={view}
               role="radio"
-              label={`${VIEWS[view].label} (${count.toLocaleString('en-US')})`}
+              label={`${VIEWS[view].label} (${formatCount(count)})`}
               selected={view === filter.view}
               onPress={() => onFilter({ ...filter, view })}
             />

@@ -11,7 +11,7 @@ import { TextField } from '../../ui/fields/text-field';
 import { Card } from '../../ui/layout';
 import { FailureNotice, Notice } from '../../ui/notice';
 import { Heading, Text } from '../../ui/text';
-import { useDroppedFiles } from '../attachments/use-dropped-files';
+import { useDroppedFiles } from '../shared/use-dropped-files';
 import { useServices } from '../shared/app-context';
 import { Screen } from '../shared/screen';
 import { useAction } from '../shared/use-action';

@@ -4,12 +4,12 @@ import { Fragment, useMemo, useState, type ReactNode } from 'react';
 
 import { propertyFieldsOf, propertyFormOf, propertyFormSchema } from '../../core/property/property-form';
 import { Button } from '../../ui/button';
-import { ConfirmDialog } from '../../ui/dialog';
 import { SaveBar } from '../../ui/form/save-bar';
 import { Divider } from '../../ui/layout';
 import { Heading } from '../../ui/text';
 import { useToast } from '../../ui/toast';
 import { useAccount, usePropertyRecords, useServices, useToday } from '../shared/app-context';
+import { ConfirmActionDialog } from '../shared/confirm-action-dialog';
 import { RestoredDraftNotice } from '../shared/restored-draft-notice';
 import { Screen } from '../shared/screen';
 import { useAction } from '../shared/use-action';
@@ -31,7 +31,6 @@ export function PropertyEditorScreen(): ReactNode {
   const draft = useDraftForm({ draftKey: `property/${property.id}`, schema, initial, changeId: property.changeId });
   const guard = useLeaveGuard(draft);
   const saving = useAction();
-  const deleting = useAction();
   const [askingToDelete, setAskingToDelete] = useState(false);
   const { control, handleSubmit } = draft.form;
 
@@ -44,9 +43,7 @@ export function PropertyEditorScreen(): ReactNode {
     if (await saving.run(() => account.save([{ table: 'properties', row }]))) guard.leave();
   });
 
-  async function deleteProperty(): Promise<void> {
-    if (!(await deleting.run(() => account.save([{ table: 'properties', row: { ...property, deleted: true } }]))))
-      return;
+  function handleDeleted(): void {
     toast(`${property.nickname} is in Recently deleted.`);
     guard.leave(() => router.dismissTo('/'));
   }
@@ -75,14 +72,13 @@ export function PropertyEditorScreen(): ReactNode {
       ))}
       <Button destructive icon={Trash} label="Delete property" onPress={() => setAskingToDelete(true)} />
       {askingToDelete && (
-        <ConfirmDialog
+        <ConfirmActionDialog
           title={`Delete ${property.nickname}?`}
           message="Its expenses and documents go with it. You can restore them from Recently deleted, in Settings."
           confirmLabel="Delete"
           destructive
-          busy={deleting.busy}
-          failure={deleting.failure}
-          onConfirm={deleteProperty}
+          action={() => account.save([{ table: 'properties', row: { ...property, deleted: true } }])}
+          onSuccess={handleDeleted}
           onCancel={() => setAskingToDelete(false)}
         />
       )}

@@ -5,12 +5,13 @@ import { useState, type ReactNode } from 'react';
 import { countOf } from '../../core/text';
 import type { UnsentWork } from '../../data/account';
 import { Button } from '../../ui/button';
-import { ConfirmDialog, Dialog } from '../../ui/dialog';
+import { Dialog } from '../../ui/dialog';
 import { ListRow } from '../../ui/list-row';
 import { FailureNotice } from '../../ui/notice';
 import { Text } from '../../ui/text';
 import { useToast } from '../../ui/toast';
 import { useSession } from '../shared/app-context';
+import { ConfirmActionDialog } from '../shared/confirm-action-dialog';
 import { useAction } from '../shared/use-action';
 
 export function SignOutRow(): ReactNode {
@@ -64,10 +65,8 @@ function inWords({ changeCount, fileCount, draftCount }: UnsentWork): string {
 export function SignOutOthersRow(): ReactNode {
   const session = useSession();
   const toast = useToast();
-  const action = useAction();
   const [asking, setAsking] = useState(false);
-  const confirm = async (): Promise<void> => {
-    if (!(await action.run(() => session.signOutOtherDevices()))) return;
+  const handleSignedOut = (): void => {
     setAsking(false);
     toast('Your other devices are signed out.');
   };
@@ -75,13 +74,12 @@ export function SignOutOthersRow(): ReactNode {
     <>
       <ListRow icon={MonitorSmartphone} title="Sign out other devices" onPress={() => setAsking(true)} />
       {asking && (
-        <ConfirmDialog
+        <ConfirmActionDialog
           title="Sign out other devices?"
           message="Every other phone and browser will have to sign in again. You stay signed in here."
           confirmLabel="Sign them out"
-          busy={action.busy}
-          failure={action.failure}
-          onConfirm={confirm}
+          action={() => session.signOutOtherDevices()}
+          onSuccess={handleSignedOut}
           onCancel={() => setAsking(false)}
         />
       )}

@@ -3,9 +3,8 @@ import { useState, type ReactNode } from 'react';
 
 import type { Edit } from '../../core/records/tables';
 import { Button } from '../../ui/button';
-import { ConfirmDialog } from '../../ui/dialog';
 import { useAccount } from './app-context';
-import { useAction } from './use-action';
+import { ConfirmActionDialog } from './confirm-action-dialog';
 
 interface DeleteButtonProps {
   /** With a question mark, it is the dialog's title too. */
@@ -18,11 +17,9 @@ interface DeleteButtonProps {
 /** Asks, and then saves the edit that deletes something. */
 export function DeleteButton({ label, consequence, edit, onDeleted }: DeleteButtonProps): ReactNode {
   const account = useAccount();
-  const { busy, failure, run } = useAction();
   const [asking, setAsking] = useState(false);
 
-  async function confirm(): Promise<void> {
-    if (!(await run(() => account.save([edit])))) return;
+  function handleDeleted(): void {
     setAsking(false);
     onDeleted?.();
   }
@@ -31,14 +28,13 @@ export function DeleteButton({ label, consequence, edit, onDeleted }: DeleteButt
     <>
       <Button destructive icon={Trash} label={label} onPress={() => setAsking(true)} />
       {asking && (
-        <ConfirmDialog
+        <ConfirmActionDialog
           title={`${label}?`}
           message={consequence}
           confirmLabel="Delete"
           destructive
-          busy={busy}
-          failure={failure}
-          onConfirm={confirm}
+          action={() => account.save([edit])}
+          onSuccess={handleDeleted}
           onCancel={() => setAsking(false)}
         />
       )}

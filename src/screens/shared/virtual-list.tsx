@@ -1,6 +1,7 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { useLayoutEffect, useRef, type ReactNode, type Ref } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { Platform, View, type ViewProps } from 'react-native';
+import { useLatest } from '../../ui/use-latest';
 
 // With scroll anchoring, a row inserted at the top would stay out of view.
 const NO_SCROLL_ANCHORING = { disabled: true };
@@ -18,9 +19,6 @@ export function VirtualList<Item>(props: FlashListProps<Item> & { ref?: Ref<Flas
 
 /** Web layout events are deferred, and FlashList throws if the stale handler of a recycled cell receives one. */
 function WebCell({ onLayout, ...props }: ViewProps): ReactNode {
-  const latestOnLayout = useRef(onLayout);
-  useLayoutEffect(() => {
-    latestOnLayout.current = onLayout;
-  });
+  const latestOnLayout = useLatest(onLayout);
   return <View {...props} onLayout={(event) => latestOnLayout.current?.(event)} />;
 }

@@ -10,7 +10,7 @@ import { useIsWide } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { MAX_WIDTH, SPACE, useColors } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
-import { useIsKeyboardVisible } from './use-is-keyboard-visible';
+import { useIsKeyboardVisible } from '../../ui/use-is-keyboard-visible';
 
 export const TABS = [
   { name: 'index', title: 'Overview', icon: House },

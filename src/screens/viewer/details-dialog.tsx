@@ -3,7 +3,7 @@ import { useMemo, useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import * as z from 'zod';
 
-import { documentCountsByExpense, ownerTitle, type DocumentOwner } from '../../core/documents/document-owners';
+import { countDocuments, ownerTitle, type DocumentOwner } from '../../core/documents/document-owners';
 import { MAX_DOCUMENT_NAME_LENGTH, MAX_DOCUMENTS_PER_EXPENSE, type DocumentRow } from '../../core/records/document';
 import type { Expense } from '../../core/records/expense';
 import { typedLine } from '../../core/typed-fields';
@@ -12,7 +12,7 @@ import { Dialog } from '../../ui/dialog';
 import type { Option } from '../../ui/fields/choice';
 import { FormCheckbox, FormSelect, FormText } from '../../ui/form/form-fields';
 import { FailureNotice } from '../../ui/notice';
-import { THE_HOME_ITSELF } from '../attachments/placement-label';
+import { THE_HOME_ITSELF } from '../../core/documents/placement-label';
 import { useAccount, usePropertyRecords } from '../shared/app-context';
 import { expenseOption } from '../shared/expense-option';
 import { useAction } from '../shared/use-action';
@@ -29,7 +29,7 @@ export function DetailsDialog({ document, owner, onClose }: DetailsDialogProps):
   const saving = useAction();
   const [opened] = useState({ row: document, ownerId: owner?.row.id ?? property.id });
   const options = useMemo(() => ownerOptions(property.id, expenses, owner), [property.id, expenses, owner]);
-  const counts = useMemo(() => documentCountsByExpense(documents), [documents]);
+  const counts = useMemo(() => countDocuments(documents), [documents]);
 
   const hasRoom = (id: string): boolean => id === opened.ownerId || (counts.get(id) ?? 0) < MAX_DOCUMENTS_PER_EXPENSE;
   const schema = z.object({

@@ -5,13 +5,13 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
 import { Platform } from 'react-native';
 
-import { ConfirmDialog } from '../../ui/dialog';
 import { Column, Row } from '../../ui/layout';
 import { FailureNotice } from '../../ui/notice';
 import { useToast } from '../../ui/toast';
-import { StackedButton } from '../attachments/stacked-button';
-import type { ListedDocument } from '../documents/document-groups';
+import { StackedButton } from '../../ui/stacked-button';
+import type { ListedDocument } from '../../core/documents/document-groups';
 import { useAccount, useServices } from '../shared/app-context';
+import { ConfirmActionDialog } from '../shared/confirm-action-dialog';
 import { useAction } from '../shared/use-action';
 import { DetailsDialog } from './details-dialog';
 import { shareDocument } from './share-document';
@@ -23,15 +23,10 @@ export function DocumentActions({ document, owner, onDeleted }: ListedDocument &
   const { sharing } = useServices();
   const toast = useToast();
   const shareAction = useAction();
-  const deleteAction = useAction();
   const [dialog, setDialog] = useState<'details' | 'delete' | null>(null);
   const closeDialog = (): void => setDialog(null);
 
-  async function deleteDocument(): Promise<void> {
-    const isDeleted = await deleteAction.run(() =>
-      account.save([{ table: 'documents', row: { ...document, deleted: true } }]),
-    );
-    if (!isDeleted) return;
+  function handleDeleted(): void {
     toast('Document deleted');
     onDeleted();
   }
@@ -50,15 +45,14 @@ export function DocumentActions({ document, owner, onDeleted }: ListedDocument &
       </Row>
       {dialog === 'details' && <DetailsDialog document={document} owner={owner} onClose={closeDialog} />}
       {dialog === 'delete' && (
-        <ConfirmDialog
+        <ConfirmActionDialog
           title="Delete this document?"
           message={`“${document.name}” will be deleted from all your devices. This is final: a document cannot be restored.`}
           confirmLabel="Delete document"
           destructive
-          busy={deleteAction.busy}
-          failure={deleteAction.failure}
+          action={() => account.save([{ table: 'documents', row: { ...document, deleted: true } }])}
+          onSuccess={handleDeleted}
           onCancel={closeDialog}
-          onConfirm={deleteDocument}
         />
       )}
     </Column>

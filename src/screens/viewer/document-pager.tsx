@@ -7,9 +7,9 @@ import { formatFileSize } from '../../core/documents/file-size';
 import { IconButton } from '../../ui/button';
 import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
-import { placementLabel } from '../attachments/placement-label';
+import { placementLabel } from '../../core/documents/placement-label';
 import { RetryUploadButton, UploadBadge } from '../attachments/upload-state';
-import type { ListedDocument } from '../documents/document-groups';
+import type { ListedDocument } from '../../core/documents/document-groups';
 
 interface DocumentPagerProps {
   current: ListedDocument;

@@ -6,7 +6,7 @@ import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
 import { Row } from '../../ui/layout';
 import { DocumentPreview } from '../attachments/document-preview';
-import { ALL_DOCUMENTS, getGroupId, groupDocuments } from '../documents/document-groups';
+import { ALL_DOCUMENTS, getGroupId, groupDocuments } from '../../core/documents/document-groups';
 import { usePropertyRecords } from '../shared/app-context';
 import { Screen } from '../shared/screen';
 import { useGoBack } from '../shared/use-go-back';

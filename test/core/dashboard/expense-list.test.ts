@@ -3,7 +3,8 @@ import { randomUUID } from 'node:crypto';
 import { adjustedBasis } from '../../../src/core/basis/adjusted-basis';
 import { filterExpenses, newestFirst, NO_FILTER, withHeadings } from '../../../src/core/dashboard/expense-list';
 import { createExpenseSearch } from '../../../src/core/dashboard/search';
-import { countDocuments, toDoOf } from '../../../src/core/dashboard/to-do';
+import { toDoOf } from '../../../src/core/dashboard/to-do';
+import { countDocuments } from '../../../src/core/documents/document-owners';
 import { aDocument, aHome, anExpense, aProject, aProperty, dollars } from '../../support/records';
 
 const project = aProject();

@@ -56,7 +56,7 @@ export function createDateReader(
       return { entry: { ...entry, contractor, title: entry.title || title }, date: previous.date };
     }
     if (sectionYear !== null) return { entry, date: success(String(sectionYear)) };
-    if (!previous?.date.ok || !askToInheritDate(entry, previous.entry, table, ask)) return { entry, date: NO_DATE };
+    if (!previous?.date.ok || !shouldInheritDate(entry, previous.entry, table, ask)) return { entry, date: NO_DATE };
     return { entry, date: table.roles.includes('year') ? success(previous.date.value.slice(0, 4)) : previous.date };
   }
 
@@ -85,7 +85,7 @@ function continuesSplit(entry: Entry, above: Entry): boolean {
   return entry.title === '' && entry.category !== '' && above.contractor + above.title !== '';
 }
 
-function askToInheritDate(entry: Entry, previous: Entry, table: Table, ask: Ask): boolean {
+function shouldInheritDate(entry: Entry, previous: Entry, table: Table, ask: Ask): boolean {
   const answer = ask({
     id: 'undated',
     text: `Some rows have no date, such as row ${entry.line.number}. When were they paid?`,

@@ -8,6 +8,7 @@ import {
   type Standing,
 } from '../../records/expense';
 import type { PropertyRecords } from '../../records/property-records';
+import { formatCount } from '../../text';
 import { heading, paragraph, table, type Cell, type Column, type Html, type LongTable, type Row } from '../html';
 import { describeYears, NO_IMPROVEMENTS, selectExpenses, type Selection } from '../selection';
 import type { Proof } from './proof';
@@ -105,5 +106,5 @@ function renderSubtotals(expenses: readonly Expense[], proof: Proof): Html {
 }
 
 function buildSubtotalRow(label: string, expenses: readonly Expense[]): Row {
-  return { cells: [label, expenses.length.toLocaleString('en-US'), ...buildTotalCells(expenses)] };
+  return { cells: [label, formatCount(expenses.length), ...buildTotalCells(expenses)] };
 }

@@ -45,15 +45,15 @@ export function renderReportHtml(
   ]);
 }
 
-/** Splits `rows` evenly, so that no chapter holds only a total row. `trailer` follows the last row. */
-function splitTable({ lead, columns, rows }: LongTable, trailer: readonly Html[] = []): Chapter[] {
-  if (rows.length === 0) return [{ content: [...lead, ...trailer], rowCount: 0 }];
+/** Splits `rows` evenly, so that no chapter holds only a total row. `trailingContent` follows the last row. */
+function splitTable({ lead, columns, rows }: LongTable, trailingContent: readonly Html[] = []): Chapter[] {
+  if (rows.length === 0) return [{ content: [...lead, ...trailingContent], rowCount: 0 }];
   const chapterCount = Math.ceil(rows.length / ROWS_PER_PART);
   const getOffset = (index: number): number => Math.ceil((index * rows.length) / chapterCount);
   return Array.from({ length: chapterCount }, (_, index) => {
     const slice = rows.slice(getOffset(index), getOffset(index + 1));
     const prefix = index === 0 ? [...lead, gap()] : [];
-    const suffix = index === chapterCount - 1 ? trailer : [];
+    const suffix = index === chapterCount - 1 ? trailingContent : [];
     return { content: [...prefix, table(columns, slice), ...suffix], rowCount: slice.length };
   });
 }

@@ -52,12 +52,12 @@ export function ThumbnailImage({ file }: { file: KeptFile }): ReactNode {
       // A copy in the disk cache would outlive sign-out.
       cachePolicy="memory"
       onError={() => setIsDamaged(true)}
-      style={[StyleSheet.absoluteFill, styles.paper]}
+      style={[StyleSheet.absoluteFill, styles.opaque]}
     />
   );
 }
 
 const styles = StyleSheet.create({
   // A PDF page or a PNG may be transparent.
-  paper: { backgroundColor: 'white' },
+  opaque: { backgroundColor: 'white' },
 });

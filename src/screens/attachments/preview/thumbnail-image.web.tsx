@@ -4,7 +4,7 @@ import type { KeptFile } from '../../../data/account';
 import { openThumbnail } from './open-thumbnail.web';
 import { useOpenedFile } from './use-opened-file';
 
-const COVER: CSSProperties = {
+const IMAGE_STYLE: CSSProperties = {
   position: 'absolute',
   width: '100%',
   height: '100%',
@@ -14,5 +14,5 @@ const COVER: CSSProperties = {
 
 export function ThumbnailImage({ file }: { file: KeptFile }): ReactNode {
   const { result } = useOpenedFile(file, openThumbnail);
-  return result?.ok ? <img src={result.value.uri} alt="" style={COVER} /> : null;
+  return result?.ok ? <img src={result.value.uri} alt="" style={IMAGE_STYLE} /> : null;
 }

@@ -2,7 +2,7 @@ import { useIsFocused } from 'expo-router';
 import { useEffect, useEffectEvent, useState } from 'react';
 
 import type { PickedFile } from '../../data/services/pickers';
-import { useServices } from '../shared/app-context';
+import { useServices } from './app-context';
 
 /** Takes the files dropped on the window while this screen is in front. True while some are being dragged over it. */
 export function useDroppedFiles(onDrop: (files: PickedFile[]) => void): boolean {

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
-import type { ButtonProps } from '../../ui/button';
-import { Icon, type Glyph } from '../../ui/icon';
-import { Text } from '../../ui/text';
-import { RADIUS, SPACE, useColors } from '../../ui/theme';
-import { Touchable } from '../../ui/touchable';
+import type { ButtonProps } from './button';
+import { Icon, type Glyph } from './icon';
+import { Text } from './text';
+import { RADIUS, SPACE, useColors } from './theme';
+import { Touchable } from './touchable';
 
 const ICON_SIZE = 22;
 

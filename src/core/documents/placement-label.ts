@@ -1,5 +1,5 @@
-import { ownerTitle, type DocumentOwner } from '../../core/documents/document-owners';
-import type { DocumentRow } from '../../core/records/document';
+import type { DocumentRow } from '../records/document';
+import { ownerTitle, type DocumentOwner } from './document-owners';
 
 export const THE_HOME_ITSELF = 'The home itself';
 

@@ -1,6 +1,7 @@
-import { oldestFirst, ownerFinder, type DocumentOwner } from '../../core/documents/document-owners';
-import type { DocumentRow } from '../../core/records/document';
-import type { PropertyRecords } from '../../core/records/property-records';
+import { groupBy } from '../group-by';
+import type { DocumentRow } from '../records/document';
+import type { PropertyRecords } from '../records/property-records';
+import { oldestFirst, ownerFinder, type DocumentOwner } from './document-owners';
 
 export const ALL_DOCUMENTS = 'all';
 export const UNATTACHED = 'unattached';
@@ -21,13 +22,7 @@ export function getGroupId(owner: DocumentOwner | null): string {
 export function groupDocuments(records: PropertyRecords): DocumentGroups {
   const findOwner = ownerFinder(records);
   const listed = [...records.documents].sort(oldestFirst).map((document) => ({ document, owner: findOwner(document) }));
-  const groups = new Map<string, ListedDocument[]>();
-  for (const item of listed) {
-    const groupId = getGroupId(item.owner);
-    const group = groups.get(groupId) ?? [];
-    group.push(item);
-    groups.set(groupId, group);
-  }
+  const groups = groupBy(listed, ({ owner }) => getGroupId(owner));
   if (listed.length > 0) groups.set(ALL_DOCUMENTS, listed.reverse());
   return groups;
 }
