@@ -65,6 +65,7 @@ export const NO_ANSWERS: HelperAnswers = {
   adaptsToNewUse: null,
   restoresCondition: null,
   partOfRemodel: null,
+  repairsCasualty: null,
 };
 
 /** Null once there is a result. One Yes among the first three questions makes the rest of them needless. */

@@ -81,6 +81,8 @@ function tokenizeTitle(title: string): string[] {
     .replace(/[\u0300-\u036f'’]/g, '')
     // A phone number marks a card statement's merchant name, as the business cue "inc" does.
     .replace(/\b\d{3}-\d{3}-?\d{4}\b/g, ' inc ')
+    // The operating system, as opposed to a count or a date: "windows 11 total", "windows 11/2020".
+    .replace(/\bwindows (?:7|8|10|11)(?= ?$| (?:upgrade|update|pro|home|license|key|pc)\b)/g, 'computer')
     .replace(/\ba[/.]c\b/g, 'ac')
     .replace(/\blevel \d/g, '')
     .replace(/\bre[- ](?=[a-z]{2})/g, 're')

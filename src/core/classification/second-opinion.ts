@@ -4,8 +4,8 @@ import { RULINGS, type Guidance } from './rulings';
 import { isNeverCounted, suggestForTitle, type Suggestion } from './suggest';
 
 /** The IRS guidance for the work if it contradicts the helper's result, and null otherwise. */
-export function getSecondOpinion(answers: HelperAnswers, title: string, isCasualty: boolean = false): Guidance | null {
-  const lawful = isCasualty ? RULINGS.casualty : lawfulGuidance(answers, suggestForTitle(title));
+export function getSecondOpinion(answers: HelperAnswers, title: string): Guidance | null {
+  const lawful = lawfulGuidance(answers, suggestForTitle(title));
   return lawful !== null && contradicts(lawful, helperResult(answers).classification) ? lawful : null;
 }
 
@@ -13,13 +13,14 @@ export function getSecondOpinion(answers: HelperAnswers, title: string, isCasual
 export function canBeCasualty(answers: HelperAnswers, title: string): boolean {
   const suggestion = suggestForTitle(title);
   if (isNeverCounted(suggestion)) return false;
-  const outcomes = [helperResult(answers), lawfulGuidance(answers, suggestion)];
+  const outcomes = [helperResult(answers), lawfulGuidance({ ...answers, repairsCasualty: null }, suggestion)];
   return outcomes.every((outcome) => outcome?.classification !== 'improvement');
 }
 
-/** What the IRS's text says of the work, going by its title and by whether it was part of a remodel. */
+/** The IRS guidance for the work. A casualty or a remodel in `answers` takes precedence over the title's `suggestion`. */
 export function lawfulGuidance(answers: HelperAnswers | null, suggestion: Suggestion | null): Guidance | null {
   if (isNeverCounted(suggestion)) return suggestion;
+  if (answers?.repairsCasualty) return RULINGS.casualty;
   return answers?.partOfRemodel ? RULINGS.remodel : suggestion;
 }
 

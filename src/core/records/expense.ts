@@ -32,6 +32,8 @@ export const helperAnswersSchema = z.strictObject({
   adaptsToNewUse: answer,
   restoresCondition: answer,
   partOfRemodel: answer,
+  /** The work repaired storm, fire or flood damage. It is asked after the five questions. */
+  repairsCasualty: answer,
 });
 
 export const expenseSchema = z.strictObject({

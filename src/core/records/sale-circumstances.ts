@@ -31,6 +31,8 @@ export const specialSaleSchema = z.enum([
   'land_sold_apart',
   'destroyed',
   'co_owner_death',
+  'ownership_changed',
+  'gifted_rental',
   'expatriate',
 ]);
 

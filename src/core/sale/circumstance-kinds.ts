@@ -66,6 +66,14 @@ export const SPECIAL_SALES: Record<SpecialSale, Wording> = {
     label: 'A co-owner other than your spouse died',
     hint: 'How much of the basis steps up depends on who paid for the home.',
   },
+  ownership_changed: {
+    label: 'You took over the share of someone other than a spouse, or bought the home back',
+    hint: 'Each share or purchase has its own basis and dates, as when you inherit a part and buy out the other heirs.',
+  },
+  gifted_rental: {
+    label: 'Whoever gave it to you had rented it out',
+    hint: 'The giver’s depreciation passes to you with their basis, and can be taxed when you sell.',
+  },
   expatriate: {
     label: 'You gave up US citizenship or a green card',
     hint: 'The expatriate tax can bar the exclusion.',

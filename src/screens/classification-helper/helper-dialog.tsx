@@ -23,19 +23,21 @@ interface HelperDialogProps {
 export function HelperDialog({ description, onApply, onDismiss }: HelperDialogProps): ReactNode {
   const scrollRef = useRef<ScrollView>(null);
   const [history, setHistory] = useState<HelperAnswers[]>([]);
-  const [isCasualty, setIsCasualty] = useState(false);
   const answers = history.at(-1) ?? NO_ANSWERS;
   const question = nextHelperQuestion(answers);
   const result = helperResult(answers);
-  const lawful = getSecondOpinion(answers, description, isCasualty);
+  const lawful = getSecondOpinion(answers, description);
   useAnnouncement(question?.question ?? lawful?.guidance ?? result.explanation);
   useEffect(() => {
     scrollRef.current?.scrollTo({ y: 0, animated: false });
-  }, [history]);
+  }, [history.length]);
 
   function goBack(): void {
-    setIsCasualty(false);
     setHistory(history.slice(0, -1));
+  }
+
+  function setRepairsCasualty(repairsCasualty: boolean): void {
+    setHistory([...history.slice(0, -1), { ...answers, repairsCasualty }]);
   }
 
   function getButtons(): ButtonProps[] {
@@ -75,7 +77,11 @@ export function HelperDialog({ description, onApply, onDismiss }: HelperDialogPr
         {question ? <QuestionStep question={question} /> : <HelperOutcome result={result} lawful={lawful} />}
       </Column>
       {!question && canBeCasualty(answers, description) && (
-        <Checkbox label="It repaired damage from a storm, fire or flood" value={isCasualty} onChange={setIsCasualty} />
+        <Checkbox
+          label="It repaired damage from a storm, fire or flood"
+          value={answers.repairsCasualty ?? false}
+          onChange={setRepairsCasualty}
+        />
       )}
       <Disclaimer />
     </Dialog>

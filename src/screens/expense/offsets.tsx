@@ -2,6 +2,7 @@
 import { useRouter } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
 
 import { ADJUSTMENT_KINDS } from '../../core/basis/adjustment-kinds';
 import type { Offset } from '../../core/classification/suggest';
@@ -50,8 +51,10 @@ export function OffsetOffer({ editor }: { editor: ExpenseEditor }): ReactNode {
   const { suggestion, classification } = useChoices(editor.form);
   const tied = useTiedAdjustments(editor);
   const add = useAddOffset(editor);
+  const helperAnswers = useWatch({ control: editor.form.control, name: 'helperAnswers' });
   // A repair that the owner classifies as an improvement is often a casualty that the title does not mention.
-  const offset = suggestion?.ruling === 'repair' ? 'insurance_payout' : suggestion?.offset;
+  const isLikelyCasualty = helperAnswers?.repairsCasualty === true || suggestion?.ruling === 'repair';
+  const offset = isLikelyCasualty ? 'insurance_payout' : suggestion?.offset;
   if (!offset || classification !== 'improvement' || tied.some(({ kind }) => kind === offset)) return null;
   const { question, advice, answer } = OFFERS[offset];
   return (

@@ -27,6 +27,10 @@ export function QuestionsCard({ control }: SalePartProps): ReactNode {
         label="Was it ever rented out, a second home or empty?"
         hint="Include time since moving out, on duty or in care."
       >
+        <Text variant="secondary">
+          If you rented it out while away on duty, for work or health, or in care, add one period for the rental and one
+          for your reason. The reason can lower your tax.
+        </Text>
         <AbsenceList control={control} person="owner" />
         {wasRented && <DepreciationPrompt use="rental" />}
       </FormQuestion>
@@ -59,7 +63,7 @@ export function QuestionsCard({ control }: SalePartProps): ReactNode {
         control={control}
         name="isSpecial"
         label="Is anything else unusual?"
-        hint="An exchange, a foreclosure, installments, land sold apart, or a co-owner’s death."
+        hint="An exchange, a foreclosure, installments, land sold apart, a change of co-owners, or the gift of a rental."
       >
         <SpecialSales control={control} />
       </FormQuestion>

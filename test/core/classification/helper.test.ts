@@ -82,3 +82,7 @@ test.each([
 ])('for “%s” answered %s, asking about a casualty is %s', (title, letters, expected) => {
   expect(canBeCasualty(answering(letters).answers, title)).toBe(expected);
 });
+
+test('the casualty question stays available after a Yes', () => {
+  expect(canBeCasualty({ ...answering('nnnyn').answers, repairsCasualty: true }, 'Roof repair')).toBe(true);
+});

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 
+import { NO_ANSWERS } from '../../../src/core/classification/helper';
 import {
   aDocument,
   aHome,
@@ -241,11 +242,26 @@ describe('the helper', () => {
   });
 
   test('leads with Improvement for storm damage that the title does not mention', async () => {
-    await openAt('/expenses/new?title=Roof%20repair');
+    const app = await openAt('/expenses/new');
+    await fillIn({ Title: 'Roof repair', Amount: '500' });
     await answer('Help me decide', 'No', 'No', 'No', 'Yes', 'No');
     await press(/storm, fire or flood/, 'checkbox');
     await press('Use Improvement');
-    expect(screen.getByRole('radio', { name: 'Improvement' })).toBeChecked();
+    await press('Save');
+    expect(app.expenses()).toMatchObject([{ classification: 'improvement', helperAnswers: { repairsCasualty: true } }]);
+  });
+
+  test('a reopened casualty repair shows the casualty guidance, and no conflict with its title', async () => {
+    const expense = anExpense({ title: 'Roof repair', helperAnswers: { ...NO_ANSWERS, repairsCasualty: true } });
+    await openAt(`/expenses/${expense.id}`, aHome({ expenses: [expense] }));
+    expect(screen.getByText(/The IRS counts repairing storm, fire or flood damage/)).toBeOnTheScreen();
+    expect(screen.queryByText('Usually does not count')).toBeNull();
+  });
+
+  test('a casualty repair asks about insurance, whatever its title', async () => {
+    const expense = anExpense({ title: 'Bob’s visit', helperAnswers: { ...NO_ANSWERS, repairsCasualty: true } });
+    await openAt(`/expenses/${expense.id}`, aHome({ expenses: [expense] }));
+    expect(screen.getByText('Did insurance pay for any of it?')).toBeOnTheScreen();
   });
 
   test.each([
