@@ -20,6 +20,8 @@ export function buildCircumstances(facts: Facts): SaleCircumstances {
     priorSaleDate: facts.prior_exclusion_sale_date ?? null,
     spousePriorSaleDate: spouse.prior_exclusion_sale_date ?? null,
     movingReason: toMovingReason(facts.qualifying_reason),
+    // With `separate_part`, `depreciation` is the dwelling's own.
+    homeOffice: facts.separate_part !== undefined && facts.depreciation !== undefined,
     received1099S: facts.received_1099s ?? null,
     incomeCents: facts.agi_before_gain ?? null,
   };

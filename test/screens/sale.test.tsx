@@ -2,6 +2,7 @@ import { act, screen } from 'expo-router/testing-library';
 
 import { aHome, aHomeWithRoof, anExpense, aProperty, aSaleEstimate, dollars } from '../support/records';
 import { press, renderApp, type } from '../support/render-app';
+import { adjusted } from '../support/sales';
 import { answer, choose, enterPrice, enterTimeAway, expectTaxable, result, TWO_OF_FIVE } from './sale-steps';
 
 const openSale = (home = aHomeWithRoof()) => renderApp(`/homes/${home.property.id}/sale`, { homes: [home] });
@@ -155,4 +156,15 @@ test('what was typed survives the app being killed, and a save that fails', asyn
   await press('Save estimate');
   expect(screen.getByText(/storage/i)).toBeOnTheScreen();
   expectTaxable('$82,000');
+});
+
+test('a saved estimate dated before the purchase is listed without a figure', async () => {
+  await openSale(aHome({ property: aProperty({ purchaseDate: '2025-07-01' }), saleEstimates: [aSaleEstimate()] }));
+  expect(screen.getByText('Needs a sale date after the purchase date')).toBeOnTheScreen();
+});
+
+test('the separate unit’s question shows general depreciation as already recorded', async () => {
+  await openSale(aHome({ adjustments: [adjusted('depreciation', 60_000)] }));
+  await answer(/^Is part of it a separate rental/);
+  expect(screen.getByText('$60,000 of depreciation is recorded')).toBeOnTheScreen();
 });

@@ -82,6 +82,12 @@ export function exclusionFor(property: Property, { saleDate, ownershipUseMet, ci
   };
 }
 
+/** The state of the 2-of-5 confirmation, once the dates on record have been applied to the owner's answer. */
+export function isOwnershipUseMet(property: Property, timing: SaleTiming): boolean {
+  const { datesMeetTwoOfFive, barredBy } = exclusionFor(property, timing);
+  return datesMeetTwoOfFive && barredBy === null;
+}
+
 function eligibilityOf(household: Household, person: Person, period: Period, users: Person[] = [person]): Eligibility {
   const usedDays = daysUsed(household, users, period);
   const sinceSale = daysSinceRecentSale(person, period.toDate);

@@ -68,6 +68,6 @@ function calculateUnitGain(realizedCents: number, basisCents: number, terms: Gai
   const unitRealizedCents = shareOf(realizedCents, unit.share);
   const gainCents = shareOf(unitRealizedCents - unitBasisCents, share);
   const taxableCents = Math.max(0, gainCents);
-  const depreciationGainCents = Math.min(taxableCents, shareOf(depreciation.unitCents, share));
+  const depreciationGainCents = Math.min(taxableCents, shareOf(depreciation.unitClaimedCents, share));
   return { amountRealizedCents: shareOf(unitRealizedCents, share), gainCents, taxableCents, depreciationGainCents };
 }

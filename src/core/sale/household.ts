@@ -50,9 +50,10 @@ export function buildHousehold(
   saleDate: CalendarDate,
 ): Household {
   const { purchaseDate, primaryResidence, history } = property;
+  const ownerSinceDate = getOwnershipStartDate(property, saleDate);
   const hasSpouse = hasCurrentOrLateSpouse(property, saleDate);
   const spouseResidence = hasSpouse ? circumstances.spouseResidence : null;
-  const spouseSinceDate = earlierOf(spouseResidence?.ownedSinceDate ?? purchaseDate, purchaseDate);
+  const spouseSinceDate = earlierOf(spouseResidence?.ownedSinceDate ?? ownerSinceDate, ownerSinceDate);
   const exSpouseSinceDate = history.acquisition.kind === 'divorce' ? history.acquisition.earlierOwnerSinceDate : null;
 
   const owner = timeline(circumstances.residence, purchaseDate, saleDate);
@@ -67,7 +68,7 @@ export function buildHousehold(
   );
   const spouseLivedThere = primaryResidence && (spouseResidence?.livedThere ?? true);
   return {
-    ownedSinceDate: earlierOf(spouseSinceDate, exSpouseSinceDate ?? purchaseDate),
+    ownedSinceDate: earlierOf(spouseSinceDate, exSpouseSinceDate ?? ownerSinceDate),
     owner: { away: owner.away, lived: primaryResidence ? owner.lived : [], priorSaleDate: circumstances.priorSaleDate },
     spouse: hasSpouse
       ? {
@@ -77,6 +78,13 @@ export function buildHousehold(
         }
       : null,
   };
+}
+
+/** §121(d)(2) credits a late spouse's sole ownership only to a survivor who has not remarried. */
+function getOwnershipStartDate({ purchaseDate, history }: Property, saleDate: CalendarDate): CalendarDate {
+  const death = history.spouseDeath;
+  const isRemarriedHeir = death?.title === 'spouse_alone' && death.remarried && death.date <= saleDate;
+  return isRemarriedHeir ? laterOf(death.date, purchaseDate) : purchaseDate;
 }
 
 /** Defaults to the owner's dates, but starts no earlier than the end of a previous spouse's time in the home. */

@@ -37,12 +37,11 @@ export function prepareSale(records: BasisRecords, timing: SaleTiming): Prepared
 
 function buildTerms(records: BasisRecords, timing: SaleTiming, exclusion: Exclusion): FixedTerms {
   const basis = adjustedBasis(records, timing.saleDate);
-  const { separateUnit } = timing.circumstances;
   return {
     basis,
-    depreciation: sumDepreciation(basis.adjustments, separateUnit !== null),
+    depreciation: sumDepreciation(basis.adjustments, timing.circumstances),
     share: records.property.history.share,
-    separateUnit,
+    separateUnit: timing.circumstances.separateUnit,
     nonqualified: nonqualifiedUse(records.property, exclusion),
     limitCents: exclusion.limitCents,
   };

@@ -3,8 +3,8 @@ import { isDepreciation } from '../basis/adjustment-kinds';
 import { isWhole } from '../basis/share';
 import { listEntriesStraddlingDeath } from '../basis/straddling-entries';
 import { firstDayOf } from '../dates';
-import type { SaleCircumstances } from '../records/sale-circumstances';
 import { countOf } from '../text';
+import { hasDwellingBusinessUse } from './depreciation';
 import type { SaleTiming } from './exclusion';
 import { filingStatusAt } from './household';
 import type { Remark } from './sale-result';
@@ -20,7 +20,8 @@ export function listRecordWarnings(records: BasisRecords, { saleDate, circumstan
       text: 'On a separate return you report only your own share. If your spouse owns part of the home, enter your share under Edit property.',
     });
   }
-  if (hadBusinessUse(circumstances) && !adjustments.some(({ kind }) => isDepreciation(kind))) {
+  const hasBusinessUse = circumstances.separateUnit !== null || hasDwellingBusinessUse(circumstances);
+  if (hasBusinessUse && !adjustments.some(({ kind }) => isDepreciation(kind))) {
     warnings.push({
       key: 'no-depreciation',
       title: 'No depreciation is recorded',
@@ -46,8 +47,4 @@ export function listRecordWarnings(records: BasisRecords, { saleDate, circumstan
     });
   }
   return warnings;
-}
-
-function hadBusinessUse({ homeOffice, separateUnit, residence }: SaleCircumstances): boolean {
-  return homeOffice || separateUnit !== null || residence.absences.some(({ reason }) => reason === 'rented');
 }

@@ -2,9 +2,11 @@ import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { formatMoney, sumCents } from '../../core/money';
+import { isUnitDepreciation } from '../../core/sale/depreciation';
 import { Button } from '../../ui/button';
 import { Notice } from '../../ui/notice';
 import { usePropertyRecords } from '../shared/app-context';
+import { useLiveEstimate } from './live-estimate';
 
 const USES = {
   rental: { kind: 'depreciation', advice: 'Add up the depreciation on Schedule E for the years that it was rented.' },
@@ -20,7 +22,10 @@ export function DepreciationPrompt({ use }: { use: keyof typeof USES }): ReactNo
   const router = useRouter();
   const { property, adjustments } = usePropertyRecords();
   const { kind, advice } = USES[use];
-  const recorded = adjustments.filter((adjustment) => adjustment.kind === kind);
+  const { circumstances } = useLiveEstimate().sale;
+  const recorded = adjustments.filter((adjustment) =>
+    use === 'unit' ? isUnitDepreciation(adjustment.kind, circumstances) : adjustment.kind === kind,
+  );
   const path = `/homes/${property.id}/adjustments`;
   if (recorded.length === 0) {
     return (

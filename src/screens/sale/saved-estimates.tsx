@@ -18,7 +18,7 @@ import type { SaleForm } from './use-sale-form';
 export function SavedEstimates({ saleForm }: { saleForm: SaleForm }): ReactNode {
   const { opened, changed, open, saving, save } = saleForm;
   const records = usePropertyRecords();
-  const options = useMemo(() => estimateOptions(records), [records]);
+  const options = useMemo(() => buildEstimateOptions(records), [records]);
   const [pendingEstimate, setPendingEstimate] = useState<SaleEstimate | null>(null);
   if (options.length === 0) return null;
 
@@ -62,14 +62,17 @@ function SaveAsNewButton(props: Pick<ButtonProps, 'busy' | 'onPress'>): ReactNod
   return <Button {...props} icon={Plus} label="Save as new" disabled={problems.length > 0} />;
 }
 
-function estimateOptions(records: PropertyRecords): Option<string>[] {
+function buildEstimateOptions(records: PropertyRecords): Option<string>[] {
   const newestFirst = [...records.saleEstimates].sort((a, b) => (a.updatedAt < b.updatedAt ? 1 : -1));
-  return newestFirst.map((estimate) => {
-    const result = estimateSale(records, estimate);
-    return {
-      value: estimate.id,
-      label: `${formatMoney(estimate.salePriceCents)} on ${formatDate(estimate.saleDate)}`,
-      hint: result.kind === 'referral' ? 'Needs a tax professional' : `${formatMoney(result.taxableCents)} taxable`,
-    };
-  });
+  return newestFirst.map((estimate) => ({
+    value: estimate.id,
+    label: `${formatMoney(estimate.salePriceCents)} on ${formatDate(estimate.saleDate)}`,
+    hint: describeResult(records, estimate),
+  }));
+}
+
+function describeResult(records: PropertyRecords, estimate: SaleEstimate): string {
+  if (estimate.saleDate <= records.property.purchaseDate) return 'Needs a sale date after the purchase date';
+  const result = estimateSale(records, estimate);
+  return result.kind === 'referral' ? 'Needs a tax professional' : `${formatMoney(result.taxableCents)} taxable`;
 }

@@ -45,6 +45,47 @@ test('a half-owner of a duplex is taxed on half of the rented unit’s gain', ()
   expect(figures).toMatchObject({ taxableCents: dollars(113_000), section1250GainCents: dollars(30_000) });
 });
 
+describe('$60,000 of depreciation on a duplex', () => {
+  // Before depreciation, each half realizes 380,000 against a basis of 214,000: a gain of 166,000.
+  const separateUnit = { share: HALF, costCents: null };
+
+  test('lowers the unit’s basis if it was never claimed, and is not section 1250 gain', () => {
+    const figures = figuresFor({ separateUnit, adjustments: [adjusted('unclaimed_depreciation', 60_000)] });
+    expect(figures).toMatchObject({ taxableCents: dollars(226_000), section1250GainCents: 0 });
+  });
+
+  test('is the unit’s when the dwelling had no business use', () => {
+    const figures = figuresFor({ separateUnit, adjustments: [adjusted('depreciation', 60_000)] });
+    expect(figures.separateUnit).toMatchObject({ gainCents: dollars(226_000), depreciationGainCents: dollars(60_000) });
+  });
+
+  test('is the dwelling’s when it had a home office', () => {
+    const figures = figuresFor({ separateUnit, homeOffice: true, adjustments: [adjusted('depreciation', 60_000)] });
+    expect(figures).toMatchObject({ homeGainCents: dollars(226_000), depreciationGainCents: dollars(60_000) });
+  });
+});
+
+test.each(['service', 'temporary', 'care'] as const)(
+  'a rental during a %s absence is not nonqualified use',
+  (reason) => {
+    const residence = livedBut(away('rented', '2015-01-01', '2016-07-01'), away(reason, '2015-01-01', '2016-07-01'));
+    expect(figuresFor({ residence }).nonqualifiedDays).toBe(0);
+  },
+);
+
+describe('a home that a spouse owned alone until dying 18 months before the sale', () => {
+  const spouseDeath = died('2024-01-01', 500_000, 'spouse_alone');
+
+  test('passes the ownership test for an unmarried survivor', () => {
+    expect(figuresFor({ spouseDeath }).fullExclusionAvailable).toBe(true);
+  });
+
+  test('fails it after a remarriage', () => {
+    const figures = figuresFor({ property: JOINT, spouseDeath: { ...spouseDeath, remarried: true } });
+    expect(figures.exclusionLimitCents).toBe(0);
+  });
+});
+
 test('a gift sold below its value starts a new holding period', () => {
   const { longTerm } = figuresFor({
     property: { purchaseDate: '2025-01-01' },

@@ -4,6 +4,7 @@ import { FILING_STATUS_LABELS } from '../../records/filing-status';
 import type { Property } from '../../records/property';
 import type { Residence } from '../../records/sale-circumstances';
 import { ABSENCE_REASONS, MOVING_REASONS } from '../../sale/circumstance-kinds';
+import { isOwnershipUseMet } from '../../sale/exclusion';
 import { filingStatusAt } from '../../sale/household';
 import type { Sale } from '../../sale/sale-result';
 import type { Html } from '../html';
@@ -11,12 +12,12 @@ import { amount, factTable, type Fact } from './worksheet-table';
 
 /** The facts that the estimate rests on, so that an accountant can check them. */
 export function renderSaleAnswers(property: Property, sale: Sale): Html {
-  const { saleDate, salePriceCents, ownershipUseMet, circumstances: answers } = sale;
+  const { saleDate, salePriceCents, circumstances: answers } = sale;
   const { spouseResidence: spouse, priorSaleDate, spousePriorSaleDate, separateUnit: unit } = answers;
   return factTable([
     ['Sale price', amount(salePriceCents)],
     ['Filing status in the year of the sale', FILING_STATUS_LABELS[filingStatusAt(property, saleDate)]],
-    ['Confirmed 2 of the last 5 years of ownership and use', yesOrNo(ownershipUseMet)],
+    ['Confirmed 2 of the last 5 years of ownership and use', yesOrNo(isOwnershipUseMet(property, sale))],
     ['Time rented out or away, on record', answers.residence.absences.length === 0 && 'None'],
     ...residenceFacts('Owner', answers.residence),
     ['Spouse lived there', spouse && yesOrNo(spouse.livedThere)],

@@ -15,6 +15,13 @@ export function renderSaleSections(records: PropertyRecords, basis: Basis): { su
   if (sale === null)
     return { summary: section('Sale estimate', paragraph('No estimate has been saved.')), details: [] };
   const title = `Sale estimate, for a sale on ${formatDate(sale.saleDate)}`;
+  // The purchase date can be corrected after an estimate is saved.
+  if (sale.saleDate <= records.property.purchaseDate) {
+    return {
+      summary: section(title, paragraph('There are no figures, because the sale date is not after the purchase date.')),
+      details: [],
+    };
+  }
   const result = estimateSale(records, sale);
   const answers = section('The owner’s answers', renderSaleAnswers(records.property, sale));
   if (result.kind === 'referral') {

@@ -5,7 +5,7 @@ import { typedCostLabel } from '../../property/property-form';
 import type { Property } from '../../records/property';
 import type { SellingExpense } from '../../records/sale-estimate';
 import { typedDate, typedMoney } from '../../typed-fields';
-import { exclusionFor } from '../exclusion';
+import { isOwnershipUseMet } from '../exclusion';
 import { laterOf } from '../periods';
 import type { Sale } from '../sale-result';
 import { sellingExpenseCents } from '../selling-expenses';
@@ -34,8 +34,11 @@ export function readSale(typed: TypedSale, property: Property, today: CalendarDa
   const sellingExpenses = readSellingExpenses(typed, salePriceCents, reader);
   const circumstances = readCircumstances(typed, { ...reader, property, saleDate, today });
 
-  const exclusion = exclusionFor(property, { saleDate, circumstances, ownershipUseMet: typed.ownershipUseMet });
-  const ownershipUseMet = exclusion.datesMeetTwoOfFive && exclusion.barredBy === null;
+  const ownershipUseMet = isOwnershipUseMet(property, {
+    saleDate,
+    circumstances,
+    ownershipUseMet: typed.ownershipUseMet,
+  });
   return {
     sale: { saleDate, salePriceCents, sellingExpenses, ownershipUseMet, circumstances },
     problems: reader.problems,
