@@ -22,11 +22,15 @@ const CARD_INSETS = 72;
 const CHARACTER_WIDTH_EM = 0.6;
 const MAX_LARGE_FONT_SIZE = 48;
 
+/** The largest font size at which `amountText` fits on one line of a card. */
+export function useFittingFontSize(amountText: string): number {
+  const availableWidth = useWindowDimensions().width - CARD_INSETS;
+  return availableWidth / (amountText.length * CHARACTER_WIDTH_EM);
+}
+
 /** A headline amount on a card. Its font size is limited by the window's width, so that it stays on one line. */
 export function LargeMoney(props: MoneyProps): ReactNode {
-  const availableWidth = useWindowDimensions().width - CARD_INSETS;
-  const characterCount = formatMoney(props.cents ?? 0, props.showCents).length;
-  const fittingFontSize = availableWidth / (characterCount * CHARACTER_WIDTH_EM);
+  const fittingFontSize = useFittingFontSize(formatMoney(props.cents ?? 0, props.showCents));
   return <Money {...props} maxFontSize={Math.min(fittingFontSize, MAX_LARGE_FONT_SIZE)} />;
 }
 

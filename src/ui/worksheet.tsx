@@ -1,10 +1,10 @@
 import { memo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { hasCents } from '../core/money';
+import { formatMoney, hasCents } from '../core/money';
 import type { WorksheetLine } from '../core/worksheet';
 import { Column, Divider, Row } from './layout';
-import { LargeMoney, Money } from './money';
+import { LargeMoney, Money, useFittingFontSize } from './money';
 import { Heading, Text } from './text';
 import { RADIUS, SPACE, useColors } from './theme';
 import { Touchable } from './touchable';
@@ -40,6 +40,8 @@ const Line = memo(function Line({ onHero, showCents, ...line }: LineProps): Reac
   const total = line.role === 'total';
   const color = line.role === 'note' ? inks.softInk : inks.ink;
   const sign = SIGNS[line.role];
+  // Every line reserves room for a sign, so that amounts of equal length have equal size.
+  const maxFontSize = useFittingFontSize(`+${formatMoney(line.amountCents ?? 0, showCents)}`);
   return (
     <>
       {total && <Divider color={inks.rule} />}
@@ -48,8 +50,18 @@ const Line = memo(function Line({ onHero, showCents, ...line }: LineProps): Reac
           {line.label}
         </Text>
         <Row style={styles.amount}>
-          {sign !== undefined && line.amountCents !== null && <Text color={inks.softInk}>{sign}</Text>}
-          <Money cents={line.amountCents} showCents={showCents} strong={total} color={color} />
+          {sign !== undefined && line.amountCents !== null && (
+            <Text color={inks.softInk} maxFontSize={maxFontSize}>
+              {sign}
+            </Text>
+          )}
+          <Money
+            cents={line.amountCents}
+            showCents={showCents}
+            strong={total}
+            color={color}
+            maxFontSize={maxFontSize}
+          />
         </Row>
       </Touchable>
       {explained && (

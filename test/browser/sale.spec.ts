@@ -1,5 +1,6 @@
 import type { Locator, Page } from '@playwright/test';
 
+import { MAX_AMOUNT_CENTS } from '../../src/core/money';
 import { expectAccessible } from '../support/browser/accessibility';
 import { downloadFiles } from '../support/browser/downloads';
 import { expect, test } from '../support/browser/fixtures';
@@ -13,7 +14,7 @@ import {
   startExpense,
 } from '../support/browser/steps';
 import { pdfText } from '../support/pdf-text';
-import { aHomeWithRoof, anExpense } from '../support/records';
+import { aHome, aHomeWithRoof, anExpense, aSaleEstimate } from '../support/records';
 import { JOINT, recordsOf } from '../support/sales';
 
 const getTaxableGain = (page: Page) => getFigure(page, 'Estimated taxable gain');
@@ -153,3 +154,19 @@ test('on a wide screen a referral appears beside the answer that causes it', asy
   await expect(page.getByRole('heading', { name: 'This sale needs a tax professional' })).toBeInViewport();
   await expectAccessible(page);
 });
+
+test('the largest amount fits its worksheet line at 320 px with 200% text', async ({ page, openHome }) => {
+  await page.setViewportSize({ width: 320, height: 700 });
+  const saleEstimates = [aSaleEstimate({ salePriceCents: MAX_AMOUNT_CENTS })];
+  await openHome(aHome({ expenses: [anExpense({ amountCents: 1 })], saleEstimates }), { path: '/sale' });
+  await page.evaluate(() => (document.documentElement.style.fontSize = '200%'));
+
+  const line = page.getByRole('button', { name: /^Sale price.*\$100,000,000\.00/ });
+
+  await expect.poll(() => line.evaluate((element) => element.scrollWidth - element.clientWidth)).toBe(0);
+  await expect.poll(() => line.getByText('$100,000,000.00').evaluate(countTextLines)).toBe(1);
+});
+
+function countTextLines(element: Element) {
+  return Math.round(element.clientHeight / parseFloat(getComputedStyle(element).lineHeight));
+}
