@@ -24,18 +24,24 @@ test('Download everything fetches the receipts that are only on the server', asy
   await expectAccessible(page);
 });
 
-test('a new account restores an intact archive after a truncated one is refused', async ({ page, user }) => {
-  const archive = zipFrozenArchive();
-  await signIn(page, user);
-  await page.getByRole('button', { name: /restore/i }).click();
-  await page.waitForURL('/archive');
+test.describe('a new account', () => {
+  test.beforeEach(async ({ page, user }) => {
+    await signIn(page, user);
+    await page.getByRole('button', { name: /restore/i }).click();
+    await page.waitForURL('/archive');
+  });
 
-  await pickFiles(page, 'Restore from an archive', { 'truncated.zip': archive.subarray(0, -30) });
-  await expect(page.getByRole('alert')).toHaveText(/damaged.*Nothing was changed/);
-  await pickFiles(page, 'Restore from an archive', { 'records.zip': archive });
+  test('refuses a truncated archive', async ({ page }) => {
+    await pickFiles(page, 'Restore from an archive', { 'truncated.zip': zipFrozenArchive().subarray(0, -30) });
+    await expect(page.getByRole('alert')).toHaveText(/damaged.*Nothing was changed/);
+  });
 
-  await expect(page.getByText('Restored 9 records.')).toBeInViewport();
-  await expectAccessible(page);
-  await getButton(page, 'See your homes').click();
-  await expect(page.getByText('$426,951.40')).toBeVisible();
+  test('restores an intact archive', async ({ page }) => {
+    await pickFiles(page, 'Restore from an archive', { 'records.zip': zipFrozenArchive() });
+
+    await expect(page.getByText('Restored 9 records.')).toBeInViewport();
+    await expectAccessible(page);
+    await getButton(page, 'See your homes').click();
+    await expect(page.getByText('$426,951.40')).toBeVisible();
+  });
 });

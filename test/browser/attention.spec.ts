@@ -63,19 +63,28 @@ test('a change that the server refuses is kept, and counts after "Try again"', a
   await expect(getFigure(page, 'Adjusted basis')).toHaveText('$428,000');
 });
 
-test('Recently deleted restores one expense to the basis, and deletes another forever', async ({ page, openHome }) => {
-  await openHome(aHome({ expenses: [anExpense({ deleted: true }), anExpense({ title: 'Mistake', deleted: true })] }));
-  await expect(getFigure(page, 'Adjusted basis')).toHaveText('$408,000');
-  await page.goto('/deleted');
-  await expect(page.getByText('Mistake')).toBeVisible();
-  await expectAccessible(page);
+test.describe('Recently deleted', () => {
+  test.beforeEach(async ({ page, openHome }) => {
+    await openHome(aHome({ expenses: [anExpense({ deleted: true })] }));
+    await expect(getFigure(page, 'Adjusted basis')).toHaveText('$408,000');
+    await page.goto('/deleted');
+    await expect(page.getByText('New roof')).toBeVisible();
+  });
 
-  await getButton(page, 'Delete forever: Mistake').click();
-  await expectAccessible(page);
-  await getButton(page, 'Yes, delete forever').click();
-  await getButton(page, 'Restore New roof').click();
+  test('restores an expense to the basis', async ({ page }) => {
+    await expectAccessible(page);
+    await getButton(page, 'Restore New roof').click();
+    await expect(page.getByText('Nothing is deleted')).toBeVisible();
+    await getButton(page, 'Back').click();
+    await expect(page.getByText('$428,000')).toBeVisible();
+  });
 
-  await expect(page.getByText('Nothing is deleted')).toBeVisible();
-  await getButton(page, 'Back').click();
-  await expect(page.getByText('$428,000')).toBeVisible();
+  test('deletes an expense forever', async ({ page }) => {
+    await getButton(page, 'Delete forever: New roof').click();
+    await expectAccessible(page);
+    await getButton(page, 'Yes, delete forever').click();
+    await expect(page.getByText('Nothing is deleted')).toBeVisible();
+    await getButton(page, 'Back').click();
+    await expect(page.getByText('$408,000')).toBeVisible();
+  });
 });

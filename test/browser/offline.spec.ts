@@ -1,5 +1,4 @@
-import { readFile } from 'node:fs/promises';
-
+import { downloadFiles } from '../support/browser/downloads';
 import { expect, test } from '../support/browser/fixtures';
 import {
   addExpense,
@@ -31,15 +30,15 @@ test('an expense added offline survives a reload, and then shows in a second bro
   await page.reload();
   await expect(getFigure(page, 'Adjusted basis')).toHaveText('$428,000');
   await expect(page.getByRole('button', { name: /^Saved on this device/ })).toBeVisible();
-  const second = await openBrowser(user);
-  await second.getByText('Maple Street').click();
-  await expect(getFigure(second, 'Adjusted basis')).toHaveText('$408,000');
+  const secondPage = await openBrowser(user);
+  await secondPage.getByText('Maple Street').click();
+  await expect(getFigure(secondPage, 'Adjusted basis')).toHaveText('$408,000');
 
   await context.setOffline(false);
   await expect(getButton(page, 'All changes synced')).toBeVisible();
-  await second.reload();
-  await expect(getFigure(second, 'Adjusted basis')).toHaveText('$428,000');
-  await expect(second.getByRole('button', { name: /^New roof \$20,000/ })).toBeVisible();
+  await secondPage.reload();
+  await expect(getFigure(secondPage, 'Adjusted basis')).toHaveText('$428,000');
+  await expect(secondPage.getByRole('button', { name: /^New roof \$20,000/ })).toBeVisible();
 });
 
 test('with no network, a deep link opens and exports its first PDF', async ({ page, context, openHome }) => {
@@ -50,9 +49,8 @@ test('with no network, a deep link opens and exports its first PDF', async ({ pa
   await context.setOffline(true);
 
   await page.goto(`/homes/${home.property.id}/export`);
-  const download = page.waitForEvent('download');
-  await getButton(page, 'Export').click();
-  expect(pdfText(await readFile(await (await download).path()))[0]).toContain('$428,000');
+  const [report] = await downloadFiles(page, 'Export');
+  expect(pdfText(report!.bytes)[0]).toContain('$428,000');
 });
 
 test('the offline cache stores no API response', async ({ page, openHome }) => {

@@ -49,8 +49,10 @@ test.each([
   const { phone, laptop } = await setUpConflict();
   valueOf(await phone.account.settle(phone.records().needsAttention[0]!, choice));
   await syncDevices(phone, laptop);
-  for (const device of [phone, laptop])
-    expect([getTitles(device), device.records().needsAttention]).toEqual([[title], []]);
+  for (const device of [phone, laptop]) {
+    expect(getTitles(device)).toEqual([title]);
+    expect(device.records().needsAttention).toEqual([]);
+  }
 });
 
 test('saving an editor that opened before another device’s change offers that change', async () => {
@@ -103,11 +105,21 @@ test('an expense deleted on one device can be restored on another', async () => 
   await editRoof(phone, { deleted: true });
   await syncDevices(phone, laptop);
   const [item] = laptop.records().recentlyDeleted.filter((deleted) => deleted.table === 'expenses');
-  expect([getTitles(laptop), item?.row.title]).toEqual([[], 'New roof']);
+  expect(getTitles(laptop)).toEqual([]);
+  expect(item?.row.title).toBe('New roof');
 
   await laptop.save({ table: 'expenses', row: { ...item!.row, deleted: false } });
   await syncDevices(laptop, phone);
-  expect([getTitles(phone), phone.records().recentlyDeleted]).toEqual([['New roof'], []]);
+  expect(getTitles(phone)).toEqual(['New roof']);
+  expect(phone.records().recentlyDeleted).toEqual([]);
+});
+
+test('an expense that was restored in the meantime cannot be deleted forever', async () => {
+  const { phone } = await setUpAccount();
+  await editRoof(phone, { deleted: true });
+  const [item] = phone.records().recentlyDeleted.filter((deleted) => deleted.table === 'expenses');
+  await phone.save({ table: 'expenses', row: { ...item!.row, deleted: false } });
+
   expect(await phone.account.deleteForever(item!)).toMatchObject({ ok: false, code: 'restored' });
 });
 
@@ -127,7 +139,8 @@ test('work that arrives under a deleted property needs attention on both devices
   const [item] = phone.records().recentlyDeleted.filter((deleted) => deleted.table === 'properties');
   await phone.save({ table: 'properties', row: { ...item!.row, deleted: false } });
   await syncDevices(phone, laptop);
-  expect([getTitles(laptop), laptop.records().needsAttention]).toEqual([['Deck', 'Fence', 'New roof'], []]);
+  expect(getTitles(laptop)).toEqual(['Deck', 'Fence', 'New roof']);
+  expect(laptop.records().needsAttention).toEqual([]);
 });
 
 test('deleting a property without having seen its latest work needs attention, until dismissed', async () => {

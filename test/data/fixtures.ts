@@ -61,9 +61,9 @@ export function addExpense(device: Device, title: string, fields?: Partial<Expen
   return device.save(createExpenseEdit(device, title, fields));
 }
 
-export function getTitles(device: Device) {
+export function getTitles(device: Device, propertyId?: string) {
   return device
-    .home()
+    .home(propertyId)
     .expenses.map(({ title }) => title)
     .sort();
 }

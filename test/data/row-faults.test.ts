@@ -33,16 +33,16 @@ const HOUR_MS = 3_600_000;
 test.each([
   ['an hour slow', -HOUR_MS],
   ['ten years fast', 3_653 * 24 * HOUR_MS],
-])('Edit with the clock %s; then correct the row on another device', async (_, errorMs) => {
+])('Edit with the clock %s; then correct the row on another device', async (_, clockSkewMs) => {
   const { phone, laptop } = await setUpAccount();
-  phone.services.setClock(Date.now() + errorMs);
+  phone.services.setClock(Date.now() + clockSkewMs);
   await editRoof(phone, { title: 'Typo' });
   await syncDevices(phone, laptop);
   expect(getTitles(laptop)).toEqual(['Typo']);
 
   await editRoof(laptop, { title: 'Corrected' });
   await syncDevices(laptop, phone);
-  expect([getTitles(phone), getTitles(laptop)]).toEqual([['Corrected'], ['Corrected']]);
+  for (const device of [phone, laptop]) expect(getTitles(device)).toEqual(['Corrected']);
   expect(phone.records().needsAttention).toEqual([]);
 });
 
@@ -66,12 +66,13 @@ test('Hold a PUT’s reply and edit the row again', async () => {
   await editRoof(phone, { title: 'Older' });
   await reply.serverResponded;
   await editRoof(phone, { title: 'Newer' });
-  const shown = new Set(getTitles(phone));
-  phone.account.records.subscribe(() => shown.add(getRoof(phone).title));
+  const observedTitles = new Set(getTitles(phone));
+  phone.account.records.subscribe(() => observedTitles.add(getRoof(phone).title));
   reply.release();
 
   await syncDevices(phone, laptop);
-  expect([[...shown], getTitles(laptop)]).toEqual([['Newer'], ['Newer']]);
+  expect([...observedTitles]).toEqual(['Newer']);
+  expect(getTitles(laptop)).toEqual(['Newer']);
   expect(laptop.records().needsAttention).toEqual([]);
 });
 
@@ -83,13 +84,14 @@ test('Hold a GET’s reply and edit', async () => {
   const pulling = phone.sync();
   await reply.serverResponded;
   await editRoof(phone, { title: 'Newer' });
-  const shown = new Set(getTitles(phone));
-  phone.account.records.subscribe(() => shown.add(getRoof(phone).title));
+  const observedTitles = new Set(getTitles(phone));
+  phone.account.records.subscribe(() => observedTitles.add(getRoof(phone).title));
   reply.release();
   await pulling;
 
   await syncDevices(phone, laptop);
-  expect([[...shown], getTitles(laptop)]).toEqual([['Newer'], ['Newer']]);
+  expect([...observedTitles]).toEqual(['Newer']);
+  expect(getTitles(laptop)).toEqual(['Newer']);
 });
 
 test('Drop a PUT’s reply, then let the token expire', async () => {
@@ -212,12 +214,7 @@ test('Restore the server from last week', async () => {
   await phone.syncFiles();
 
   for (const device of [phone, await signInNewDevice(user)]) {
-    expect(
-      device
-        .home(propertyId)
-        .expenses.map(({ title }) => title)
-        .sort(),
-    ).toEqual(['Deck', 'Slate roof']);
+    expect(getTitles(device, propertyId)).toEqual(['Deck', 'Slate roof']);
     expect(device.home(cabin.property.id).expenses).toMatchObject([{ title: 'Well' }]);
     expect(device.records()).toMatchObject({ settings: { defaultFilingStatus: 'married_joint' }, needsAttention: [] });
     expect(valueOf(await device.account.files.read(receipt))).toEqual(photo);

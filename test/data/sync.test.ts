@@ -51,7 +51,8 @@ test('polling stops while the app is in the background', async () => {
   phone.services.setInView(false);
   phone.services.skipAhead(60_000);
   await new Promise(setImmediate);
-  expect([requests, phone.services.timerDelaysMs()]).toEqual([[], []]);
+  expect(requests).toEqual([]);
+  expect(phone.services.timerDelaysMs()).toEqual([]);
 });
 
 test('a new device does not know that it has no homes until it has fetched them', async () => {
@@ -103,8 +104,8 @@ test('a queue past the server’s limits on changes and on bytes goes in several
 
 test('an error on one property does not block another', async () => {
   const { phone, laptop, propertyId } = await setUpAccount();
-  const error = () => Response.json({ code: 'internal', message: 'Something broke.' }, { status: 500 });
-  interceptRequests(phone, new RegExp(propertyId), error);
+  const respondWithError = () => Response.json({ code: 'internal', message: 'Something broke.' }, { status: 500 });
+  interceptRequests(phone, new RegExp(propertyId), respondWithError);
   await addExpense(phone, 'Deck');
   await phone.saveHome(aHome({ property: aProperty({ nickname: 'Cabin' }) }));
   await phone.account.sync();

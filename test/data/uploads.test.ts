@@ -59,7 +59,8 @@ test.each([
   const { id } = await phone.attach(createPhoto());
   await waitForState(phone.account.status, () => attempts.length > 0);
   await advanceRetries(phone, 7);
-  expect([attempts.length, phone.status().uploads.get(id)]).toEqual([8, 'pending']);
+  expect(attempts).toHaveLength(8);
+  expect(phone.status().uploads.get(id)).toBe('pending');
 });
 
 test('a file whose connection always breaks does not block the next', async () => {

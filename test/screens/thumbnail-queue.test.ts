@@ -3,11 +3,14 @@ import { enqueueThumbnail } from '../../src/screens/attachments/preview/thumbnai
 
 test('a thumbnail that is aborted while queued is never loaded', async () => {
   const loadedNames: string[] = [];
-  const enqueue = (name: string, signal: AbortSignal) =>
+  const enqueueLoad = (name: string, signal: AbortSignal) =>
     enqueueThumbnail(async () => success(loadedNames.push(name)), signal);
   const controller = new AbortController();
 
-  const results = [enqueue('scrolled away', controller.signal), enqueue('visible', new AbortController().signal)];
+  const results = [
+    enqueueLoad('scrolled away', controller.signal),
+    enqueueLoad('visible', new AbortController().signal),
+  ];
   controller.abort();
   await Promise.all(results);
 

@@ -12,6 +12,5 @@ export async function readImport(source, corrections = {}) {
     ...file,
     included,
     figures: included.map((row) => [row.date, row.amountCents / 100]),
-    reasons: file.rows.flatMap((row) => row.leftOut ?? []),
   };
 }

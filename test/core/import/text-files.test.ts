@@ -3,14 +3,14 @@ import { openImport } from '../../../src/core/import/open-import';
 import { readImport } from './read-import';
 
 const CLEAN = 'Date,What,Who,Cost\n2011-03-19,Kitchen,Peña,18900.50\n2019-10-22,Faucet,Al,140\n';
-const encode = (text, encoding: BufferEncoding = 'utf8') => new Uint8Array(Buffer.from(text, encoding));
+const encodeText = (text, encoding: BufferEncoding = 'utf8') => new Uint8Array(Buffer.from(text, encoding));
 
 test.each([
-  ['UTF-8', encode(CLEAN)],
-  ['UTF-8 with a byte order mark', encode(`\ufeff${CLEAN}`)],
-  ['UTF-16LE', encode(`\ufeff${CLEAN}`, 'utf16le')],
+  ['UTF-8', encodeText(CLEAN)],
+  ['UTF-8 with a byte order mark', encodeText(`\ufeff${CLEAN}`)],
+  ['UTF-16LE', encodeText(`\ufeff${CLEAN}`, 'utf16le')],
   ['UTF-16BE', new Uint8Array(Buffer.from(`\ufeff${CLEAN}`, 'utf16le').swap16())],
-  ['Windows-1252', encode(CLEAN, 'latin1')],
+  ['Windows-1252', encodeText(CLEAN, 'latin1')],
   ['CRLF line endings', CLEAN.replaceAll('\n', '\r\n')],
   ['CR line endings', CLEAN.replaceAll('\n', '\r')],
   ['tabs', CLEAN.replaceAll(',', '\t')],
@@ -34,8 +34,8 @@ test.each([
   ['a file over the size limit', new Uint8Array(MAX_IMPORT_BYTES + 1), /limit is 10 MB/],
   ['too many rows', '2019,Door,5\n'.repeat(20_200), /more than 20,000 rows/],
   ['too many columns', 'a,'.repeat(300), /more than 200 columns/],
-  ['an empty file', encode(''), /empty/],
-  ['a PDF', encode('%PDF-1.7'), /This is a PDF/],
+  ['an empty file', encodeText(''), /empty/],
+  ['a PDF', encodeText('%PDF-1.7'), /This is a PDF/],
   ['an .xls file', Uint8Array.of(0xd0, 0xcf, 0x11, 0xe0), /Save it as \.xlsx/],
   ['an unclosed quotation mark', 'Date,What,Cost\n2019,"Door,5\n2020,Roof,9', /Row 2 has a quotation mark/],
   [
