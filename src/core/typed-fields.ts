@@ -44,6 +44,10 @@ export function typedDate(today: CalendarDate): TypedField<CalendarDate> {
   });
 }
 
+export function createPastDateField(today: CalendarDate): TypedField<CalendarDate> {
+  return typedDate(today).refine((date) => date <= today, 'The date cannot be in the future.');
+}
+
 export function typedLine(maxLength: number, whenEmpty: string = 'Fill this in.'): TypedField<string> {
   return typedField((text) => {
     const line = cleanLine(text);

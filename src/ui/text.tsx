@@ -21,15 +21,15 @@ export function Text({ variant = 'body', strong, color, center, maxFontSize, sty
   const isSecondary = variant === 'secondary' || variant === 'caption';
   const colorStyle = { color: color ?? (isSecondary ? colors.secondaryText : colors.text) };
   const sizeLimit = maxFontSize ?? MAX_FONT_SIZES[variant];
-  const limited = sizeLimit === undefined ? undefined : limitFontSize(variant, sizeLimit);
+  const limitedFont = sizeLimit === undefined ? undefined : limitFontSize(variant, sizeLimit);
   return (
     <NativeText
-      maxFontSizeMultiplier={limited?.maxFontSizeMultiplier}
+      maxFontSizeMultiplier={limitedFont?.maxFontSizeMultiplier}
       {...rest}
       style={[
         styles.wrapping,
         styles[variant],
-        limited?.style,
+        limitedFont?.style,
         colorStyle,
         strong && styles.strong,
         center && styles.center,

@@ -3,7 +3,7 @@ import * as z from 'zod';
 import type { CalendarDate } from '../dates';
 import { spouseDeathSchema, type SpouseDeath } from '../records/property-history';
 import { typedDateOf } from '../typed-date';
-import { orBlank, typedDate, typedMoney, typedMoneyOf } from '../typed-fields';
+import { orBlank, typedMoney, typedMoneyOf, createPastDateField } from '../typed-fields';
 
 export interface TypedSpouseDeath {
   date: string;
@@ -25,7 +25,7 @@ export function spouseDeathFormSchema(today: CalendarDate): z.ZodType<SpouseDeat
     .transform((typed) => (typed.title === 'owner_alone' ? { ...typed, value: '' } : typed))
     .pipe(
       z.object({
-        date: typedDate(today).refine((date) => date <= today, 'The date cannot be in the future.'),
+        date: createPastDateField(today),
         title: title.nullable().pipe(z.enum(title.options, 'Choose who owned the home.')),
         value: orBlank(typedMoney),
         remarried: z.boolean(),

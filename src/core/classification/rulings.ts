@@ -99,3 +99,7 @@ const VERDICTS: Record<Classification, string> = {
 export function verdictOf({ classification }: Guidance): string {
   return VERDICTS[classification];
 }
+
+export function formatGuidance({ guidance, source }: Guidance): string {
+  return `${guidance} Source: ${source}.`;
+}

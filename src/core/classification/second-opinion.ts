@@ -5,25 +5,25 @@ import { isNeverCounted, suggestForTitle, type Suggestion } from './suggest';
 
 /** The IRS guidance for the work if it contradicts the helper's result, and null otherwise. */
 export function getSecondOpinion(answers: HelperAnswers, title: string): Guidance | null {
-  const lawful = lawfulGuidance(answers, suggestForTitle(title));
-  return lawful !== null && contradicts(lawful, helperResult(answers).classification) ? lawful : null;
+  const irsGuidance = getIrsGuidance(answers, suggestForTitle(title));
+  return irsGuidance !== null && contradicts(irsGuidance, helperResult(answers).classification) ? irsGuidance : null;
 }
 
 /** True if the work would count only as a casualty repair, which none of the five questions asks about. */
 export function canBeCasualty(answers: HelperAnswers, title: string): boolean {
   const suggestion = suggestForTitle(title);
   if (isNeverCounted(suggestion)) return false;
-  const outcomes = [helperResult(answers), lawfulGuidance({ ...answers, repairsCasualty: null }, suggestion)];
+  const outcomes = [helperResult(answers), getIrsGuidance({ ...answers, repairsCasualty: null }, suggestion)];
   return outcomes.every((outcome) => outcome?.classification !== 'improvement');
 }
 
 /** The IRS guidance for the work. A casualty or a remodel in `answers` takes precedence over the title's `suggestion`. */
-export function lawfulGuidance(answers: HelperAnswers | null, suggestion: Suggestion | null): Guidance | null {
+export function getIrsGuidance(answers: HelperAnswers | null, suggestion: Suggestion | null): Guidance | null {
   if (isNeverCounted(suggestion)) return suggestion;
   if (answers?.repairsCasualty) return RULINGS.casualty;
   return answers?.partOfRemodel ? RULINGS.remodel : suggestion;
 }
 
-export function contradicts(lawful: Guidance, classification: Classification): boolean {
-  return lawful.classification !== 'unsure' && lawful.classification !== classification;
+export function contradicts(irsGuidance: Guidance, classification: Classification): boolean {
+  return irsGuidance.classification !== 'unsure' && irsGuidance.classification !== classification;
 }

@@ -37,12 +37,6 @@ export function countDocuments(documents: readonly DocumentRow[]): DocumentCount
   return counts;
 }
 
-export function documentCountsByExpense(documents: readonly DocumentRow[]): Map<string | null, number> {
-  const counts = new Map<string | null, number>();
-  for (const { expenseId } of documents) counts.set(expenseId, (counts.get(expenseId) ?? 0) + 1);
-  return counts;
-}
-
 export function oldestFirst(a: DocumentRow, b: DocumentRow): number {
   if (a.createdAt !== b.createdAt) return a.createdAt < b.createdAt ? -1 : 1;
   return a.id < b.id ? -1 : 1;

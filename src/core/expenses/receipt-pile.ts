@@ -1,4 +1,4 @@
-import { oldestFirst, unattachedDocuments } from '../documents/document-owners';
+import { countDocuments, oldestFirst, unattachedDocuments } from '../documents/document-owners';
 import { MAX_DOCUMENTS_PER_EXPENSE, type DocumentRow } from '../records/document';
 import type { Expense } from '../records/expense';
 import type { PropertyRecords } from '../records/property-records';
@@ -22,7 +22,7 @@ export function attachReceipt(
   documents: readonly DocumentRow[],
   extraFileCount: number = 0,
 ): Result<Edit> {
-  const attachedCount = documents.filter(({ expenseId }) => expenseId === expense.id).length;
+  const attachedCount = countDocuments(documents).get(expense.id) ?? 0;
   if (attachedCount + extraFileCount < MAX_DOCUMENTS_PER_EXPENSE) return success(attachEdit(receipt, expense.id));
   return failure(
     'full',

@@ -1,5 +1,5 @@
 import { groupBy } from '../group-by';
-import { signedAmountCents, type Expense } from '../records/expense';
+import { sumSignedCents, type Expense } from '../records/expense';
 import type { PropertyRecords } from '../records/property-records';
 import type { Edit } from '../records/tables';
 import { isIncluded, type ImportRow } from './import-row';
@@ -53,7 +53,7 @@ function summarizeImport(importId: string, expenses: readonly Expense[]): PastIm
   return {
     importId,
     expenses,
-    totalCents: expenses.reduce((total, expense) => total + signedAmountCents(expense), 0),
+    totalCents: sumSignedCents(expenses),
     importedAt: expenses.map((expense) => expense.updatedAt).reduce((a, b) => (a < b ? a : b)),
   };
 }

@@ -7,7 +7,7 @@ import { MAX_COST_LABEL_LENGTH } from '../records/closing-cost';
 import type { Property } from '../records/property';
 import { acquisitionSchema, PLAIN_HISTORY, type Acquisition, type Share } from '../records/property-history';
 import { typedDateOf } from '../typed-date';
-import { orBlank, typedDate, typedLine, typedMoney, typedMoneyOf, type TypedField } from '../typed-fields';
+import { orBlank, typedLine, typedMoney, typedMoneyOf, createPastDateField, type TypedField } from '../typed-fields';
 
 export interface Purchase extends Acquisition, Pick<Property, 'purchaseDate' | 'purchasePriceCents'> {
   share: Share;
@@ -36,7 +36,7 @@ export function typedPurchaseOf(property: Property | null): TypedPurchase {
 }
 
 export function purchaseSchema(today: CalendarDate): z.ZodType<Purchase, TypedPurchase> {
-  const pastDate = typedDate(today).refine((date) => date <= today, 'The date cannot be in the future.');
+  const pastDate = createPastDateField(today);
   const ofKind = (kind: Acquisition['kind']): KindSchema => kindSchema(kind, pastDate);
   return z
     .discriminatedUnion('kind', [

@@ -98,3 +98,7 @@ export function standingOf(expense: Pick<Expense, 'classification' | 'replacedDa
 export function signedAmountCents(expense: Pick<Expense, 'amountCents' | 'moneyBack'>): number {
   return expense.moneyBack ? 0 - expense.amountCents : expense.amountCents;
 }
+
+export function sumSignedCents(expenses: readonly Expense[]): number {
+  return expenses.reduce((totalCents, expense) => totalCents + signedAmountCents(expense), 0);
+}

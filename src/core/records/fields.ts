@@ -37,3 +37,8 @@ export type Version = z.infer<z.ZodObject<typeof versionShape>>;
 
 /** A row's own content, without what sync adds. */
 export type Fields<Row> = Omit<Row, keyof Version>;
+
+/** Returns a copy of `rows` in descending order of `updatedAt`. */
+export function sortByLatestUpdate<Row extends Version>(rows: readonly Row[]): Row[] {
+  return [...rows].sort((a, b) => (a.updatedAt < b.updatedAt ? 1 : -1));
+}

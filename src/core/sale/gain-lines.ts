@@ -1,7 +1,7 @@
 import { lineIf } from '../basis/basis-lines';
 import { formatShare, isWhole } from '../basis/share';
 import { formatMoney } from '../money';
-import { countOf } from '../text';
+import { countOf, formatCount } from '../text';
 import type { WorksheetLine } from '../worksheet';
 import type { GainTerms } from './gain';
 import { plainLine } from './plain-lines';
@@ -93,7 +93,7 @@ function buildUnexcludableLines(gain: Gain, { nonqualified }: GainTerms): Worksh
       label: 'Taxed for time not your main home',
       role: 'note',
       amountCents: gain.nonqualifiedGainCents,
-      explanation: `Time since 2009 when it was not your main home is “nonqualified use.” Its share of the gain after depreciation cannot be excluded: ${netGain} × ${nonqualified.days.toLocaleString('en-US')} ÷ ${countOf(nonqualified.ownedDays, 'day')} owned.`,
+      explanation: `Time since 2009 when it was not your main home is “nonqualified use.” Its share of the gain after depreciation cannot be excluded: ${netGain} × ${formatCount(nonqualified.days)} ÷ ${countOf(nonqualified.ownedDays, 'day')} owned.`,
       source: 'Pub. 523, Worksheet 3, section B',
     }),
   ];

@@ -6,7 +6,8 @@ import { expenseDateLimits } from '../../core/expenses/expense-date';
 import { adjustmentKindSchema, type Adjustment } from '../../core/records/adjustment';
 import { SaveBar } from '../../ui/form/save-bar';
 import { AttachArea } from '../attachments/attach-area';
-import { attachmentEdits, discardAttachments } from '../attachments/attachments';
+import { attachmentEdits } from '../../core/documents/attachments';
+import { discardAttachments } from '../attachments/discard-attachments';
 import { useAccount, usePropertyRecords, useServices, useToday } from '../shared/app-context';
 import { DeleteButton } from '../shared/delete-button';
 import { RestoredDraftNotice } from '../shared/restored-draft-notice';
@@ -18,7 +19,7 @@ import { useLeaveGuard } from '../shared/use-leave-guard';
 import { useOpenedRow } from '../shared/use-opened-row';
 import { NotFoundScreen } from '../shell/not-found-screen';
 import { AdjustmentFields } from './adjustment-fields';
-import { adjustmentFormSchema, typedAdjustmentOf, type TypedAdjustment } from './adjustment-form';
+import { adjustmentFormSchema, typedAdjustmentOf, type TypedAdjustment } from '../../core/basis/adjustment-form';
 import { AdjustmentPreview } from './adjustment-preview';
 
 export function AdjustmentEditorScreen(): ReactNode {

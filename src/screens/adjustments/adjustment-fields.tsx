@@ -17,7 +17,7 @@ import { Column } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { usePropertyRecords, useToday } from '../shared/app-context';
 import { expenseOption } from '../shared/expense-option';
-import type { AdjustmentForm, TypedAdjustment } from './adjustment-form';
+import type { AdjustmentForm, TypedAdjustment } from '../../core/basis/adjustment-form';
 import { COMMON_KINDS } from './common-kinds';
 
 const ORDERED_KINDS = new Set([...COMMON_KINDS.map(({ kind }) => kind), ...adjustmentKindSchema.options]);

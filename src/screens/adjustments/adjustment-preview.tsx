@@ -7,7 +7,7 @@ import { ADJUSTMENT_KINDS } from '../../core/basis/adjustment-kinds';
 import { formatMoney } from '../../core/money';
 import { Notice } from '../../ui/notice';
 import { usePropertyRecords } from '../shared/app-context';
-import type { AdjustmentForm, TypedAdjustment } from './adjustment-form';
+import type { AdjustmentForm, TypedAdjustment } from '../../core/basis/adjustment-form';
 
 interface AdjustmentPreviewProps {
   control: Control<TypedAdjustment, unknown, AdjustmentForm>;

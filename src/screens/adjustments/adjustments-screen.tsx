@@ -4,6 +4,7 @@ import { useMemo, type ReactNode } from 'react';
 
 import { adjustedBasis } from '../../core/basis/adjusted-basis';
 import { ADJUSTMENT_KINDS } from '../../core/basis/adjustment-kinds';
+import { countDocuments } from '../../core/documents/document-owners';
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
 import { ListRow, RowGroup } from '../../ui/list-row';
@@ -20,6 +21,7 @@ export function AdjustmentsScreen(): ReactNode {
   const records = usePropertyRecords();
   const basis = useMemo(() => adjustedBasis(records), [records]);
   const newestFirst = [...basis.adjustments].sort((a, b) => (a.adjustment.date < b.adjustment.date ? 1 : -1));
+  const documentCounts = useMemo(() => countDocuments(records.documents), [records.documents]);
   const openEditor = (path: string): void => router.push(`/homes/${records.property.id}/adjustments/${path}`);
   return (
     <Screen
@@ -48,7 +50,7 @@ export function AdjustmentsScreen(): ReactNode {
         <RowGroup>
           {newestFirst.map((effect) => {
             const { id } = effect.adjustment;
-            const documentCount = records.documents.filter(({ adjustmentId }) => adjustmentId === id).length;
+            const documentCount = documentCounts.get(id) ?? 0;
             return (
               <AdjustmentRow key={id} effect={effect} documentCount={documentCount} onPress={() => openEditor(id)} />
             );

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { useAccount } from '../shared/app-context';
-import { newDocumentEdit, type Placement } from './attachments';
+import { newDocumentEdit, type Placement } from '../../core/documents/attachments';
 import { FileIntake } from './file-intake';
 import type { IntakeTarget } from './use-intake-queue';
 

@@ -12,7 +12,7 @@ import { RowGroup } from '../../ui/list-row';
 import { Heading, Text } from '../../ui/text';
 import { useAccount } from '../shared/app-context';
 import { AttachmentRow } from './attachment-row';
-import type { Attachments, NewDocument } from './attachments';
+import type { Attachments, NewDocument } from '../../core/documents/attachments';
 import { DocumentPreview } from './document-preview';
 import { FileIntake } from './file-intake';
 import { UploadBadge } from './upload-state';

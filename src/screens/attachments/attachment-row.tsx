@@ -7,7 +7,7 @@ import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { SPACE } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
-import type { NewDocument } from './attachments';
+import type { NewDocument } from '../../core/documents/attachments';
 import { Thumbnail } from './thumbnail';
 
 interface AttachmentRowProps {

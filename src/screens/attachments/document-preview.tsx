@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { RADIUS, useColors } from '../../ui/theme';
-import type { NewDocument } from './attachments';
+import type { NewDocument } from '../../core/documents/attachments';
 import { PdfView } from './preview/pdf';
 import { PhotoView } from './preview/photo';
 

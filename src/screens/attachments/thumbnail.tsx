@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '../../ui/icon';
 import { SPACE, useColors } from '../../ui/theme';
-import type { NewDocument } from './attachments';
+import type { NewDocument } from '../../core/documents/attachments';
 import { ThumbnailImage } from './preview/thumbnail-image';
 
 /** A larger file is not downloaded for its thumbnail alone. */

@@ -7,7 +7,7 @@ import { countOf } from '../../core/text';
 import type { PickedFile } from '../../data/services/pickers';
 import { useToast } from '../../ui/toast';
 import { useAccount, useServices } from '../shared/app-context';
-import type { NewDocument } from './attachments';
+import type { NewDocument } from '../../core/documents/attachments';
 import { prepareFile } from './prepare-file';
 import { useLatest } from '../../ui/use-latest';
 

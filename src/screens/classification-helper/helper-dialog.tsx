@@ -26,8 +26,8 @@ export function HelperDialog({ description, onApply, onDismiss }: HelperDialogPr
   const answers = history.at(-1) ?? NO_ANSWERS;
   const question = nextHelperQuestion(answers);
   const result = helperResult(answers);
-  const lawful = getSecondOpinion(answers, description);
-  useAnnouncement(question?.question ?? lawful?.guidance ?? result.explanation);
+  const irsGuidance = getSecondOpinion(answers, description);
+  useAnnouncement(question?.question ?? irsGuidance?.guidance ?? result.explanation);
   useEffect(() => {
     scrollRef.current?.scrollTo({ y: 0, animated: false });
   }, [history.length]);
@@ -49,12 +49,12 @@ export function HelperDialog({ description, onApply, onDismiss }: HelperDialogPr
       ];
     }
     const applyResult = (): void => onApply(result.classification, answers);
-    if (!lawful) return [{ kind: 'filled', label: 'Apply', onPress: applyResult }];
+    if (!irsGuidance) return [{ kind: 'filled', label: 'Apply', onPress: applyResult }];
     return [
       {
         kind: 'filled',
-        label: `Use ${STANDING_LABELS[lawful.classification]}`,
-        onPress: () => onApply(lawful.classification, answers),
+        label: `Use ${STANDING_LABELS[irsGuidance.classification]}`,
+        onPress: () => onApply(irsGuidance.classification, answers),
       },
       { label: `Apply ${STANDING_LABELS[result.classification]}`, onPress: applyResult },
     ];
@@ -74,7 +74,7 @@ export function HelperDialog({ description, onApply, onDismiss }: HelperDialogPr
   return (
     <Dialog title="Help me decide" onDismiss={onDismiss} actions={actions} scrollRef={scrollRef}>
       <Column role="status" style={question && styles.question}>
-        {question ? <QuestionStep question={question} /> : <HelperOutcome result={result} lawful={lawful} />}
+        {question ? <QuestionStep question={question} /> : <HelperOutcome result={result} irsGuidance={irsGuidance} />}
       </Column>
       {!question && canBeCasualty(answers, description) && (
         <Checkbox

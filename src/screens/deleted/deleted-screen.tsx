@@ -12,7 +12,7 @@ import { Text } from '../../ui/text';
 import { SPACE } from '../../ui/theme';
 import { useAccountRecords } from '../shared/app-context';
 import { Screen } from '../shared/screen';
-import { VirtualList } from '../shared/virtual-list';
+import { VirtualList } from '../../ui/virtual-list';
 import { DeletedActions, deletedTitle } from './deleted-actions';
 
 const TITLE = 'Recently deleted';

@@ -6,7 +6,7 @@ import { MAX_WIDTH, SPACE } from '../../ui/theme';
 import { placementLabel } from '../../core/documents/placement-label';
 import { usePropertyRecords } from '../shared/app-context';
 import { usePullToSync } from '../shared/use-pull-to-sync';
-import { VirtualList } from '../shared/virtual-list';
+import { VirtualList } from '../../ui/virtual-list';
 import { ALL_DOCUMENTS, groupDocuments } from '../../core/documents/document-groups';
 import { DocumentTile, TILE_MARGIN } from './document-tile';
 import { DocumentsHeader } from './documents-header';

@@ -1,9 +1,10 @@
 import { memo, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
-import { Platform, useWindowDimensions, type DimensionValue, type ViewStyle } from 'react-native';
+import type { ViewStyle } from 'react-native';
 
 import { FormDate, FormMoney } from '../../ui/form/form-fields';
 import { Row } from '../../ui/layout';
+import { useFontScale } from '../../ui/use-font-scale';
 import { useToday } from '../shared/app-context';
 import type { ExpenseForm } from './use-expense-editor';
 
@@ -17,7 +18,7 @@ const DATE_MIN_WIDTH = 180;
 export const AmountAndDateFields = memo(function AmountAndDateFields({ form }: { form: ExpenseForm }): ReactNode {
   const { control } = form;
   const today = useToday();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const [amount, moneyBack, estimated] = useWatch({ control, name: ['amount', 'moneyBack', 'estimated'] });
   const amountWidth = Math.max(AMOUNT_MIN_WIDTH, AMOUNT_FRAME_WIDTH + amount.length * CHARACTER_WIDTH);
   return (
@@ -51,7 +52,5 @@ function getAmountHint(moneyBack: boolean, estimated: boolean): string {
 }
 
 function getColumnStyle(minWidth: number, fontScale: number): ViewStyle {
-  // Browsers report a `fontScale` of 1, and apply the user's text size to rem units instead.
-  const flexBasis = Platform.OS === 'web' ? (`${minWidth / 16}rem` as DimensionValue) : minWidth * fontScale;
-  return { flexBasis, flexGrow: 1, flexShrink: 1 };
+  return { flexBasis: minWidth * fontScale, flexGrow: 1, flexShrink: 1 };
 }

@@ -4,8 +4,8 @@ import { useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
 import { expenseEffect } from '../../core/basis/expense-effect';
-import { verdictOf } from '../../core/classification/rulings';
-import { contradicts, lawfulGuidance } from '../../core/classification/second-opinion';
+import { formatGuidance, verdictOf } from '../../core/classification/rulings';
+import { contradicts, getIrsGuidance } from '../../core/classification/second-opinion';
 import type { ExpenseChoices } from '../../core/expenses/expense-form';
 import { formatMoney, parseTypedMoney } from '../../core/money';
 import { STANDING_LABELS, standingOf, type Classification } from '../../core/records/expense';
@@ -32,25 +32,25 @@ export function EffectCard({
   onOpenHelper,
 }: EffectCardProps): ReactNode {
   const helperAnswers = useWatch({ control: form.control, name: 'helperAnswers' });
-  const lawful = lawfulGuidance(helperAnswers, suggestion);
-  const hasConflict = lawful !== null && contradicts(lawful, classification);
+  const irsGuidance = getIrsGuidance(helperAnswers, suggestion);
+  const hasConflict = irsGuidance !== null && contradicts(irsGuidance, classification);
   return (
     <>
       {hasConflict && (
-        <Notice tone="caution" title={verdictOf(lawful)} message={`${lawful.guidance} Source: ${lawful.source}.`}>
+        <Notice tone="caution" title={verdictOf(irsGuidance)} message={formatGuidance(irsGuidance)}>
           <Button
-            label={`Change to ${STANDING_LABELS[lawful.classification]}`}
-            onPress={() => form.setValue('classification', lawful.classification)}
+            label={`Change to ${STANDING_LABELS[irsGuidance.classification]}`}
+            onPress={() => form.setValue('classification', irsGuidance.classification)}
           />
         </Notice>
       )}
       <Card flush>
         <Column gap="sm" style={styles.body}>
           <BasisEffect form={form} classification={classification} />
-          {lawful && !hasConflict && (
+          {irsGuidance && !hasConflict && (
             <Column gap="xs">
-              <Text variant="secondary">{lawful.guidance}</Text>
-              <Text variant="caption">{`Source: ${lawful.source}`}</Text>
+              <Text variant="secondary">{irsGuidance.guidance}</Text>
+              <Text variant="caption">{`Source: ${irsGuidance.source}`}</Text>
             </Column>
           )}
         </Column>

@@ -14,13 +14,8 @@ import { expenseSaveEdits, planExpenseSave, type ExpenseSave } from '../../core/
 import type { Replacement } from '../../core/expenses/replacements';
 import type { DocumentRow } from '../../core/records/document';
 import type { Expense } from '../../core/records/expense';
-import {
-  attachmentEdits,
-  attachmentsSchema,
-  discardAttachments,
-  NO_ATTACHMENTS,
-  type Attachments,
-} from '../attachments/attachments';
+import { attachmentEdits, attachmentsSchema, NO_ATTACHMENTS, type Attachments } from '../../core/documents/attachments';
+import { discardAttachments } from '../attachments/discard-attachments';
 import { useAccount, usePropertyRecords, useServices, useToday } from '../shared/app-context';
 import { useAction, type Action } from '../shared/use-action';
 import { useDraftForm } from '../shared/use-draft-form';

@@ -14,7 +14,7 @@ import { Text } from '../../ui/text';
 import { SPACE } from '../../ui/theme';
 import { Screen } from '../shared/screen';
 import type { Action } from '../shared/use-action';
-import { VirtualList } from '../shared/virtual-list';
+import { VirtualList } from '../../ui/virtual-list';
 import { BulkChanges } from './bulk-changes';
 import { PreviewControls, type RowFilter } from './preview-controls';
 import { PreviewRow } from './preview-row';

@@ -6,11 +6,10 @@ import { useState, type ReactNode } from 'react';
 
 import { deleteProjectEdits, replaceProjectEdits, type ProjectSummary } from '../../core/expenses/projects';
 import { standingOf } from '../../core/records/expense';
-import { ConfirmDialog } from '../../ui/dialog';
 import { ListRow, RowGroup } from '../../ui/list-row';
 import { useToast } from '../../ui/toast';
 import { useAccount, usePropertyRecords } from '../shared/app-context';
-import { useAction } from '../shared/use-action';
+import { ConfirmActionDialog } from '../shared/confirm-action-dialog';
 import { ReplaceProjectDialog } from './replace-project-dialog';
 
 export function ProjectActions({ summary: { project, expenses } }: { summary: ProjectSummary }): ReactNode {
@@ -18,18 +17,12 @@ export function ProjectActions({ summary: { project, expenses } }: { summary: Pr
   const account = useAccount();
   const records = usePropertyRecords();
   const toast = useToast();
-  const { run, ...progress } = useAction();
-  const [asking, setAsking] = useState<'replace' | 'reinstate' | 'delete' | null>(null);
-  const close = (): void => setAsking(null);
+  const [dialog, setDialog] = useState<'replace' | 'reinstate' | 'delete' | null>(null);
+  const closeDialog = (): void => setDialog(null);
   const lastInPlace = expenses.filter((expense) => standingOf(expense) === 'improvement').at(-1);
   const wasReplaced = !lastInPlace && expenses.some((expense) => standingOf(expense) === 'replaced');
 
-  async function reinstate(): Promise<void> {
-    if (await run(() => account.save(replaceProjectEdits(expenses, null)))) close();
-  }
-
-  async function remove(): Promise<void> {
-    if (!(await run(() => account.save(deleteProjectEdits(project, records))))) return;
+  function handleDeleted(): void {
     toast('Project deleted. Its expenses and documents are kept.');
     router.dismissTo(`/homes/${project.propertyId}/projects`);
   }
@@ -42,7 +35,7 @@ export function ProjectActions({ summary: { project, expenses } }: { summary: Pr
             icon={Replace}
             title="Mark the whole job replaced"
             detail="It was torn out or done again."
-            onPress={() => setAsking('replace')}
+            onPress={() => setDialog('replace')}
           />
         )}
         {wasReplaced && (
@@ -50,33 +43,33 @@ export function ProjectActions({ summary: { project, expenses } }: { summary: Pr
             icon={Undo}
             title="Mark the job as still in place"
             detail="It was marked replaced by mistake."
-            onPress={() => setAsking('reinstate')}
+            onPress={() => setDialog('reinstate')}
           />
         )}
-        <ListRow icon={Trash} title="Delete project" destructive onPress={() => setAsking('delete')} />
+        <ListRow icon={Trash} title="Delete project" destructive onPress={() => setDialog('delete')} />
       </RowGroup>
-      {asking === 'replace' && lastInPlace && (
-        <ReplaceProjectDialog expenses={expenses} finishedDate={lastInPlace.date} onClose={close} />
+      {dialog === 'replace' && lastInPlace && (
+        <ReplaceProjectDialog expenses={expenses} finishedDate={lastInPlace.date} onClose={closeDialog} />
       )}
-      {asking === 'reinstate' && (
-        <ConfirmDialog
+      {dialog === 'reinstate' && (
+        <ConfirmActionDialog
           title="Is this work still part of the home?"
           message="All of its improvements will count toward your basis again."
           confirmLabel="Count it again"
-          {...progress}
-          onConfirm={reinstate}
-          onCancel={close}
+          action={() => account.save(replaceProjectEdits(expenses, null))}
+          onSuccess={closeDialog}
+          onCancel={closeDialog}
         />
       )}
-      {asking === 'delete' && (
-        <ConfirmDialog
+      {dialog === 'delete' && (
+        <ConfirmActionDialog
           title={`Delete “${project.name}”?`}
           message="Only its name and notes go. Its expenses and documents stay with the home, and your basis does not change."
           confirmLabel="Delete"
           destructive
-          {...progress}
-          onConfirm={remove}
-          onCancel={close}
+          action={() => account.save(deleteProjectEdits(project, records))}
+          onSuccess={handleDeleted}
+          onCancel={closeDialog}
         />
       )}
     </>

@@ -6,7 +6,7 @@ import type { Project } from '../../core/records/project';
 import { Column } from '../../ui/layout';
 import { Heading, Text } from '../../ui/text';
 import { AddDocuments } from '../attachments/add-documents';
-import { DocumentListRow } from '../receipts/document-list-row';
+import { DocumentListRow } from '../attachments/document-list-row';
 import { usePropertyRecords } from '../shared/app-context';
 
 export function ProjectDocuments({ project: { id, propertyId } }: { project: Project }): ReactNode {

@@ -5,7 +5,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useMemo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { documentCountsByExpense } from '../../core/documents/document-owners';
+import { countDocuments } from '../../core/documents/document-owners';
 import { projectLines, projectSpan, summarizeProjects } from '../../core/expenses/projects';
 import { hasCents } from '../../core/money';
 import { Button } from '../../ui/button';
@@ -13,11 +13,11 @@ import { Column } from '../../ui/layout';
 import { Heading, Text } from '../../ui/text';
 import { SPACE } from '../../ui/theme';
 import { FigureCard, Worksheet } from '../../ui/worksheet';
-import { ExpenseRow } from '../dashboard/expense-row';
+import { ExpenseRow } from '../shared/expense-row';
 import { useAccount, usePropertyRecords } from '../shared/app-context';
 import { ExpensePicker } from '../shared/expense-picker';
 import { Screen } from '../shared/screen';
-import { VirtualList } from '../shared/virtual-list';
+import { VirtualList } from '../../ui/virtual-list';
 import { NotFoundScreen } from '../shell/not-found-screen';
 import { ProjectActions } from './project-actions';
 import { ProjectDocuments } from './project-documents';
@@ -31,7 +31,7 @@ export function ProjectScreen(): ReactNode {
     () => summarizeProjects(records).find(({ project }) => project.id === projectId),
     [records, projectId],
   );
-  const documentCounts = useMemo(() => documentCountsByExpense(records.documents), [records.documents]);
+  const documentCounts = useMemo(() => countDocuments(records.documents), [records.documents]);
   if (!summary) return <NotFoundScreen />;
 
   const { project, expenses } = summary;

@@ -13,7 +13,7 @@ import { Money } from '../../ui/money';
 import { SPACE } from '../../ui/theme';
 import { usePropertyRecords } from '../shared/app-context';
 import { Screen } from '../shared/screen';
-import { VirtualList } from '../shared/virtual-list';
+import { VirtualList } from '../../ui/virtual-list';
 
 export function ProjectsScreen(): ReactNode {
   const router = useRouter();

@@ -31,7 +31,7 @@ export function PropertyEditorScreen(): ReactNode {
   const draft = useDraftForm({ draftKey: `property/${property.id}`, schema, initial, changeId: property.changeId });
   const guard = useLeaveGuard(draft);
   const saving = useAction();
-  const [askingToDelete, setAskingToDelete] = useState(false);
+  const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
   const { control, handleSubmit } = draft.form;
 
   const save = handleSubmit(async (entered) => {
@@ -70,8 +70,8 @@ export function PropertyEditorScreen(): ReactNode {
           <Divider />
         </Fragment>
       ))}
-      <Button destructive icon={Trash} label="Delete property" onPress={() => setAskingToDelete(true)} />
-      {askingToDelete && (
+      <Button destructive icon={Trash} label="Delete property" onPress={() => setIsConfirmingDelete(true)} />
+      {isConfirmingDelete && (
         <ConfirmActionDialog
           title={`Delete ${property.nickname}?`}
           message="Its expenses and documents go with it. You can restore them from Recently deleted, in Settings."
@@ -79,7 +79,7 @@ export function PropertyEditorScreen(): ReactNode {
           destructive
           action={() => account.save([{ table: 'properties', row: { ...property, deleted: true } }])}
           onSuccess={handleDeleted}
-          onCancel={() => setAskingToDelete(false)}
+          onCancel={() => setIsConfirmingDelete(false)}
         />
       )}
       {guard.dialog}

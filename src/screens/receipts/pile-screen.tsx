@@ -13,8 +13,8 @@ import { SPACE } from '../../ui/theme';
 import { AddDocuments } from '../attachments/add-documents';
 import { usePropertyRecords } from '../shared/app-context';
 import { Screen } from '../shared/screen';
-import { VirtualList } from '../shared/virtual-list';
-import { DocumentListRow } from './document-list-row';
+import { VirtualList } from '../../ui/virtual-list';
+import { DocumentListRow } from '../attachments/document-list-row';
 
 export function PileScreen(): ReactNode {
   const router = useRouter();

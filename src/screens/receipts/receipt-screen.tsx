@@ -13,7 +13,7 @@ import { PageBody } from '../../ui/page';
 import { Text } from '../../ui/text';
 import { RADIUS, SPACE } from '../../ui/theme';
 import { useToast } from '../../ui/toast';
-import { newDocumentEdit } from '../attachments/attachments';
+import { newDocumentEdit } from '../../core/documents/attachments';
 import { DocumentPreview } from '../attachments/document-preview';
 import { ExpenseFields } from '../expense/expense-fields';
 import { useExpenseEditor } from '../expense/use-expense-editor';

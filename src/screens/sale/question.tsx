@@ -6,7 +6,7 @@ import type { TypedSale } from '../../core/sale/form/typed-sale';
 import { NO_OR_YES } from '../../ui/fields/choice';
 import { Column, Divider, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
-import { SegmentedChoice } from './segmented-choice';
+import { SegmentedChoice } from '../../ui/fields/segmented-choice';
 import type { SalePartProps } from './use-sale-form';
 
 interface QuestionContent {

@@ -3,6 +3,7 @@ import { useMemo, useState, type ReactNode } from 'react';
 
 import { formatDate } from '../../core/dates';
 import { formatMoney } from '../../core/money';
+import { sortByLatestUpdate } from '../../core/records/fields';
 import type { PropertyRecords } from '../../core/records/property-records';
 import type { SaleEstimate } from '../../core/records/sale-estimate';
 import { estimateSale } from '../../core/sale/estimate-sale';
@@ -63,7 +64,7 @@ function SaveAsNewButton(props: Pick<ButtonProps, 'busy' | 'onPress'>): ReactNod
 }
 
 function buildEstimateOptions(records: PropertyRecords): Option<string>[] {
-  const newestFirst = [...records.saleEstimates].sort((a, b) => (a.updatedAt < b.updatedAt ? 1 : -1));
+  const newestFirst = sortByLatestUpdate(records.saleEstimates);
   return newestFirst.map((estimate) => ({
     value: estimate.id,
     label: `${formatMoney(estimate.salePriceCents)} on ${formatDate(estimate.saleDate)}`,

@@ -7,7 +7,7 @@ import { MoneyField, type TextFieldProps } from '../../ui/fields/text-field';
 import { Column } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { CostLines } from '../shared/cost-lines';
-import { SegmentedChoice } from './segmented-choice';
+import { SegmentedChoice } from '../../ui/fields/segmented-choice';
 import type { SalePartProps } from './use-sale-form';
 
 const UNITS = [

@@ -65,22 +65,22 @@ function inWords({ changeCount, fileCount, draftCount }: UnsentWork): string {
 export function SignOutOthersRow(): ReactNode {
   const session = useSession();
   const toast = useToast();
-  const [asking, setAsking] = useState(false);
+  const [isConfirming, setIsConfirming] = useState(false);
   const handleSignedOut = (): void => {
-    setAsking(false);
+    setIsConfirming(false);
     toast('Your other devices are signed out.');
   };
   return (
     <>
-      <ListRow icon={MonitorSmartphone} title="Sign out other devices" onPress={() => setAsking(true)} />
-      {asking && (
+      <ListRow icon={MonitorSmartphone} title="Sign out other devices" onPress={() => setIsConfirming(true)} />
+      {isConfirming && (
         <ConfirmActionDialog
           title="Sign out other devices?"
           message="Every other phone and browser will have to sign in again. You stay signed in here."
           confirmLabel="Sign them out"
           action={() => session.signOutOtherDevices()}
           onSuccess={handleSignedOut}
-          onCancel={() => setAsking(false)}
+          onCancel={() => setIsConfirming(false)}
         />
       )}
     </>

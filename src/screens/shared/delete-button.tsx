@@ -17,17 +17,17 @@ interface DeleteButtonProps {
 /** Asks, and then saves the edit that deletes something. */
 export function DeleteButton({ label, consequence, edit, onDeleted }: DeleteButtonProps): ReactNode {
   const account = useAccount();
-  const [asking, setAsking] = useState(false);
+  const [isConfirming, setIsConfirming] = useState(false);
 
   function handleDeleted(): void {
-    setAsking(false);
+    setIsConfirming(false);
     onDeleted?.();
   }
 
   return (
     <>
-      <Button destructive icon={Trash} label={label} onPress={() => setAsking(true)} />
-      {asking && (
+      <Button destructive icon={Trash} label={label} onPress={() => setIsConfirming(true)} />
+      {isConfirming && (
         <ConfirmActionDialog
           title={`${label}?`}
           message={consequence}
@@ -35,7 +35,7 @@ export function DeleteButton({ label, consequence, edit, onDeleted }: DeleteButt
           destructive
           action={() => account.save([edit])}
           onSuccess={handleDeleted}
-          onCancel={() => setAsking(false)}
+          onCancel={() => setIsConfirming(false)}
         />
       )}
     </>

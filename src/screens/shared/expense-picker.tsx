@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 
 import type { Expense } from '../../core/records/expense';
+import { sortByLatestUpdate } from '../../core/records/fields';
 import type { Result } from '../../core/result';
 import { Button, type ButtonProps } from '../../ui/button';
 import { OptionDialog } from '../../ui/fields/option-dialog';
@@ -18,7 +19,7 @@ export function ExpensePicker({ expenses, onPick, ...button }: ExpensePickerProp
   const [offered, setOffered] = useState<Expense[] | null>(null);
   const { busy, failure, run } = useAction();
   if (expenses.length === 0) return null;
-  const open = (): void => setOffered([...expenses].sort((a, b) => (a.updatedAt < b.updatedAt ? 1 : -1)));
+  const open = (): void => setOffered(sortByLatestUpdate(expenses));
   return (
     <>
       <Button {...button} busy={busy} onPress={open} />

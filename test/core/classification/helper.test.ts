@@ -56,10 +56,13 @@ test.each([
   ['Annual plants', 'ynnnn', 'improvement', 'repair'],
   ['Refrigerator', 'ynnny', 'improvement', 'repair'],
   ['My own labor', 'ynnny', 'improvement', 'repair'],
-])('“%s” answered %s gives %s, where Publication 523 gives %s', (title, letters, result, lawful) => {
+])('“%s” answered %s gives %s, where Publication 523 gives %s', (title, letters, result, irsGuidance) => {
   const { answers } = answering(letters);
   expect(helperResult(answers).classification).toBe(result);
-  expect(getSecondOpinion(answers, title)).toMatchObject({ classification: lawful, source: 'IRS Publication 523' });
+  expect(getSecondOpinion(answers, title)).toMatchObject({
+    classification: irsGuidance,
+    source: 'IRS Publication 523',
+  });
 });
 
 test.each([

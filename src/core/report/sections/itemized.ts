@@ -4,6 +4,7 @@ import {
   signedAmountCents,
   STANDING_LABELS,
   standingOf,
+  sumSignedCents,
   type Expense,
   type Standing,
 } from '../../records/expense';
@@ -77,7 +78,7 @@ function buildTotalCells(expenses: readonly Expense[]): string[] {
 
 function formatTotal(expenses: readonly Expense[]): string {
   if (expenses.length === 0) return '';
-  return amount(expenses.reduce((totalCents, expense) => totalCents + signedAmountCents(expense), 0));
+  return amount(sumSignedCents(expenses));
 }
 
 /** Partitions `expenses`: improvements by how their amounts are supported, and the rest by standing. */

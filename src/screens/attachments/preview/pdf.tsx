@@ -4,7 +4,7 @@ import PdfRendererView from 'react-native-pdf-renderer';
 
 import { Text } from '../../../ui/text';
 import { SPACE, useColors } from '../../../ui/theme';
-import type { NewDocument } from '../attachments';
+import type { NewDocument } from '../../../core/documents/attachments';
 import { locateUnlockedPdf } from './locate-unlocked-pdf';
 import { PreviewPlaceholder } from './preview-placeholder';
 import { DAMAGED_FILE } from './unviewable';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { SPACE } from '../../../ui/theme';
-import type { NewDocument } from '../attachments';
+import type { NewDocument } from '../../../core/documents/attachments';
 import { PdfPage } from './pdf-page.web';
 import { openPdf, type OpenedPdf } from './pdfjs.web';
 import { PreviewPlaceholder } from './preview-placeholder';

@@ -2,7 +2,7 @@ import { Image } from 'expo-image';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { NewDocument } from '../attachments';
+import type { NewDocument } from '../../../core/documents/attachments';
 import { PreviewPlaceholder } from './preview-placeholder';
 import { DAMAGED_FILE } from './unviewable';
 import { locateFile, useOpenedFile } from './use-opened-file';

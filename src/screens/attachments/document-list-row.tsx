@@ -8,8 +8,8 @@ import { Card, Column } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { SPACE } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
-import { Thumbnail } from '../attachments/thumbnail';
-import { UploadBadge } from '../attachments/upload-state';
+import { Thumbnail } from './thumbnail';
+import { UploadBadge } from './upload-state';
 
 export function DocumentListRow({ document, onPress }: { document: DocumentRow; onPress(): void }): ReactNode {
   return (

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { Option } from '../../ui/fields/choice';
-import { Row } from '../../ui/layout';
-import { Text } from '../../ui/text';
-import { RADIUS, SPACE, useColors } from '../../ui/theme';
-import { Touchable } from '../../ui/touchable';
+import type { Option } from './choice';
+import { Row } from '../layout';
+import { Text } from '../text';
+import { RADIUS, SPACE, useColors } from '../theme';
+import { Touchable } from '../touchable';
 
 interface SegmentedChoiceProps<Value> {
   'aria-label': string;

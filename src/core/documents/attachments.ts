@@ -1,8 +1,7 @@
 import * as z from 'zod';
 
-import { documentSchema, type DocumentRow } from '../../core/records/document';
-import type { Edit } from '../../core/records/tables';
-import type { AccountFiles } from '../../data/account';
+import { documentSchema, type DocumentRow } from '../records/document';
+import type { Edit } from '../records/tables';
 
 /** A file whose bytes are kept on the device, and whose row is not saved yet. */
 const newDocumentSchema = documentSchema.pick({
@@ -37,8 +36,4 @@ export function attachmentEdits(value: Attachments, saved: readonly DocumentRow[
       .filter(({ id }) => value.removedIds.includes(id))
       .map((row): Edit => ({ table: 'documents', row: { ...row, deleted: true } })),
   ];
-}
-
-export async function discardAttachments(files: AccountFiles, value: Attachments): Promise<void> {
-  await Promise.all(value.added.map(({ id }) => files.discard(id)));
 }

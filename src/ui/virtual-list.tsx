@@ -1,7 +1,7 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import type { ReactNode, Ref } from 'react';
 import { Platform, View, type ViewProps } from 'react-native';
-import { useLatest } from '../../ui/use-latest';
+import { useLatest } from './use-latest';
 
 // With scroll anchoring, a row inserted at the top would stay out of view.
 const NO_SCROLL_ANCHORING = { disabled: true };

@@ -1,13 +1,13 @@
 import * as z from 'zod';
 
-import { checkAdjustmentDate } from '../../core/basis/adjustment-date';
-import { ADJUSTMENT_KINDS } from '../../core/basis/adjustment-kinds';
-import type { ExpenseDateLimits } from '../../core/expenses/expense-date';
-import { adjustmentKindSchema, type Adjustment, type AdjustmentKind } from '../../core/records/adjustment';
-import { MAX_NOTES_LENGTH } from '../../core/records/expense';
-import { typedDateOf } from '../../core/typed-date';
-import { typedMoney, typedMoneyOf, typedParagraphs, typedPartialDate } from '../../core/typed-fields';
-import { attachmentsSchema, NO_ATTACHMENTS, type Attachments } from '../attachments/attachments';
+import { checkAdjustmentDate } from './adjustment-date';
+import { ADJUSTMENT_KINDS } from './adjustment-kinds';
+import type { ExpenseDateLimits } from '../expenses/expense-date';
+import { adjustmentKindSchema, type Adjustment, type AdjustmentKind } from '../records/adjustment';
+import { MAX_NOTES_LENGTH } from '../records/expense';
+import { typedDateOf } from '../typed-date';
+import { typedMoney, typedMoneyOf, typedParagraphs, typedPartialDate } from '../typed-fields';
+import { attachmentsSchema, NO_ATTACHMENTS, type Attachments } from '../documents/attachments';
 
 type EnteredFields = Pick<Adjustment, 'kind' | 'amountCents' | 'date' | 'expenseId' | 'notes'>;
 
