@@ -147,20 +147,6 @@ paths:
         '200': { $ref: '#/components/responses/Tokens' }
         4XX: { $ref: '#/components/responses/ClientError' }
         5XX: { $ref: '#/components/responses/ServerError' }
-  /auth/email-change/confirm:
-    post:
-      summary: Change the account's address, and notify the old one
-      security: []
-      requestBody:
-        required: true
-        content:
-          application/json:
-            schema:
-              $ref: '#/components/schemas/Proof'
-      responses:
-        '204': { description: Changed }
-        4XX: { $ref: '#/components/responses/ClientError' }
-        5XX: { $ref: '#/components/responses/ServerError' }
   /auth/refresh:
     post:
       summary: Rotate the refresh token, and issue an access token
@@ -265,6 +251,21 @@ paths:
         '202': { $ref: '#/components/responses/MailSent' }
         '401': { $ref: '#/components/responses/Unauthorized' }
         '403': { $ref: '#/components/responses/WrongPassword' }
+        4XX: { $ref: '#/components/responses/ClientError' }
+        5XX: { $ref: '#/components/responses/ServerError' }
+  /account/email/confirm:
+    post:
+      summary: Change the account's address, and notify the old one
+      description: The access token must belong to the account that requested the change.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/Proof'
+      responses:
+        '204': { description: Changed }
+        '401': { $ref: '#/components/responses/Unauthorized' }
         4XX: { $ref: '#/components/responses/ClientError' }
         5XX: { $ref: '#/components/responses/ServerError' }
   /account/sign-out-others:

@@ -59,12 +59,13 @@ export function createSession(services: DataServices): Session {
     requestEmailChange: (password, newEmail) => sendSignedIn(postForMail('/account/email', { password, newEmail })),
     signOutOtherDevices: () => sendSignedIn(post('/account/sign-out-others', {})),
 
-    async confirmEmailChange(proof) {
-      const confirmed = await http.send(post('/auth/email-change/confirm', proof));
-      // Sync brings the new address. The link may also be opened on a device that is signed out.
-      if (confirmed.ok) await whileSignedIn(({ account }) => account.sync());
-      return confirmed;
-    },
+    confirmEmailChange: (proof) =>
+      whileSignedIn(async ({ connection, account }) => {
+        const confirmed = await connection.send(post('/account/email/confirm', proof));
+        // Sync fetches the new address.
+        if (confirmed.ok) await account.sync();
+        return confirmed;
+      }),
 
     signOut: (options) =>
       whileSignedIn(async (session, keeper) => {

@@ -8,7 +8,7 @@ import type { MailProof, Session } from '../../data/session';
 import { Notice } from '../../ui/notice';
 import { Text } from '../../ui/text';
 import { useToast } from '../../ui/toast';
-import { useSession } from '../shared/app-context';
+import { useSession, useSessionState } from '../shared/app-context';
 import { FormNewPassword, FormPassword } from '../shared/credential-fields';
 import { Screen } from '../shared/screen';
 import { useRequestForm } from '../shared/use-request-form';
@@ -69,10 +69,20 @@ const PURPOSES: Record<MailLink['purpose'], Purpose> = {
 /** Mail scanners open links, so nothing happens here until the button is pressed. */
 export function MailLinkScreen(): ReactNode {
   const link = linkSchema.safeParse(useLocalSearchParams()).data;
-  if (link) return <LinkForm key={link.token} {...link} />;
+  const isSignedIn = useSessionState().phase === 'signed_in';
+  if (!link) return <LinkError message="This link is incomplete. Go back, and type the code from the email instead." />;
+  if (link.purpose === 'email-change' && !isSignedIn) {
+    return (
+      <LinkError message="This link works only where you are signed in. Type the code from the email on the device where you asked for the change." />
+    );
+  }
+  return <LinkForm key={link.token} {...link} />;
+}
+
+function LinkError({ message }: { message: string }): ReactNode {
   return (
     <Screen title="Email link">
-      <Notice tone="danger" message="This link is incomplete. Go back, and type the code from the email instead." />
+      <Notice tone="danger" message={message} />
     </Screen>
   );
 }

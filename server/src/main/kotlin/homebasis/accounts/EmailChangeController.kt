@@ -32,10 +32,12 @@ class EmailChangeController(
         verificationSender.sendToNewAddress(VerificationRequest(Purpose.EMAIL_CHANGE, newEmail, user.id))
     }
 
-    @Post("/auth/email-change/confirm")
+    /** Requires a session of the requesting account, so that nobody can give their address to a stranger's account. */
+    @Post("/account/email/confirm")
     @Status(HttpStatus.NO_CONTENT)
-    fun confirmEmailChange(@Body bytes: ByteArray?) {
+    fun confirmEmailChange(@RequestAttribute(CALLER) caller: Caller, @Body bytes: ByteArray?) {
         val verified = verifications.verifyProof(Purpose.EMAIL_CHANGE, bytes.toJsonObject().requireProof())
+        if (verified.request.userId != caller.userId) throw InvalidCodeException()
         val newEmail = verified.request.email
         database.inTransaction { handle ->
             val user = verifications.consumeAccountProof(handle, verified)

@@ -18,7 +18,8 @@ class EmailChangeTest : FunSpec({
     fun requestChange(user: TestUser, newEmail: String, password: String = PASSWORD) =
         user.postJson("/account/email", "newEmail" to newEmail, "password" to password)
 
-    fun confirmChange(mail: ReceivedMail) = server.postJson("/auth/email-change/confirm", "token" to mail.token)
+    fun confirmChange(user: TestUser, mail: ReceivedMail) =
+        user.postJson("/account/email/confirm", "token" to mail.token)
 
     test("the address changes only when the new one is confirmed") {
         val user = server.signUp()
@@ -27,8 +28,18 @@ class EmailChangeTest : FunSpec({
         requestChange(user, newEmail).shouldHaveStatus(202)
         user.getAccount().body.getText("email") shouldBe user.email
 
-        confirmChange(server.mailbox.getLatestMail(newEmail)).shouldHaveStatus(204)
+        confirmChange(user, server.mailbox.getLatestMail(newEmail)).shouldHaveStatus(204)
         user.getAccount().body.getText("email") shouldBe newEmail
+    }
+
+    test("another account cannot confirm a change") {
+        val requester = server.signUp()
+        val newEmail = generateEmail()
+        requestChange(requester, newEmail)
+
+        confirmChange(server.signUp(), server.mailbox.getLatestMail(newEmail)).shouldHaveError(400, "bad_code", "code")
+
+        requester.getAccount().body.getText("email") shouldBe requester.email
     }
 
     test("a change requires the password") {
@@ -44,7 +55,7 @@ class EmailChangeTest : FunSpec({
         val newEmail = generateEmail()
         requestChange(user, newEmail)
 
-        confirmChange(server.mailbox.getLatestMail(newEmail))
+        confirmChange(user, server.mailbox.getLatestMail(newEmail))
 
         server.mailbox.getLatestMail(user.email).text shouldContain "now uses $newEmail"
     }
@@ -55,7 +66,7 @@ class EmailChangeTest : FunSpec({
         val newEmail = generateEmail()
         requestChange(user, newEmail)
 
-        confirmChange(server.mailbox.getLatestMail(newEmail))
+        confirmChange(user, server.mailbox.getLatestMail(newEmail))
 
         server.postJson("/auth/magic-link/confirm", "token" to oldToken).shouldHaveError(400, "bad_code", "code")
     }
@@ -69,11 +80,12 @@ class EmailChangeTest : FunSpec({
     }
 
     test("confirmation fails if the address was registered in the meantime") {
+        val user = server.signUp()
         val newEmail = generateEmail()
-        requestChange(server.signUp(), newEmail)
+        requestChange(user, newEmail)
         val mail = server.mailbox.getLatestMail(newEmail)
         server.signUp(newEmail)
 
-        confirmChange(mail).shouldHaveError(400, "bad_code", "code")
+        confirmChange(user, mail).shouldHaveError(400, "bad_code", "code")
     }
 })

@@ -50,9 +50,9 @@ class PasswordTest : FunSpec({
         val newEmail = generateEmail()
         user.postJson("/account/email", "newEmail" to newEmail, "password" to PASSWORD)
 
-        resetPassword(user.email)
+        val newSession = TestUser(server, resetPassword(user.email))
 
-        server.postJson("/auth/email-change/confirm", "token" to server.mailbox.getLatestMail(newEmail).token)
+        newSession.postJson("/account/email/confirm", "token" to server.mailbox.getLatestMail(newEmail).token)
             .shouldHaveError(400, "bad_code", "code")
     }
 

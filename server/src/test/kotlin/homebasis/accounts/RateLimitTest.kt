@@ -120,12 +120,14 @@ class RateLimitTest : FunSpec({
     }
 
     test("every route that verifies a secret or sends a mail counts toward the client's limit") {
-        val user = server.signUp()
-        val client = user.client.withHeader("X-Forwarded-For", "203.0.113.7")
-        submitCodes(List(4) { "203.0.113.7" })
+        val client = server.signUp().client.withHeader("X-Forwarded-For", "203.0.113.7")
 
-        val unlimitedRoutes = server.listRoutes().filter { it.startsWith("POST") }
-            .filter { client.sendRequest(it, emptyMap<String, Any>()).status != 429 }
+        val unlimitedRoutes = server.listRoutes().filter { it.startsWith("POST") }.filter { route ->
+            // Resets the account's limit too, so that only the client's limit can cause a 429.
+            server.executeSql("DELETE FROM rate_limits")
+            submitCodes(List(4) { "203.0.113.7" })
+            client.sendRequest(route, emptyMap<String, Any>()).status != 429
+        }
 
         unlimitedRoutes shouldBe listOf("POST /account/sign-out-others", "POST /auth/refresh", "POST /auth/sign-out")
     }

@@ -20,8 +20,8 @@ class MailFailureTest : FunSpec({
     fun requestEmailChange(user: TestUser, newEmail: String) =
         user.postJson("/account/email", "newEmail" to newEmail, "password" to PASSWORD)
 
-    fun confirmEmailChange(newEmail: String) =
-        server.postJson("/auth/email-change/confirm", "token" to server.mailbox.getLatestMail(newEmail).token)
+    fun confirmEmailChange(user: TestUser, newEmail: String) =
+        user.postJson("/account/email/confirm", "token" to server.mailbox.getLatestMail(newEmail).token)
 
     afterTest { clearMocks(server.mailer) }
 
@@ -56,7 +56,7 @@ class MailFailureTest : FunSpec({
         requestEmailChange(user, newEmail)
         every { server.mailer.sendMail(any()) } throws outage
 
-        confirmEmailChange(newEmail).shouldHaveError(503, "mail_unavailable")
+        confirmEmailChange(user, newEmail).shouldHaveError(503, "mail_unavailable")
 
         user.getAccount().body.getText("email") shouldBe user.email
     }
@@ -67,7 +67,7 @@ class MailFailureTest : FunSpec({
         requestEmailChange(user, newEmail)
         every { server.mailer.sendMail(any()) } returns false
 
-        confirmEmailChange(newEmail).shouldHaveStatus(204)
+        confirmEmailChange(user, newEmail).shouldHaveStatus(204)
 
         user.getAccount().body.getText("email") shouldBe newEmail
     }
