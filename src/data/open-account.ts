@@ -83,9 +83,13 @@ function startAccount(services: DataServices, connection: Connection, localData:
     }),
   };
 
-  const removeWakeListener = services.onWake(() => void sync());
+  const removeWakeListener = services.onWake(() => {
+    void connection.recheckRefusal();
+    void sync();
+  });
   // A repaired store lacks rows until the next sync, so their files would look orphaned.
   if (!wasDamaged) void keptFiles.sweep(drafts.mentions);
+  void connection.recheckRefusal();
   void engine.sync();
 
   return {

@@ -117,6 +117,37 @@ test('a server that does not know the user wipes nothing', async () => {
   expect(getTitles(phone)).toEqual(['New roof']);
 });
 
+describe('a device whose session has ended', () => {
+  async function setUpSignedOutPhone() {
+    const account = await setUpAccount();
+    valueOf(await account.laptop.session.signOutOtherDevices());
+    await account.phone.account.sync();
+    await waitForState(account.phone.session.state, ({ phase }) => phase === 'refused');
+    return account;
+  }
+
+  test('erases its copy at the next launch after the account is deleted', async () => {
+    const { phone, laptop } = await setUpSignedOutPhone();
+    valueOf(await laptop.session.deleteAccount());
+
+    await phone.restart();
+    await waitForState(phone.session.state, ({ phase }) => phase === 'signed_out');
+
+    expect(phone.services.disk.text()).not.toContain('New roof');
+  });
+
+  test('learns on reconnecting that the server no longer knows the user', async () => {
+    const { user, phone } = await setUpSignedOutPhone();
+    await query(sharedStack().databaseUrl, 'DELETE FROM users WHERE id = $1', [user.userId]);
+    const endedState = phone.session.state.getState();
+
+    phone.services.setOnline(true);
+
+    const state = await waitForState(phone.session.state, (current) => current !== endedState);
+    expect(state).toMatchObject({ phase: 'refused', reason: 'unknown_user' });
+  });
+});
+
 describe('signing out', () => {
   test('first syncs what another tab has queued', async () => {
     const { phone, laptop } = await setUpAccount();

@@ -30,6 +30,12 @@ test('a device whose session is refused still downloads everything, even a chang
   });
 });
 
+test('a device that was signed out remotely offers no download', async () => {
+  const { pathname } = await openArchive({ homes: [aHomeWithRoof()], refusal: 'session_ended' });
+  expect(pathname()).toBe('/sign-in');
+  expect(screen.queryByRole('button', { name: 'Download everything' })).toBeNull();
+});
+
 test('restores an archive, says that a second time adds nothing, and leads to the homes', async () => {
   const { pickers } = await openArchive();
   pickers.willPick(pickedFile('records.zip', archive));

@@ -54,3 +54,14 @@ test('when the server no longer knows the user, Sign-in offers the records on th
   await press('Download everything');
   expect(pathname()).toBe('/archive');
 });
+
+test('when the server no longer knows the user, Sign-up offers the records too', async () => {
+  await renderApp('/sign-up', { homes: [aHomeWithRoof()], refusal: 'unknown_user' });
+  expect(screen.getByRole('button', { name: 'Download everything' })).toBeOnTheScreen();
+});
+
+test('an email change link says that it needs a signed-in device', async () => {
+  await renderApp('/mail-link?purpose=email-change&token=abc', { refusal: 'session_ended' });
+  expect(screen.getByText(/works only where you are signed in/)).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Confirm email' })).toBeNull();
+});

@@ -13,6 +13,8 @@ export interface Connection {
   noteEmail(email: string): Promise<Result>;
   /** True once the server has refused a refresh. */
   isRefused(): boolean;
+  /** Updates a stored refusal, since the account can be deleted or lost after its session has ended. */
+  recheckRefusal(): Promise<void>;
   close(): void;
 }
 
@@ -31,8 +33,11 @@ export function createConnection(services: DataServices, store: SignInStore, { i
     if (!caughtUp.ok) return caughtUp;
     const signIn = getActiveSignIn();
     if (!signIn) return SIGNED_OUT;
-    if (signIn.accessToken !== rejectedToken) return success(signIn.accessToken);
+    return signIn.accessToken === rejectedToken ? requestTokens(signIn) : success(signIn.accessToken);
+  }
 
+  /** Stores the new tokens, or the server's refusal. */
+  async function requestTokens(signIn: SignIn): Promise<Result<string>> {
     const reply = await http.send(postForTokens('/auth/refresh', { refreshToken: signIn.refreshToken }));
     // If these writes fail, the stored token stays the previous one, which gets the same answer next time.
     if (reply.ok) {
@@ -61,5 +66,10 @@ export function createConnection(services: DataServices, store: SignInStore, { i
 
   const isRefused = (): boolean => Boolean(currentSignIn(store)?.refusal);
 
-  return { userId, send, noteEmail, isRefused, close: http.close };
+  async function recheckRefusal(): Promise<void> {
+    const stored = currentSignIn(store);
+    if (stored?.id === id && stored.refusal !== null) await requestTokens(stored);
+  }
+
+  return { userId, send, noteEmail, isRefused, recheckRefusal, close: http.close };
 }

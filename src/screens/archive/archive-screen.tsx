@@ -9,10 +9,11 @@ import { Screen } from '../shared/screen';
 import { DownloadSection } from './download-section';
 import { RestoreSection } from './restore-section';
 
-/** Outside the authenticated routes, so that a device whose session was refused can still export its records. */
+/** Outside the authenticated routes, so that a device can export an account that the server no longer knows. */
 export function ArchiveScreen(): ReactNode {
   const session = useSessionState();
-  if (session.phase === 'signed_out') return <Redirect href="/sign-in" />;
+  const hasSessionEnded = session.phase === 'refused' && session.reason === 'session_ended';
+  if (session.phase === 'signed_out' || hasSessionEnded) return <Redirect href="/sign-in" />;
   if (!('account' in session)) return null;
   return (
     <AccountContext key={session.account.userId} value={session.account}>

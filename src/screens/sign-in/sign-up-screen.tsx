@@ -8,6 +8,7 @@ import { FormEmail, FormNewPassword } from '../shared/credential-fields';
 import { Screen } from '../shared/screen';
 import { useRequestForm } from '../shared/use-request-form';
 import { SignUpCodeForm, type Credentials } from './sign-up-code-form';
+import { UnknownUserNotice } from './signed-out-notice';
 
 const schema = z.object({ email: typedEmail, password: typedNewPassword });
 
@@ -30,6 +31,7 @@ export function SignUpScreen(): ReactNode {
           <Text>
             An account keeps your records safe and the same on all your devices. They are never sold or shared.
           </Text>
+          <UnknownUserNotice />
           <FormEmail {...field} name="email" label="Email" />
           <FormNewPassword {...field} name="password" label="Password" />
           {submission}

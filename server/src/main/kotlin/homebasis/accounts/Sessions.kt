@@ -17,6 +17,9 @@ class UnauthorizedException : ApiException(HttpStatus.UNAUTHORIZED, "unauthorize
 private class SessionEndedException :
     ApiException(HttpStatus.UNAUTHORIZED, "session_ended", "You have been signed out. Sign in again.")
 
+private class UnknownUserException :
+    ApiException(HttpStatus.UNAUTHORIZED, "unknown_user", "The server does not know this account.")
+
 @Singleton
 class Sessions(private val database: Database, private val signer: TokenSigner) {
     /** Returns null if the account was deleted or its password changed after [user] was read. */
@@ -39,7 +42,7 @@ class Sessions(private val database: Database, private val signer: TokenSigner) 
     }
 
     fun refreshSession(refreshToken: String): Tokens = database.withHandle { handle ->
-        val claim = signer.verifyRefreshToken(refreshToken) ?: throw SessionEndedException()
+        val claim = signer.verifyRefreshToken(refreshToken) ?: throw createInvalidTokenException(handle, refreshToken)
         val user = handle.findUser(claim.caller.userId) ?: throw createMissingUserException(handle, claim.caller.userId)
         // The current token increments the generation. The previous token sets the generation that is already stored.
         val nextClaim = claim.copy(generation = claim.generation + 1)
@@ -85,9 +88,22 @@ class Sessions(private val database: Database, private val signer: TokenSigner) 
 
     /** A device deletes its data only on `account_deleted`. `unknown_user` can result from a restored backup. */
     private fun createMissingUserException(handle: Handle, userId: UUID): ApiException =
-        if (handle.hasRows("SELECT 1 FROM deleted_accounts WHERE user_id = ?", userId)) {
+        if (isDeletedAccount(handle, userId)) {
             ApiException(HttpStatus.UNAUTHORIZED, "account_deleted", "This account has been deleted.")
         } else {
-            ApiException(HttpStatus.UNAUTHORIZED, "unknown_user", "The server does not know this account.")
+            UnknownUserException()
         }
+
+    /**
+     * A server rebuilt with an empty database and a new JWT_SECRET can verify no token. Devices then hold the only copy
+     * of their records, and offer to export it only on `unknown_user`.
+     */
+    private fun createInvalidTokenException(handle: Handle, refreshToken: String): ApiException {
+        val userId = signer.parseUnverifiedUserId(refreshToken) ?: return SessionEndedException()
+        val isKnownUser = handle.findUser(userId) != null || isDeletedAccount(handle, userId)
+        return if (isKnownUser) SessionEndedException() else UnknownUserException()
+    }
+
+    private fun isDeletedAccount(handle: Handle, userId: UUID): Boolean =
+        handle.hasRows("SELECT 1 FROM deleted_accounts WHERE user_id = ?", userId)
 }

@@ -2,6 +2,7 @@ package homebasis.accounts
 
 import com.auth0.jwt.JWT
 import com.auth0.jwt.algorithms.Algorithm
+import homebasis.http.toUuidOrNull
 import homebasis.settings.Settings
 import jakarta.inject.Singleton
 import java.security.MessageDigest
@@ -50,6 +51,9 @@ class TokenSigner(settings: Settings, private val hasher: KeyedHasher) {
         val (userId, sessionId, generation) = claim.split('.')
         return RefreshClaim(Caller(UUID.fromString(userId), UUID.fromString(sessionId)), generation.toLong())
     }
+
+    /** Does not check the signature, so the result must not authorize anything. */
+    fun parseUnverifiedUserId(refreshToken: String): UUID? = refreshToken.substringBefore('.').toUuidOrNull()
 
     private fun appendSignature(claim: String): String = "$claim.${hasher.hashText("refresh", claim)}"
 }

@@ -20,6 +20,9 @@ class SessionTest : FunSpec({
         user.id,
     )
 
+    fun refreshWithInvalidSignature(user: TestUser) =
+        server.postJson("/auth/refresh", "refreshToken" to user.refreshToken.replaceAfterLast('.', "0".repeat(64)))
+
     test("a wrong password and an unknown address get the same response") {
         val wrongPassword = server.signIn(server.signUp().email, "not the password")
         val unknownAddress = server.signIn(generateEmail())
@@ -121,5 +124,19 @@ class SessionTest : FunSpec({
         server.executeSql("DELETE FROM users WHERE id = ?::uuid", user.id)
 
         user.refreshSession().shouldHaveError(401, "unknown_user")
+    }
+
+    test("a missing account is reported as unknown even if its token was signed with another secret") {
+        val user = server.signUp()
+        server.executeSql("DELETE FROM users WHERE id = ?::uuid", user.id)
+
+        refreshWithInvalidSignature(user).shouldHaveError(401, "unknown_user")
+    }
+
+    test("a token with an invalid signature never gets account_deleted") {
+        val user = server.signUp()
+        user.deleteAccount()
+
+        refreshWithInvalidSignature(user).shouldHaveError(401, "session_ended")
     }
 })
