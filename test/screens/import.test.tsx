@@ -95,3 +95,37 @@ test('an oversize file is refused without being read', async () => {
   expect(screen.getByText(/The limit is 10 MB/)).toBeOnTheScreen();
   expect(read).not.toHaveBeenCalled();
 });
+
+test('leaving a typed list asks first', async () => {
+  await renderImport();
+  await type(PASTE_FIELD, '2015 New furnace $4,000');
+  await press('Back');
+  expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+});
+
+test('a typed list survives the app being killed', async () => {
+  const { device, pathname, kill } = await renderImport();
+  const url = pathname();
+  await type(PASTE_FIELD, '2015 New furnace $4,000');
+  await kill();
+  await renderApp(url, { services: device.services });
+  expect(screen.getByLabelText(PASTE_FIELD)).toHaveDisplayValue('2015 New furnace $4,000');
+});
+
+test('importing a typed list removes its draft', async () => {
+  const { device } = await renderImport();
+  await type(PASTE_FIELD, '2015 New furnace $4,000');
+  await press('Read these rows');
+  await press('Import 1 expense');
+  expect(device.account.unsentWork().draftCount).toBe(0);
+});
+
+test('importing a file keeps a typed list', async () => {
+  const { pickers } = await renderImport();
+  await type(PASTE_FIELD, '2018 Deck $3,000');
+  pickers.willPick(pickedFile('house.csv', CSV));
+  await press('Choose a file');
+  await press('Import 2 expenses');
+  await press('Import more');
+  expect(screen.getByLabelText(PASTE_FIELD)).toHaveDisplayValue('2018 Deck $3,000');
+});

@@ -144,3 +144,18 @@ test('a deleted property leaves the list for Recently deleted', async () => {
   expect(await screen.findByText('No homes yet')).toBeOnTheScreen();
   expect(device.records().recentlyDeleted).toMatchObject([{ table: 'properties', row: { id: home.property.id } }]);
 });
+
+test('a draft can be saved after the disclaimer was acknowledged on another device', async () => {
+  const { device, kill } = await renderApp('/homes/new', { settings: { disclaimerAckAt: null } });
+  await enterPurchase();
+  const settings = { ...device.records().settings!, disclaimerAckAt: '2026-01-01T00:00:00.000Z' };
+  await act(() => device.save({ table: 'settings', row: settings }));
+  await kill();
+
+  await renderApp('/homes/new', { services: device.services });
+  for (let step = 1; step <= 4; step += 1) await press('Next');
+  await press(/not tax advice/, 'checkbox');
+  await press('Save property');
+
+  expect(await basisCard()).toHaveTextContent(/\$400,000/);
+});

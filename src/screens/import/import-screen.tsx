@@ -3,16 +3,16 @@ import { useState, type ReactNode } from 'react';
 import { DoneStep } from './done-step';
 import { FileSteps } from './file-steps';
 import { SourceStep, type ChosenFile } from './source-step';
+import { usePastedList } from './use-pasted-list';
 
 export function ImportScreen(): ReactNode {
   const [file, setFile] = useState<ChosenFile | null>(null);
   const [importId, setImportId] = useState<string | null>(null);
-
-  const [pastedText, setPastedText] = useState('');
+  const pastedList = usePastedList();
 
   function showResult(id: string): void {
     setImportId(id);
-    setPastedText('');
+    if (file?.isPasted) void pastedList.clear();
   }
 
   function startOver(): void {
@@ -22,5 +22,5 @@ export function ImportScreen(): ReactNode {
 
   if (importId !== null) return <DoneStep importId={importId} onStartOver={startOver} />;
   if (file !== null) return <FileSteps file={file} onImported={showResult} onStartOver={startOver} />;
-  return <SourceStep pastedText={pastedText} onPastedTextChange={setPastedText} onOpened={setFile} />;
+  return <SourceStep pastedList={pastedList} onOpened={setFile} />;
 }

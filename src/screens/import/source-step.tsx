@@ -15,30 +15,33 @@ import { useDroppedFiles } from '../shared/use-dropped-files';
 import { useServices } from '../shared/app-context';
 import { Screen } from '../shared/screen';
 import { useAction } from '../shared/use-action';
+import { useLeaveGuard } from '../shared/use-leave-guard';
 import { PastImports } from './past-imports';
+import type { PastedList } from './use-pasted-list';
 
 export interface ChosenFile extends OpenedImport {
   name: string;
+  isPasted: boolean;
 }
 
 const EXAMPLE_ROWS = 'For example:\n2004 New roof $8,500\nJune 2011 Deck $3,200';
 const NOT_LOADED = failure('offline', 'The importer could not be loaded. Check your connection, and try again.');
 
 interface SourceStepProps {
-  pastedText: string;
-  onPastedTextChange(text: string): void;
+  pastedList: PastedList;
   onOpened(file: ChosenFile): void;
 }
 
-export function SourceStep({ pastedText, onPastedTextChange, onOpened }: SourceStepProps): ReactNode {
+export function SourceStep({ pastedList, onOpened }: SourceStepProps): ReactNode {
   const { pickers } = useServices();
   const choosing = useAction();
   const pasting = useAction();
+  const guard = useLeaveGuard(pastedList);
 
   async function openSource(name: string, source: Uint8Array | string): Promise<Result<unknown>> {
     const reader = await import('../../core/import/open-import').catch(() => null);
     const opened = reader ? await reader.openImport(source) : NOT_LOADED;
-    if (opened.ok) onOpened({ ...opened.value, name });
+    if (opened.ok) onOpened({ ...opened.value, name, isPasted: typeof source === 'string' });
     return opened;
   }
 
@@ -54,9 +57,9 @@ export function SourceStep({ pastedText, onPastedTextChange, onOpened }: SourceS
   }
 
   async function readPastedText(): Promise<Result<unknown>> {
-    return pastedText.trim() === ''
+    return pastedList.text.trim() === ''
       ? failure('empty', 'Paste or type some rows first.')
-      : openSource('your list', pastedText);
+      : openSource('your list', pastedList.text);
   }
 
   const dragging = useDroppedFiles((files) => choosing.run(() => openFile(files)));
@@ -87,13 +90,14 @@ export function SourceStep({ pastedText, onPastedTextChange, onOpened }: SourceS
           autoCapitalize="none"
           autoCorrect={false}
           placeholder={EXAMPLE_ROWS}
-          value={pastedText}
-          onChangeText={onPastedTextChange}
+          value={pastedList.text}
+          onChangeText={pastedList.setText}
         />
         <FailureNotice message={pasting.failure} />
         <Button label="Read these rows" busy={pasting.busy} onPress={() => pasting.run(readPastedText)} />
       </Card>
       <PastImports />
+      {guard.dialog}
     </Screen>
   );
 }

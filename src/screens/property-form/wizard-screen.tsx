@@ -40,6 +40,8 @@ export function WizardScreen(): ReactNode {
   // Fixed for the life of the form, so that a second tap on Save repeats the same row.
   const [{ id, createdAt }] = useState(() => ({ id: services.newId(), createdAt: services.now().toISOString() }));
   const { control, getValues, handleSubmit } = draft.form;
+  // A restored draft can be unacknowledged although another device has acknowledged the disclaimer since.
+  const [asksAcknowledgment] = useState(() => !initial.acknowledged || !getValues('acknowledged'));
   const [index, setIndex] = useState(0);
   const scrollRef = useRef<ScrollView>(null);
   const step = STEPS[index];
@@ -88,7 +90,7 @@ export function WizardScreen(): ReactNode {
         <WizardReview
           control={control}
           entered={schema.parse({ ...getValues(), acknowledged: true })}
-          asksAcknowledgment={!initial.acknowledged}
+          asksAcknowledgment={asksAcknowledgment}
           onChangeStep={goToStep}
         />
       )}
