@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { createSignedInServices } from '../support/offline-device';
 import { aPdf, aPicture, documentsOf } from '../support/receipts';
 import { aHome, anExpense, aSaleEstimate } from '../support/records';
 import { press, renderApp } from '../support/render-app';
@@ -106,4 +107,25 @@ test('a full device gets a message, and the export can be tried again', async ()
   await screen.findByText(/Free some space/, {}, { timeout: 30_000 });
   await exportAndWait();
   expect(sharing.shared).toHaveLength(1);
+});
+
+test('warns that an unsynced device may lack changes from other devices', async () => {
+  await openExport();
+  expect(screen.getByText(/may lack recent changes from your other devices/)).toBeOnTheScreen();
+});
+
+test('points out a refused change, which the report does not count', async () => {
+  const home = aHome();
+  const refused = [{ table: 'expenses', row: anExpense({ propertyId: home.property.id }), message: 'No.' } as const];
+  await renderApp(`/homes/${home.property.id}/export`, { homes: [home], refused });
+  expect(screen.getByText('1 change is waiting for your decision.')).toBeOnTheScreen();
+});
+
+test('says that the device’s storage was damaged', async () => {
+  const home = aHome();
+  const services = await createSignedInServices({ homes: [home] });
+  const [, entries] = [...services.disk.journals].find(([name]) => name.endsWith('/records'))!;
+  entries.push({ position: entries.length + 1, text: 'corrupt' });
+  await renderApp(`/homes/${home.property.id}/export`, { services });
+  expect(screen.getByText('This device’s storage was damaged')).toBeOnTheScreen();
 });

@@ -20,9 +20,11 @@ import { HandedOverNotice } from '../jobs/handed-over-notice';
 import { JobButton } from '../jobs/job-button';
 import { useJob } from '../jobs/use-job';
 import { useAccount, usePropertyRecords, useServices, useToday } from '../shared/app-context';
+import { AttentionBanner } from '../shared/attention-banner';
 import { IncompleteNotice } from '../shared/incomplete-notice';
 import { exportReport, type Format } from './export-report';
 import { FormatChoice } from './format-choice';
+import { UnsyncedNotice } from './unsynced-notice';
 import { YearRange } from './year-range';
 
 export function ExportScreen(): ReactNode {
@@ -52,7 +54,9 @@ export function ExportScreen(): ReactNode {
   return (
     <PageBody scrollRef={scroll}>
       <Heading>For your tax professional</Heading>
+      <AttentionBanner />
       <IncompleteNotice />
+      <UnsyncedNotice />
       <FormatChoice saleEstimate={latestSaleEstimate(records)} value={format} onChange={setFormat} />
       <Column gap="sm">
         <YearRange years={years} value={selection} onChange={(range) => setSelection({ ...selection, ...range })} />
