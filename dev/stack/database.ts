@@ -15,7 +15,7 @@ export function configuredDatabaseUrl(): string {
   return url;
 }
 
-export function databaseNameOf(url: string): string {
+function databaseNameOf(url: string): string {
   return decodeURIComponent(new URL(url).pathname.slice(1));
 }
 

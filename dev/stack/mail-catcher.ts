@@ -1,11 +1,9 @@
 import { mkdir, rm } from 'node:fs/promises';
-import { setTimeout as pause } from 'node:timers/promises';
 
 import { packageProgram } from '../../scripts/shell/programs';
 import { freePort, LOOPBACK } from './ports';
 import { startService, type Service } from './service';
-
-const MAIL_LIMIT_MS = 30_000;
+import { waitUntil } from './wait-until';
 
 export interface MailCatcher extends Service {
   smtpUrl: string;
@@ -58,14 +56,9 @@ export async function mailsTo({ mailboxUrl }: { mailboxUrl: string }, address: s
 
 /** Waits for the oldest unread mail to an address, and marks it read. */
 export async function nextMail(mailbox: { mailboxUrl: string }, address: string): Promise<Mail> {
-  const deadline = performance.now() + MAIL_LIMIT_MS;
-  while (performance.now() < deadline) {
-    const mail = (await mailsTo(mailbox, address)).find(({ read }) => !read);
-    if (mail) {
-      await fetch(`${mailbox.mailboxUrl}/email/${mail.id}`, { method: 'HEAD' });
-      return mail;
-    }
-    await pause(25);
-  }
-  throw new Error(`No mail arrived for ${address}.`);
+  const findUnreadMail = async (): Promise<Mail | undefined> =>
+    (await mailsTo(mailbox, address)).find(({ read }) => !read);
+  const mail = await waitUntil(findUnreadMail, `a mail to ${address}`);
+  await fetch(`${mailbox.mailboxUrl}/email/${mail.id}`, { method: 'HEAD' });
+  return mail;
 }

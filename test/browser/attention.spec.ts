@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { expectAccessible } from '../support/browser/accessibility';
 import { expect, test } from '../support/browser/fixtures';
-import { addExpense, getButton, getField, getFigure, ROOF } from '../support/browser/steps';
+import { addExpense, getButton, getField, getFigure, ROOF, waitForSync } from '../support/browser/steps';
 import { aHome, aHomeWithRoof, anExpense } from '../support/records';
 
 async function changeRoofAmount(page: Page, amount: string) {
@@ -26,7 +26,7 @@ test('an expense changed on two devices counts once, and the chosen version reac
   await context.setOffline(true);
   await changeRoofAmount(page, '21,000');
   await changeRoofAmount(secondDevice, '25,000');
-  await expect(getButton(secondDevice, 'All changes synced')).toBeVisible();
+  await waitForSync(secondDevice);
   await context.setOffline(false);
   await expect(getFigure(page, 'Adjusted basis')).toHaveText('$433,000');
 
@@ -37,7 +37,7 @@ test('an expense changed on two devices counts once, and the chosen version reac
   await expectAccessible(page);
   await getButton(page, 'Keep this one: the other version').click();
   await getButton(page, 'Done').click();
-  await expect(getButton(page, 'All changes synced')).toBeVisible();
+  await waitForSync(page);
 
   await secondDevice.reload();
   await expect(getFigure(secondDevice, 'Adjusted basis')).toHaveText('$429,000');
@@ -59,7 +59,7 @@ test('a change that the server refuses is kept, and counts after "Try again"', a
   await getButton(page, 'Try again').click();
   await getButton(page, 'Done').click();
 
-  await expect(getButton(page, 'All changes synced')).toBeVisible();
+  await waitForSync(page);
   await expect(getFigure(page, 'Adjusted basis')).toHaveText('$428,000');
 });
 

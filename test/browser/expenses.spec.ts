@@ -38,14 +38,21 @@ test('a draft survives a reload', async ({ page, openHome }) => {
   await openHome(aHome());
   await clickButtons(page, 'Add expense');
   await fillFields(page, { Title: 'Back deck', Amount: '3,200', Date: '2012' });
-  await clickButtons(page, 'Cancel');
-  await expectAccessible(page);
-  await clickButtons(page, 'Keep editing');
 
   await page.reload();
   await clickButtons(page, 'Save');
 
   await expect(getFigure(page, 'Adjusted basis')).toHaveText('$411,200');
+});
+
+test('Cancel asks before it discards a draft', async ({ page, openHome }) => {
+  await openHome(aHome());
+  await clickButtons(page, 'Add expense');
+  await fillFields(page, { Title: 'Back deck' });
+  await clickButtons(page, 'Cancel');
+  await expectAccessible(page);
+  await clickButtons(page, 'Keep editing');
+  await expect(getField(page, 'Title')).toHaveValue('Back deck');
 });
 
 test('contractor completions and Save stay visible above a small phone’s keyboard', async ({ page, openHome }) => {

@@ -6,7 +6,7 @@ import type { PropertyRecords } from '../../src/core/records/property-records';
 import { expect, test } from '../support/browser/fixtures';
 import { pickFiles } from '../support/browser/pick-files';
 import { signIn } from '../support/browser/sign-in';
-import { addExpense, getButton, getField, getFigure, ROOF, startExpense } from '../support/browser/steps';
+import { addExpense, getButton, getField, getFigure, ROOF, startExpense, waitForSync } from '../support/browser/steps';
 import { aPdf } from '../support/receipts';
 import { aHome, aHomeWithRoof } from '../support/records';
 
@@ -36,7 +36,7 @@ test('Add an expense in each of two browser tabs', async ({ page, context, user,
   await tab.close();
   await context.unrouteAll();
   await page.reload();
-  await expect(getButton(page, 'All changes synced')).toBeVisible();
+  await waitForSync(page);
   expect((await fetchServerExpenses(user, home)).map(({ title }) => title).sort()).toEqual(['New deck', 'New roof']);
 });
 
@@ -65,7 +65,7 @@ test('Tap Save twice', async ({ page, user, openHome }) => {
     save.click();
   });
   await expect(getFigure(page, 'Adjusted basis')).toHaveText('$428,000');
-  await expect(getButton(page, 'All changes synced')).toBeVisible();
+  await waitForSync(page);
   expect(await fetchServerExpenses(user, home)).toHaveLength(1);
 });
 
@@ -136,7 +136,7 @@ test('Type 20,000, $1,200.5 and 100000000', async ({ page, user, openHome }) => 
   const home = aHome();
   await openHome(home);
   for (const amount of ['20,000', '$1,200.5', '100000000']) await addExpense(page, { ...DECK, title: amount, amount });
-  await expect(getButton(page, 'All changes synced')).toBeVisible();
+  await waitForSync(page);
 
   const expenses = await fetchServerExpenses(user, home);
   const centsByInput = Object.fromEntries(expenses.map(({ title, amountCents }) => [title, amountCents]));
@@ -158,7 +158,7 @@ test('Save 1 January in Hawaii and in Guam; add an expense late on 31 December',
   await hawaii.clock.setSystemTime('2026-01-01T23:30-10:00');
   await addExpense(hawaii, { ...DECK, title: 'New fence', date: '1/1/2026' });
 
-  for (const page of [hawaii, guam]) await expect(getButton(page, 'All changes synced')).toBeVisible();
+  for (const page of [hawaii, guam]) await waitForSync(page);
   for (const page of [hawaii, guam]) {
     await page.reload();
     for (const name of [/^New roof.*Dec 31, 2025/, /^New deck.*Jan 1, 2026/, /^New fence.*Jan 1, 2026/]) {

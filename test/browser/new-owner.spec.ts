@@ -10,6 +10,7 @@ import {
   getFigure,
   openTab,
   ROOF,
+  waitForSync,
 } from '../support/browser/steps';
 import { pdfText } from '../support/pdf-text';
 import { newCredentials } from '../support/users';
@@ -41,7 +42,7 @@ test('a new owner goes from sign-up to a PDF, and a second device shows the same
   expect(firstPageText).toMatch(/Estimated taxable gain \$82,000/);
 
   await openTab(page, 'Overview');
-  await expect(getButton(page, 'All changes synced')).toBeVisible();
+  await waitForSync(page);
   const secondPage = await openBrowser(credentials);
   await secondPage.getByText('Maple Street').click();
   await expect(getFigure(secondPage, 'Adjusted basis')).toHaveText('$428,000');

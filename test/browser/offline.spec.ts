@@ -2,11 +2,11 @@ import { downloadFiles } from '../support/browser/downloads';
 import { expect, test } from '../support/browser/fixtures';
 import {
   addExpense,
-  getButton,
   getFigure,
   ROOF,
   waitForOfflineCache,
   waitForServiceWorker,
+  waitForSync,
 } from '../support/browser/steps';
 import { pdfText } from '../support/pdf-text';
 import { aHome, aHomeWithRoof } from '../support/records';
@@ -35,7 +35,7 @@ test('an expense added offline survives a reload, and then shows in a second bro
   await expect(getFigure(secondPage, 'Adjusted basis')).toHaveText('$408,000');
 
   await context.setOffline(false);
-  await expect(getButton(page, 'All changes synced')).toBeVisible();
+  await waitForSync(page);
   await secondPage.reload();
   await expect(getFigure(secondPage, 'Adjusted basis')).toHaveText('$428,000');
   await expect(secondPage.getByRole('button', { name: /^New roof \$20,000/ })).toBeVisible();

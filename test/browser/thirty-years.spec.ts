@@ -1,10 +1,8 @@
-import type { Page } from '@playwright/test';
-
 import { downloadFiles } from '../support/browser/downloads';
 import { expect, test } from '../support/browser/fixtures';
 import { pickFiles } from '../support/browser/pick-files';
 import { signIn } from '../support/browser/sign-in';
-import { getButton, getField, getFigure, openTab } from '../support/browser/steps';
+import { completeWizard, getButton, getField, getFigure, openTab } from '../support/browser/steps';
 import { readPdfPages } from '../support/pdf-text';
 import { aPdf, aPicture } from '../support/receipts';
 import { signUp } from '../support/users';
@@ -13,19 +11,12 @@ import { createMessySheet } from './messy-sheet';
 const PURCHASE_PRICE_CENTS = 180_000_00;
 const TITLE_FEES_CENTS = 1_250_45;
 
-async function addHome(page: Page) {
-  await getField(page, 'Nickname').fill('Oak Lane');
-  await getButton(page, 'Next').click();
-  await getField(page, 'Purchase date').fill('6/15/1999');
-  await getField(page, 'Purchase price').fill(String(PURCHASE_PRICE_CENTS / 100));
-  await getButton(page, 'Next').click();
-  await getField(page, 'Title fees').fill(String(TITLE_FEES_CENTS / 100));
-  await getButton(page, 'Next').click();
-  await page.getByRole('radio', { name: /^Single/ }).click();
-  await getButton(page, 'Next').click();
-  await page.getByRole('checkbox', { name: /not tax advice/ }).click();
-  await getButton(page, 'Save property').click();
-}
+const OAK_LANE = {
+  nickname: 'Oak Lane',
+  purchaseDate: '6/15/1999',
+  purchasePrice: String(PURCHASE_PRICE_CENTS / 100),
+  closingCosts: { 'Title fees': String(TITLE_FEES_CENTS / 100) },
+};
 
 test('25 years of records go from a messy sheet to a new account with the same basis', async ({
   page,
@@ -41,7 +32,7 @@ test('25 years of records go from a messy sheet to a new account with the same b
 
   await test.step('import the sheet', async () => {
     await signIn(page, user);
-    await addHome(page);
+    await completeWizard(page, OAK_LANE);
     await getButton(page, 'Import').click();
     await pickFiles(page, 'Choose a file', { 'House.csv': sheet.bytes });
     await expect(page.getByText(/Left out. It looks like the price of the home/)).toBeVisible();

@@ -1,5 +1,6 @@
 import { putHome, request, requestOk } from '../../dev/stack/api';
 import { mailsTo } from '../../dev/stack/mail-catcher';
+import { waitUntil } from '../../dev/stack/wait-until';
 import { aLargeHome } from '../support/records';
 import { startBacking, type Backing, type TestServer } from '../support/stack';
 import { startTcpProxy, type TcpProxy } from '../support/tcp-proxy';
@@ -11,7 +12,6 @@ import {
   PROCESS_TEST_TIMEOUT_MS,
   startBlockedBatch,
   startPausedUpload,
-  waitUntil,
 } from './requests';
 
 jest.setTimeout(PROCESS_TEST_TIMEOUT_MS);

@@ -1,5 +1,6 @@
 import { request, requestOk } from '../../dev/stack/api';
 import { siblingDatabaseUrl } from '../../dev/stack/database';
+import { waitUntil } from '../../dev/stack/wait-until';
 import { startStack, type Stack } from '../support/stack';
 import { signUp } from '../support/users';
 import {
@@ -9,7 +10,6 @@ import {
   PROCESS_TEST_TIMEOUT_MS,
   startBlockedBatch,
   startPausedUpload,
-  waitUntil,
 } from './requests';
 
 jest.setTimeout(PROCESS_TEST_TIMEOUT_MS);

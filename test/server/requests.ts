@@ -2,27 +2,18 @@ import { once } from 'node:events';
 import { readdirSync } from 'node:fs';
 import { request as createHttpRequest, type IncomingMessage } from 'node:http';
 import path from 'node:path';
-import { setTimeout as delay } from 'node:timers/promises';
 
 import { Client } from 'pg';
 
 import { putHome, request, requestOk, type Caller } from '../../dev/stack/api';
 import { query } from '../../dev/stack/database';
+import { waitUntil } from '../../dev/stack/wait-until';
 import { aDocument, aHome, anExpense, aProject, fileFields } from '../support/records';
 
-const POLL_TIMEOUT_MS = 40_000;
 const BLOCKED_STATEMENTS = `SELECT 1 FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'`;
 
 /** For tests and hooks that start JVMs. */
 export const PROCESS_TEST_TIMEOUT_MS = 180_000;
-
-export async function waitUntil(condition: () => boolean | Promise<boolean>) {
-  const deadline = performance.now() + POLL_TIMEOUT_MS;
-  while (!(await condition())) {
-    if (performance.now() > deadline) throw new Error(`Timed out after ${POLL_TIMEOUT_MS} ms: ${condition}`);
-    await delay(50);
-  }
-}
 
 /** The paths of all files under `filesDir`, relative to it. */
 export function listStoredFiles(filesDir: string) {

@@ -14,7 +14,7 @@ export interface OutgoingRequest {
 /** Stands for the network. It may answer, forward, throw, or never settle. */
 export type Network = (request: OutgoingRequest) => Promise<Response> | Response;
 
-export const workingNetwork: Network = (request) => request.forward();
+const workingNetwork: Network = (request) => request.forward();
 
 /** A device held in memory. With no server it starts offline. */
 export function createMemoryServices(serverUrl = '', disk = new MemoryDisk()) {

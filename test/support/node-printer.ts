@@ -6,7 +6,7 @@ import { convertHtml } from '../../src/platform/pdfmake/convert-html.web';
 import { renderContent } from '../../src/platform/pdfmake/render-content.web';
 
 /** The browser's printer without its worker. `window` is defined only while the HTML is parsed. */
-export function renderPdfInNode(html: string) {
+function renderPdfInNode(html: string) {
   Object.assign(globalThis, { window: new JSDOM().window });
   try {
     return renderContent(convertHtml(html));

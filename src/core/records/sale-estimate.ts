@@ -4,7 +4,7 @@ import { MAX_COST_LABEL_LENGTH, MAX_COST_LINES } from './closing-cost';
 import { calendarDate, cents, id, instant, text, versionShape } from './fields';
 import { basisPoints, saleCircumstancesSchema } from './sale-circumstances';
 
-export const sellingExpenseKindSchema = z.enum([
+const sellingExpenseKindSchema = z.enum([
   'commission',
   'transfer_tax',
   'staging',
@@ -17,7 +17,7 @@ export const sellingExpenseKindSchema = z.enum([
   'fix_up',
 ]);
 
-export const sellingExpenseSchema = z.strictObject({
+const sellingExpenseSchema = z.strictObject({
   id,
   kind: sellingExpenseKindSchema,
   label: text(MAX_COST_LABEL_LENGTH).nullable(),

@@ -10,7 +10,7 @@ import { saleEstimateSchema } from './sale-estimate';
 import { settingsSchema } from './settings';
 
 /** The version that lost when two devices changed one row. Deleting the conflict closes it. */
-export const conflictSchema = z.strictObject({
+const conflictSchema = z.strictObject({
   id,
   propertyId: id,
   ...versionShape,

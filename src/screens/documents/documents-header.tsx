@@ -1,8 +1,9 @@
 import { useLocalSearchParams, useRouter } from 'expo-router';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
-import type { ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { receiptPile } from '../../core/expenses/receipt-pile';
 import { countOf } from '../../core/text';
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
@@ -15,18 +16,19 @@ import { useToast } from '../../ui/toast';
 import { AddDocuments } from '../attachments/add-documents';
 import { usePropertyRecords } from '../shared/app-context';
 import { DocumentFilter, type DocumentFilterProps } from './document-filter';
-import { ALL_DOCUMENTS, UNATTACHED } from '../../core/documents/document-groups';
+import { ALL_DOCUMENTS } from '../../core/documents/document-groups';
 import { TILE_MARGIN } from './document-tile';
 import { FailedUploads } from './failed-uploads';
 
 export function DocumentsHeader({ groups, groupId, onGroupChange }: DocumentFilterProps): ReactNode {
   const router = useRouter();
   const toast = useToast();
-  const propertyId = usePropertyRecords().property.id;
+  const records = usePropertyRecords();
+  const propertyId = records.property.id;
   const isAddingStatement = useLocalSearchParams<{ add?: string }>().add === 'closing-statement';
   const dismissStatementPrompt = (): void => router.setParams({ add: undefined });
   const documentCount = groups.get(groupId)?.length ?? 0;
-  const receiptCount = groups.get(UNATTACHED)?.filter(({ document }) => !document.closingStatement).length ?? 0;
+  const receiptCount = useMemo(() => receiptPile(records).length, [records]);
 
   function handleAdded(documentIds: string[]): void {
     onGroupChange(ALL_DOCUMENTS);

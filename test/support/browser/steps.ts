@@ -19,17 +19,29 @@ export function getWorksheetAmount(page: Page, label: string) {
   return line.getByText(/^(\$|—)/);
 }
 
-/** Enters the home of the acceptance checks: $400,000 in June 2010, with $8,000 of closing costs. */
-export async function completeWizard(page: Page) {
-  await getField(page, 'Nickname').fill('Maple Street');
+interface HomeInput {
+  nickname: string;
+  purchaseDate: string;
+  purchasePrice: string;
+  /** By field label. */
+  closingCosts: Record<string, string>;
+}
+
+/** The home of the acceptance checks, with $8,000 of closing costs. */
+const MAPLE_STREET: HomeInput = {
+  nickname: 'Maple Street',
+  purchaseDate: '6/15/2010',
+  purchasePrice: '400,000',
+  closingCosts: { 'Title fees': '2,500', Recording: '300', 'Transfer tax': '$4,000', Legal: '1200' },
+};
+
+export async function completeWizard(page: Page, home = MAPLE_STREET) {
+  await getField(page, 'Nickname').fill(home.nickname);
   await getButton(page, 'Next').click();
-  await getField(page, 'Purchase date').fill('6/15/2010');
-  await getField(page, 'Purchase price').fill('400,000');
+  await getField(page, 'Purchase date').fill(home.purchaseDate);
+  await getField(page, 'Purchase price').fill(home.purchasePrice);
   await getButton(page, 'Next').click();
-  await getField(page, 'Title fees').fill('2,500');
-  await getField(page, 'Recording').fill('300');
-  await getField(page, 'Transfer tax').fill('$4,000');
-  await getField(page, 'Legal').fill('1200');
+  for (const [label, amount] of Object.entries(home.closingCosts)) await getField(page, label).fill(amount);
   await getButton(page, 'Next').click();
   await page.getByRole('radio', { name: /^Single/ }).click();
   await getButton(page, 'Next').click();
@@ -74,6 +86,10 @@ export async function enterSale(page: Page) {
   await getField(page, 'Sale price').fill('800,000');
   await getField(page, 'Agent commission').fill('40,000');
   await getOwnershipAndUseCheckbox(page).click();
+}
+
+export async function waitForSync(page: Page) {
+  await expect(getButton(page, 'All changes synced')).toBeVisible();
 }
 
 /** Resolves once the service worker has cached the app and controls the page. */
