@@ -4,7 +4,6 @@ import type { ScrollView } from 'react-native';
 import * as z from 'zod';
 
 import { blankPropertyForm, propertyFieldsOf, propertyFormSchema } from '../../core/property/property-form';
-import { settingsOrDefaults } from '../../core/records/settings';
 import type { Edit } from '../../core/records/tables';
 import { Button } from '../../ui/button';
 import { SaveBar } from '../../ui/form/save-bar';
@@ -17,6 +16,7 @@ import { Screen } from '../shared/screen';
 import { useAction } from '../shared/use-action';
 import { useDraftForm } from '../shared/use-draft-form';
 import { useLeaveGuard } from '../shared/use-leave-guard';
+import { useSettings } from '../shared/use-settings';
 import { STEPS } from './steps';
 import { WizardReview } from './wizard-review';
 
@@ -25,10 +25,7 @@ export function WizardScreen(): ReactNode {
   const services = useServices();
   const account = useAccount();
   const today = useToday();
-  const settings = settingsOrDefaults(
-    useAccountRecords((records) => records.settings),
-    account.userId,
-  );
+  const settings = useSettings();
   const firstHome = useAccountRecords((records) => records.properties.size === 0);
   const [initial] = useState(() =>
     blankPropertyForm(settings.defaultFilingStatus, settings.disclaimerAckAt !== null, () => services.newId()),

@@ -8,7 +8,6 @@ import UserX from 'lucide-react-native/icons/user-x';
 import type { ReactNode } from 'react';
 
 import { FILING_STATUS_LABELS, type FilingStatus } from '../../core/records/filing-status';
-import { settingsOrDefaults } from '../../core/records/settings';
 import { countOf } from '../../core/text';
 import { optionsOf } from '../../ui/fields/choice';
 import { Select } from '../../ui/fields/select';
@@ -20,6 +19,7 @@ import { useAccount, useAccountEmail, useAccountRecords } from '../shared/app-co
 import { Screen } from '../shared/screen';
 import { SyncLine } from '../shared/sync-line';
 import { useAction } from '../shared/use-action';
+import { useSettings } from '../shared/use-settings';
 import { SignOutOthersRow, SignOutRow } from './sign-out-rows';
 
 export function SettingsScreen(): ReactNode {
@@ -77,10 +77,7 @@ export function SettingsScreen(): ReactNode {
 
 function Preferences(): ReactNode {
   const account = useAccount();
-  const settings = settingsOrDefaults(
-    useAccountRecords((records) => records.settings),
-    account.userId,
-  );
+  const settings = useSettings();
   const saving = useAction();
   const save = (defaultFilingStatus: FilingStatus): void => {
     void saving.run(() => account.save([{ table: 'settings', row: { ...settings, defaultFilingStatus } }]));
