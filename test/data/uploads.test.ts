@@ -135,3 +135,33 @@ test('a deleted document stays deleted, though a later edit and its upload arriv
   expect(phone.services.disk.files.size).toBe(0);
   expect(phone.account.unsentWork().fileCount).toBe(0);
 });
+
+describe('a document that is replaced by a copy, as when it moves to another home', () => {
+  /** Leaves the copy's row synced and its upload failing. */
+  async function replaceWithCopy() {
+    const account = await setUpAccount();
+    const { phone } = account;
+    const bytes = createPhoto();
+    await phone.attach(bytes);
+    await phone.syncFiles();
+    const original = phone.home().documents[0]!;
+
+    interceptRequests(phone, UPLOAD, dropRequest);
+    const copy = await phone.attach(bytes);
+    await phone.save({ table: 'documents', row: { ...original, deleted: true } });
+    await phone.sync();
+    return { ...account, original, copy };
+  }
+
+  test('stays on the server while the copy is not uploaded', async () => {
+    const { user, original } = await replaceWithCopy();
+    expect(await listServerFiles(sharedStack(), user.userId)).toEqual([original.id]);
+  });
+
+  test('is removed from the server once the copy is uploaded', async () => {
+    const { user, phone, copy } = await replaceWithCopy();
+    phone.services.setNetwork();
+    await phone.syncFiles();
+    expect(await listServerFiles(sharedStack(), user.userId)).toEqual([copy.id]);
+  });
+});
