@@ -1,5 +1,6 @@
 package homebasis.files
 
+import homebasis.http.ConcurrencyLimiter
 import homebasis.http.toUuidOrNull
 import java.io.IOException
 import java.io.InputStream
@@ -24,6 +25,8 @@ import kotlin.io.path.isDirectory
 import kotlin.io.path.listDirectoryEntries
 import kotlin.io.path.name
 
+private const val FLUSH_INTERVAL_BYTES = 512 * 1024
+
 private val IS_POSIX = "posix" in FileSystems.getDefault().supportedFileAttributeViews()
 private val OWNER_ONLY_ATTRIBUTES =
     if (IS_POSIX) arrayOf(PosixFilePermissions.asFileAttribute(setOf(OWNER_READ, OWNER_WRITE))) else emptyArray()
@@ -34,6 +37,9 @@ class DiskFileStore(private val root: Path) : FileStore {
 
     // Closing any descriptor of a file releases the process's POSIX lock on it, so cleanup must not open these.
     private val openTemporaryPaths = ConcurrentHashMap.newKeySet<Path>()
+
+    // PostgreSQL may share the disk. Small flushes, one at a time, keep its commits from waiting behind whole files.
+    private val flushLimiter = ConcurrencyLimiter(maxConcurrent = 1)
 
     override fun createTemporaryFile(): TemporaryFile {
         val path = temporaryDirectory.resolve("${UUID.randomUUID()}").createParentDirectories()
@@ -67,8 +73,15 @@ class DiskFileStore(private val root: Path) : FileStore {
     private inner class LockedTemporaryFile(private val path: Path) : TemporaryFile {
         private val channel = FileChannel.open(path, setOf(CREATE_NEW, WRITE), *OWNER_ONLY_ATTRIBUTES).apply { lock() }
         private val output = Channels.newOutputStream(channel)
+        private var unflushedBytes = 0
 
-        override fun append(bytes: ByteArray, length: Int) = output.write(bytes, 0, length)
+        override fun append(bytes: ByteArray, length: Int) {
+            output.write(bytes, 0, length)
+            unflushedBytes += length
+            if (unflushedBytes < FLUSH_INTERVAL_BYTES) return
+            flushLimiter.withPermit { channel.force(false) }
+            unflushedBytes = 0
+        }
 
         override fun sync() = channel.force(true)
 
