@@ -1,7 +1,16 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { useRouter } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
-import { useCallback, useMemo, useRef, useState, type ReactNode } from 'react';
+import {
+  memo,
+  useCallback,
+  useMemo,
+  useRef,
+  useState,
+  type Dispatch,
+  type ReactNode,
+  type SetStateAction,
+} from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { filterExpenses, NO_FILTER, type ExpenseFilter } from '../../core/dashboard/expense-list';
@@ -12,6 +21,7 @@ import { PageBody } from '../../ui/page';
 import { SPACE } from '../../ui/theme';
 import { useAndroidBack } from '../shared/use-android-back';
 import { ExpenseList, type ListItem } from './expense-list';
+import { FilterContext } from './filter-context';
 import { ListControls } from './list-controls';
 import { NoExpenses, NoMatch } from './list-empty';
 import { SelectionBar } from './selection-bar';
@@ -21,14 +31,27 @@ import { useSelection } from './use-selection';
 import { useValueAfterPaint } from '../../ui/use-value-after-paint';
 
 export function DashboardScreen(): ReactNode {
+  const [filter, setFilter] = useState(NO_FILTER);
+  // The controls paint first, and the rows one frame later.
+  const listFilter = useValueAfterPaint(filter);
+  return (
+    <FilterContext value={filter}>
+      <Dashboard listFilter={listFilter} setFilter={setFilter} />
+    </FilterContext>
+  );
+}
+
+interface DashboardProps {
+  listFilter: ExpenseFilter;
+  setFilter: Dispatch<SetStateAction<ExpenseFilter>>;
+}
+
+const Dashboard = memo(function Dashboard({ listFilter, setFilter }: DashboardProps): ReactNode {
   const router = useRouter();
   const isWide = useIsWide();
   const overview = useOverview();
   const propertyId = overview.records.property.id;
   const [search] = useState(createExpenseSearch);
-  const [filter, setFilter] = useState(NO_FILTER);
-  // The controls paint first, and the rows one frame later.
-  const listFilter = useValueAfterPaint(filter);
   const visibleExpenses = useMemo(
     () => filterExpenses(overview.expenses, listFilter, overview.toDo, search),
     [overview, listFilter, search],
@@ -63,7 +86,6 @@ export function DashboardScreen(): ReactNode {
       )}
       {hasExpenses && (
         <ListControls
-          filter={filter}
           years={overview.years}
           count={visibleExpenses.length}
           selecting={selection.ids !== null}
@@ -105,7 +127,7 @@ export function DashboardScreen(): ReactNode {
       </Row>
     </PageBody>
   );
-}
+});
 
 const styles = StyleSheet.create({
   side: { flexGrow: 0, flexShrink: 0, width: '40%' },

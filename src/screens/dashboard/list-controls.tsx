@@ -1,5 +1,5 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import { memo, useDeferredValue, useState, type ReactNode } from 'react';
+import { memo, use, useDeferredValue, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { SHOWING_LABELS, type ExpenseFilter } from '../../core/dashboard/expense-list';
@@ -13,11 +13,11 @@ import { SearchField } from '../../ui/fields/search-field';
 import { Column, Row } from '../../ui/layout';
 import { Heading } from '../../ui/text';
 import { SPACE } from '../../ui/theme';
+import { FilterContext } from './filter-context';
 
 type OnFilter = (change: Partial<ExpenseFilter>) => void;
 
 interface ListControlsProps {
-  filter: ExpenseFilter;
   years: number[];
   count: number;
   selecting: boolean;
@@ -25,7 +25,8 @@ interface ListControlsProps {
   onSelecting(selecting: boolean): void;
 }
 
-export function ListControls({ filter, years, count, selecting, onFilter, onSelecting }: ListControlsProps): ReactNode {
+export function ListControls({ years, count, selecting, onFilter, onSelecting }: ListControlsProps): ReactNode {
+  const filter = use(FilterContext);
   // Thirty chips would delay the dashboard's first paint, so they mount after it.
   const chipYears = useDeferredValue(years, []);
   return (
