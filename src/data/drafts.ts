@@ -9,6 +9,8 @@ import { JournalStore } from './store/journal-store';
 export interface DraftStore extends Drafts {
   count(): number;
   mentions(id: string): boolean;
+  /** Removes each draft whose key has one of `rowIds` as a segment, and its earlier journal entries. */
+  eraseForRows(rowIds: ReadonlySet<string>): Promise<void>;
   catchUp(): Promise<Result>;
   close(): Promise<void>;
 }
@@ -37,9 +39,17 @@ export async function openDrafts(journal: Journal): Promise<Result<DraftStore>> 
     return json === undefined ? undefined : parseJson(json);
   }
 
+  async function eraseForRows(rowIds: ReadonlySet<string>): Promise<void> {
+    for (const key of [...store.contents.drafts.keys()]) {
+      if (key.split('/').some((segment) => rowIds.has(segment))) await write(key, undefined);
+    }
+    await store.compact();
+  }
+
   return success<DraftStore>({
     read,
     write,
+    eraseForRows,
     remove: async (key) => void (await write(key, undefined)),
     count: () => store.contents.drafts.size,
     mentions: (id) => [...store.contents.drafts.values()].some((json) => json.includes(id)),

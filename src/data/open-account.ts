@@ -1,5 +1,5 @@
 import { success, type Failure, type Result } from '../core/result';
-import type { Account } from './account';
+import type { Account, DeletedItem } from './account';
 import type { AccountContext } from './account-context';
 import type { Connection } from './auth/connection';
 import { openDrafts, type DraftStore } from './drafts';
@@ -53,6 +53,16 @@ function startAccount(services: DataServices, connection: Connection, localData:
     return result;
   }
 
+  async function deleteForever(item: DeletedItem): Promise<Result> {
+    const erasedIds = new Set([item.row.id]);
+    for (const { propertyId, row } of store.contents.confirmed.values()) {
+      if (propertyId === item.row.id) erasedIds.add(row.id);
+    }
+    const result = await commitEdit((editing) => erase(editing, item));
+    if (result.ok) await drafts.eraseForRows(erasedIds);
+    return result;
+  }
+
   async function sync(): Promise<Result> {
     const result = await engine.sync();
     void uploader.run();
@@ -73,7 +83,7 @@ function startAccount(services: DataServices, connection: Connection, localData:
     save: (edits) => commitEdit((editing) => saveEdits(editing, edits)),
     adopt: (rows) => commitEdit((editing) => adoptRows(editing, rows)),
     settle: (item, choice) => commitEdit((editing) => settle(editing, item, choice)),
-    deleteForever: (item) => commitEdit((editing) => erase(editing, item)),
+    deleteForever,
     versionOf: (table, id) => shownVersion(store.contents, rowKey(table, id))?.row ?? null,
     sync,
     unsentWork: () => ({

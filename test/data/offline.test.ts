@@ -166,3 +166,18 @@ test('a store that a newer app wrote is left untouched, and the app asks to be u
   expect(device.session.state.getState()).toEqual({ phase: 'unavailable', message: expect.stringContaining('Update') });
   expect(journal).toEqual(before);
 });
+
+test('"Delete forever" erases the item’s draft from the journal, and keeps other drafts', async () => {
+  const device = await offlineDevice();
+  await device.saveHome(aHomeWithRoof());
+  const roof = getRoof(device);
+  await device.account.drafts.write(`expense/${roof.id}`, 'erased text');
+  await device.account.drafts.write('property/new', 'retained text');
+  valueOf(await device.account.save([{ table: 'expenses', row: { ...roof, deleted: true } }]));
+
+  valueOf(await device.account.deleteForever(device.account.records.getState().recentlyDeleted[0]!));
+
+  const journalText = JSON.stringify(getJournal(device, 'drafts'));
+  expect(journalText).not.toContain('erased text');
+  expect(journalText).toContain('retained text');
+});
