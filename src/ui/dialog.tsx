@@ -13,6 +13,8 @@ interface DialogProps {
   /** Buttons, the main one last. */
   actions: ReactNode;
   scrollRef?: Ref<ScrollView>;
+  /** While true, the backdrop, Escape and Android's Back do not dismiss the dialog. Only its buttons do. */
+  hasUnsavedInput?: boolean;
   children?: ReactNode;
 }
 
@@ -20,7 +22,10 @@ interface DialogProps {
  * Visible while mounted. The Modal around Paper's dialog traps focus and handles Escape. iOS presents or dismisses one
  * modal at a time, so do not swap two dialogs, or unmount nested ones, in a single render.
  */
-export function Dialog({ title, onDismiss, actions, scrollRef, children }: DialogProps): ReactNode {
+export function Dialog({ title, onDismiss, actions, scrollRef, hasUnsavedInput, children }: DialogProps): ReactNode {
+  function requestDismiss(): void {
+    if (!hasUnsavedInput) onDismiss();
+  }
   return (
     <Modal
       transparent
@@ -28,11 +33,11 @@ export function Dialog({ title, onDismiss, actions, scrollRef, children }: Dialo
       navigationBarTranslucent
       supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
       aria-label={title}
-      onRequestClose={onDismiss}
+      onRequestClose={requestDismiss}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         <View style={styles.fill}>
-          <PaperDialog visible onDismiss={onDismiss} style={styles.dialog}>
+          <PaperDialog visible onDismiss={requestDismiss} style={styles.dialog}>
             <ScrollView
               ref={scrollRef}
               style={styles.scroll}

@@ -87,6 +87,7 @@ test('a password reset signs the other devices out', async ({ page, stack, user,
   const { code } = await nextMail(stack, user.email);
   await getField(secondPage, 'Code').fill(`${code.slice(0, 4)} ${code.slice(4)}`);
   await getField(secondPage, 'New password').fill('a different long password');
+  await expectAccessible(secondPage);
   await getButton(secondPage, 'Set password').click();
   await expect(secondPage.getByText('$428,000')).toBeVisible();
 

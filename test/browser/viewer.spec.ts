@@ -71,6 +71,18 @@ test('a document of the home is renamed and attached to an expense', async ({ pa
   await expect(getDocumentButton(page, 'Roofer’s bill')).toContainText('New roof');
 });
 
+test('Escape does not discard a name typed in the details dialog', async ({ page, openHome }) => {
+  const { documents, files } = documentsOf({ name: 'Scan', bytes: aPicture() });
+  await openHome(aHome({ documents }), { path: '/documents', files });
+  await getDocumentButton(page, 'Scan').click();
+  await getButton(page, 'Edit details').click();
+  await getField(page, 'Name').fill('Deed');
+
+  await page.keyboard.press('Escape');
+
+  await expect(getField(page, 'Name')).toHaveValue('Deed');
+});
+
 test('deleting a document returns to the grid without it', async ({ page, openHome }) => {
   const { documents, files } = documentsOf(
     { name: 'Blurred', bytes: aPicture() },

@@ -23,7 +23,7 @@ interface RowDialogProps {
 }
 
 export function RowDialog({ row, limits, onSave, onDismiss }: RowDialogProps): ReactNode {
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(rowFormSchema(limits)),
     defaultValues: rowValuesOf(row),
     mode: 'onTouched',
@@ -41,7 +41,7 @@ export function RowDialog({ row, limits, onSave, onDismiss }: RowDialogProps): R
     </>
   );
   return (
-    <Dialog title={formatRowNumber(row)} onDismiss={onDismiss} actions={actions}>
+    <Dialog hasUnsavedInput={formState.isDirty} title={formatRowNumber(row)} onDismiss={onDismiss} actions={actions}>
       <Text variant="secondary">{`In the file: ${filledCells(row.line).join(' · ')}`}</Text>
       {warning !== null && <Notice tone="caution" message={warning} />}
       <FormText control={control} name="title" label="Title" />

@@ -26,12 +26,13 @@ export function ReplaceProjectDialog({ expenses, finishedDate, onClose }: Replac
   const today = useToday();
   const saving = useAction();
   const schema = z.object({ date: typedReplacedDate(finishedDate, expenseDateLimits(usePropertyRecords(), today)) });
-  const { control, handleSubmit } = useForm({ resolver: zodResolver(schema), defaultValues: { date: '' } });
+  const { control, handleSubmit, formState } = useForm({ resolver: zodResolver(schema), defaultValues: { date: '' } });
   const save = handleSubmit(async ({ date }) => {
     if (await saving.run(() => account.save(replaceProjectEdits(expenses, date)))) onClose();
   });
   return (
     <Dialog
+      hasUnsavedInput={formState.isDirty}
       title="When was it replaced or removed?"
       onDismiss={onClose}
       actions={

@@ -39,7 +39,7 @@ export function DetailsDialog({ document, owner, onClose }: DetailsDialogProps):
       .refine(hasRoom, `That expense already has ${MAX_DOCUMENTS_PER_EXPENSE} documents, the most it can hold.`),
     closingStatement: z.boolean(),
   });
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(schema),
     mode: 'onChange',
     defaultValues: { name: document.name, ownerId: opened.ownerId, closingStatement: document.closingStatement },
@@ -63,7 +63,7 @@ export function DetailsDialog({ document, owner, onClose }: DetailsDialogProps):
     </>
   );
   return (
-    <Dialog title="Document details" onDismiss={onClose} actions={actions}>
+    <Dialog hasUnsavedInput={formState.isDirty} title="Document details" onDismiss={onClose} actions={actions}>
       <FormText control={control} name="name" label="Name" onSubmitEditing={() => save()} />
       <FormSelect control={control} name="ownerId" label="Attached to" options={options} />
       <FormCheckbox control={control} name="closingStatement" label="This is the closing statement" />
