@@ -63,14 +63,14 @@ const Dashboard = memo(function Dashboard({ listFilter, setFilter }: DashboardPr
 
   const updateFilter = useCallback(
     (change: Partial<ExpenseFilter>): void => setFilter((last) => ({ ...last, ...change })),
-    [],
+    [setFilter],
   );
   const showFilteredList = useCallback(
     (only: Partial<ExpenseFilter>): void => {
       setFilter({ ...NO_FILTER, ...only });
       list.current?.scrollToOffset({ offset: isWide ? 0 : summaryHeight.current, animated: true });
     },
-    [isWide],
+    [isWide, setFilter],
   );
   const openExpense = useCallback(
     (id: string): void => router.push(`/homes/${propertyId}/expenses/${id}`),
