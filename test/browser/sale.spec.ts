@@ -170,3 +170,11 @@ test('the largest amount fits its worksheet line at 320 px with 200% text', asyn
 function countTextLines(element: Element) {
   return Math.round(element.clientHeight / parseFloat(getComputedStyle(element).lineHeight));
 }
+
+test('at desk width, a first estimate shows the questions before any result', async ({ page, openHome }) => {
+  await page.setViewportSize({ width: 1280, height: 720 });
+  await openHome(aHomeWithRoof(), { path: '/sale' });
+
+  await expect(page.getByText('Has a spouse died?')).toBeInViewport();
+  await expect(getFigure(page, 'Estimated taxable gain')).toHaveText('—');
+});

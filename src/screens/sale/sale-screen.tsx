@@ -1,4 +1,4 @@
-import { useRef, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, type ScrollView } from 'react-native';
 
 import { SaveBar } from '../../ui/form/save-bar';
@@ -20,12 +20,16 @@ export function SaleScreen(): ReactNode {
   const isWide = useIsWide();
   const { form, restored, schema, opened, saving, save } = saleForm;
   const { control } = form;
+  const [isFirstEstimate] = useState(opened === null);
+  // In two columns the result appears beside the price field, so the questions must precede that field.
+  const areQuestionsFirst = isWide && isFirstEstimate;
   const sections = {
     inputs: (
       <>
         {restored && <RestoredDraftNotice />}
+        {areQuestionsFirst && <QuestionsCard control={control} />}
         <SaleCard control={control} />
-        <QuestionsCard control={control} />
+        {!areQuestionsFirst && <QuestionsCard control={control} />}
         <ExclusionCard control={control} />
       </>
     ),
