@@ -1,14 +1,13 @@
-import { yearOf } from '../dates';
 import {
   CATEGORY_LABELS,
-  signedAmountCents,
   standingOf,
+  sumSignedCents,
   type Category,
   type Expense,
   type Standing,
 } from '../records/expense';
 import type { ExpenseSearch } from './search';
-import type { ToDo } from './to-do';
+import type { YearSummary } from './year-summary';
 
 export type Showing = Standing | 'without_receipt' | 'to_check';
 
@@ -38,51 +37,45 @@ export function describeFilter({ query, year, category, showing }: ExpenseFilter
     .join(', ');
 }
 
-export function newestFirst(expenses: readonly Expense[]): Expense[] {
-  return [...expenses].sort((a, b) => ((a.date === b.date ? a.id < b.id : a.date > b.date) ? -1 : 1));
-}
-
-export function filterExpenses(
-  expenses: readonly Expense[],
-  filter: ExpenseFilter,
-  toDo: ToDo,
-  search: ExpenseSearch,
-): Expense[] {
-  const { year, category, showing } = filter;
-  const matchesQuery = search(filter.query);
-  const isShown = (expense: Expense): boolean => {
-    if (showing === 'without_receipt') return toDo.withoutReceipt.has(expense.id);
-    if (showing === 'to_check') return toDo.problems.has(expense.id);
-    return showing === null || standingOf(expense) === showing;
-  };
-  return expenses.filter(
-    (expense) =>
-      (year === null || yearOf(expense.date) === year) &&
-      (category === null || expense.category === category) &&
-      isShown(expense) &&
-      matchesQuery(expense),
-  );
-}
-
-export interface GroupHeading {
+export interface ExpenseGroup {
   heading: string;
-  /** Of the rows beneath it, counted or not. */
+  expenses: readonly Expense[];
+  /** Includes the expenses that are not in the basis. */
   spentCents: number;
 }
 
-/** By year, except that missing receipts are worth chasing from the largest down. Takes the rows newest first. */
-export function withHeadings(expenses: readonly Expense[], showing: Showing | null): (GroupHeading | Expense)[] {
-  const bySize = showing === 'without_receipt';
-  const items: (GroupHeading | Expense)[] = [];
-  let group: GroupHeading | undefined;
-  for (const expense of bySize ? [...expenses].sort((a, b) => b.amountCents - a.amountCents) : expenses) {
-    const heading = bySize ? 'Largest first' : expense.date.slice(0, 4);
-    if (group?.heading !== heading) {
-      group = { heading, spentCents: 0 };
-      items.push(group);
-    }
-    group.spentCents += signedAmountCents(expense);
-    items.push(expense);
+/** Groups the expenses that match `filter` by year, newest first. Missing receipts form one group, largest first. */
+export function listExpenseGroups(
+  years: readonly YearSummary[],
+  filter: ExpenseFilter,
+  search: ExpenseSearch,
+): ExpenseGroup[] {
+  const groups = years
+    .filter(({ year }) => filter.year === null || year === filter.year)
+    .map((summary) => filterYear(summary, filter, search))
+    .filter(({ expenses }) => expenses.length > 0);
+  if (filter.showing !== 'without_receipt' || groups.length === 0) return groups;
+
+  const expenses = groups.flatMap((group) => group.expenses).sort((a, b) => b.amountCents - a.amountCents);
+  return [{ heading: 'Largest first', expenses, spentCents: sumSignedCents(expenses) }];
+}
+
+function filterYear(summary: YearSummary, filter: ExpenseFilter, search: ExpenseSearch): ExpenseGroup {
+  const { query, category, showing } = filter;
+  const heading = String(summary.year);
+  if (query === '' && category === null && showing === null) {
+    return { heading, expenses: summary.expenses, spentCents: summary.spentCents };
   }
-  return items;
+
+  const matchesQuery = search(query);
+  function matchesShowing(expense: Expense): boolean {
+    if (showing === 'without_receipt') return summary.idsWithoutReceipt.has(expense.id);
+    if (showing === 'to_check') return summary.problems.has(expense.id);
+    return showing === null || standingOf(expense) === showing;
+  }
+  const expenses = summary.expenses.filter(
+    (expense) =>
+      (category === null || expense.category === category) && matchesShowing(expense) && matchesQuery(expense),
+  );
+  return { heading, expenses, spentCents: sumSignedCents(expenses) };
 }

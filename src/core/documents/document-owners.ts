@@ -28,10 +28,14 @@ export function ownerTitle(owner: DocumentOwner): string {
 /** By the id of an expense, adjustment or project. */
 export type DocumentCounts = ReadonlyMap<string, number>;
 
+export function getOwnerId({ expenseId, adjustmentId, projectId }: DocumentRow): string | null {
+  return expenseId ?? adjustmentId ?? projectId;
+}
+
 export function countDocuments(documents: readonly DocumentRow[]): DocumentCounts {
   const counts = new Map<string, number>();
-  for (const { expenseId, adjustmentId, projectId } of documents) {
-    const ownerId = expenseId ?? adjustmentId ?? projectId;
+  for (const document of documents) {
+    const ownerId = getOwnerId(document);
     if (ownerId !== null) counts.set(ownerId, (counts.get(ownerId) ?? 0) + 1);
   }
   return counts;

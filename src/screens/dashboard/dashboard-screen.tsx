@@ -13,9 +13,10 @@ import {
 } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { filterExpenses, NO_FILTER, type ExpenseFilter } from '../../core/dashboard/expense-list';
+import { listExpenseGroups, NO_FILTER, type ExpenseFilter } from '../../core/dashboard/expense-list';
 import { createExpenseSearch } from '../../core/dashboard/search';
 import { FloatingButton } from '../../ui/button';
+import { Deferred } from '../../ui/deferred';
 import { Row, useIsWide } from '../../ui/layout';
 import { PageBody } from '../../ui/page';
 import { SPACE } from '../../ui/theme';
@@ -52,10 +53,8 @@ const Dashboard = memo(function Dashboard({ listFilter, setFilter }: DashboardPr
   const overview = useOverview();
   const propertyId = overview.records.property.id;
   const [search] = useState(createExpenseSearch);
-  const visibleExpenses = useMemo(
-    () => filterExpenses(overview.expenses, listFilter, overview.toDo, search),
-    [overview, listFilter, search],
-  );
+  const { years } = overview;
+  const groups = useMemo(() => listExpenseGroups(years, listFilter, search), [years, listFilter, search]);
   const selection = useSelection();
   useAndroidBack(selection.ids === null ? undefined : () => selection.setActive(false));
   const list = useRef<FlashListRef<ListItem>>(null);
@@ -77,7 +76,7 @@ const Dashboard = memo(function Dashboard({ listFilter, setFilter }: DashboardPr
     [router, propertyId],
   );
 
-  const hasExpenses = overview.expenses.length > 0;
+  const hasExpenses = years.length > 0;
   const summary = <Summary overview={overview} onShow={showFilteredList} />;
   const header = (
     <>
@@ -85,13 +84,15 @@ const Dashboard = memo(function Dashboard({ listFilter, setFilter }: DashboardPr
         <View onLayout={(event) => (summaryHeight.current = event.nativeEvent.layout.height)}>{summary}</View>
       )}
       {hasExpenses && (
-        <ListControls
-          years={overview.years}
-          count={visibleExpenses.length}
-          selecting={selection.ids !== null}
-          onFilter={updateFilter}
-          onSelecting={selection.setActive}
-        />
+        <Deferred>
+          <ListControls
+            years={years}
+            count={groups.reduce((count, { expenses }) => count + expenses.length, 0)}
+            selecting={selection.ids !== null}
+            onFilter={updateFilter}
+            onSelecting={selection.setActive}
+          />
+        </Deferred>
       )}
     </>
   );
@@ -99,7 +100,9 @@ const Dashboard = memo(function Dashboard({ listFilter, setFilter }: DashboardPr
     <PageBody
       width="wide"
       scroll={false}
-      footer={selection.ids && <SelectionBar shown={visibleExpenses} selection={selection} />}
+      footer={
+        selection.ids && <SelectionBar shown={groups.flatMap(({ expenses }) => expenses)} selection={selection} />
+      }
     >
       {selection.ids === null && <FloatingButton icon={Plus} label="Add expense" onPress={() => openExpense('new')} />}
       <Row fill gap="none" align="stretch">
@@ -111,7 +114,7 @@ const Dashboard = memo(function Dashboard({ listFilter, setFilter }: DashboardPr
         <ExpenseList
           ref={list}
           overview={overview}
-          expenses={visibleExpenses}
+          groups={groups}
           filter={listFilter}
           selectedIds={selection.ids}
           onPress={selection.ids ? selection.toggle : openExpense}

@@ -2,7 +2,8 @@ import type { FlashListRef, ListRenderItemInfo } from '@shopify/flash-list';
 import { useCallback, useMemo, type ReactElement, type ReactNode, type Ref } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { describeFilter, withHeadings, type ExpenseFilter, type GroupHeading } from '../../core/dashboard/expense-list';
+import { describeFilter, type ExpenseFilter, type ExpenseGroup } from '../../core/dashboard/expense-list';
+import type { Overview } from '../../core/dashboard/overview';
 import type { Expense } from '../../core/records/expense';
 import { FLOATING_BUTTON_CLEARANCE } from '../../ui/button';
 import { Column, Row } from '../../ui/layout';
@@ -12,16 +13,15 @@ import { SPACE } from '../../ui/theme';
 import { usePullToSync } from '../shared/use-pull-to-sync';
 import { VirtualList } from '../../ui/virtual-list';
 import { ExpenseRow } from '../shared/expense-row';
-import type { Overview } from './use-overview';
 import { useUploadsByExpense } from './use-uploads-by-expense';
 import { useValueAfterPaint } from '../../ui/use-value-after-paint';
 
-export type ListItem = GroupHeading | Expense;
+export type ListItem = ExpenseGroup | Expense;
 
 interface ExpenseListProps {
   ref: Ref<FlashListRef<ListItem>>;
   overview: Overview;
-  expenses: readonly Expense[];
+  groups: readonly ExpenseGroup[];
   filter: ExpenseFilter;
   selectedIds: ReadonlySet<string> | null;
   onPress(expenseId: string): void;
@@ -32,7 +32,7 @@ interface ExpenseListProps {
 /** FlashList's default on phones. Its default in browsers renders twice as many offscreen rows. */
 const DRAW_DISTANCE_PX = 250;
 
-const isHeading = (item: ListItem | undefined): item is GroupHeading | undefined =>
+const isHeading = (item: ListItem | undefined): item is ExpenseGroup | undefined =>
   item === undefined || 'heading' in item;
 const getItemKey = (item: ListItem): string => (isHeading(item) ? item.heading : item.id);
 const getItemType = (item: ListItem): string => (isHeading(item) ? 'heading' : 'expense');
@@ -40,7 +40,7 @@ const getItemType = (item: ListItem): string => (isHeading(item) ? 'heading' : '
 export function ExpenseList({
   ref,
   overview,
-  expenses,
+  groups,
   filter,
   selectedIds,
   onPress,
@@ -50,7 +50,7 @@ export function ExpenseList({
   const { documentCounts, toDo, showCents } = overview;
   const { height } = useWindowDimensions();
   const uploads = useUploadsByExpense(overview.records.documents);
-  const items = useMemo(() => withHeadings(expenses, filter.showing), [expenses, filter.showing]);
+  const items = useMemo(() => groups.flatMap((group) => [group, ...group.expenses]), [groups]);
   // The rows start below the fold, so they mount after the first paint, which shows the basis.
   const shouldRenderRows = useValueAfterPaint(true, false);
   const renderItem = useCallback(

@@ -1,8 +1,9 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import { memo, use, useDeferredValue, useState, type ReactNode } from 'react';
+import { memo, use, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { SHOWING_LABELS, type ExpenseFilter } from '../../core/dashboard/expense-list';
+import type { YearSummary } from '../../core/dashboard/year-summary';
 import { CATEGORY_LABELS } from '../../core/records/expense';
 import { countOf } from '../../core/text';
 import { Button } from '../../ui/button';
@@ -18,7 +19,7 @@ import { FilterContext } from './filter-context';
 type OnFilter = (change: Partial<ExpenseFilter>) => void;
 
 interface ListControlsProps {
-  years: number[];
+  years: readonly YearSummary[];
   count: number;
   selecting: boolean;
   onFilter: OnFilter;
@@ -26,35 +27,57 @@ interface ListControlsProps {
 }
 
 export function ListControls({ years, count, selecting, onFilter, onSelecting }: ListControlsProps): ReactNode {
-  const filter = use(FilterContext);
-  // Thirty chips would delay the dashboard's first paint, so they mount after it.
-  const chipYears = useDeferredValue(years, []);
   return (
     <Column gap="sm">
       <Row wrap justify="space-between">
         <Heading aria-live="polite">{countOf(count, 'expense')}</Heading>
         {!selecting && <Button kind="text" label="Select" onPress={() => onSelecting(true)} />}
       </Row>
-      <Row wrap>
-        <View style={styles.search}>
-          <SearchField label="Search expenses" value={filter.query} onChangeText={(query) => onFilter({ query })} />
-        </View>
-        <FilterMenus category={filter.category} showing={filter.showing} onFilter={onFilter} />
-      </Row>
-      <ScrollView
-        horizontal
-        role="radiogroup"
-        aria-label="Year"
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.years}
-      >
-        {[null, ...chipYears].map((year) => (
-          <YearChip key={year} year={year} selected={year === filter.year} onFilter={onFilter} />
-        ))}
-      </ScrollView>
+      <FilterControls years={years} onFilter={onFilter} />
     </Column>
   );
 }
+
+/** Its children are memoized, so that an input re-renders only the control that it changed. */
+function FilterControls({ years, onFilter }: Pick<ListControlsProps, 'years' | 'onFilter'>): ReactNode {
+  const filter = use(FilterContext);
+  return (
+    <>
+      <Row wrap>
+        <QueryField query={filter.query} onFilter={onFilter} />
+        <FilterMenus category={filter.category} showing={filter.showing} onFilter={onFilter} />
+      </Row>
+      <YearChips years={years} selectedYear={filter.year} onFilter={onFilter} />
+    </>
+  );
+}
+
+const QueryField = memo(function QueryField({ query, onFilter }: { query: string; onFilter: OnFilter }): ReactNode {
+  return (
+    <View style={styles.search}>
+      <SearchField label="Search expenses" value={query} onChangeText={(text) => onFilter({ query: text })} />
+    </View>
+  );
+});
+
+type YearChipsProps = Pick<ListControlsProps, 'years' | 'onFilter'> & { selectedYear: number | null };
+
+const YearChips = memo(function YearChips({ years, selectedYear, onFilter }: YearChipsProps): ReactNode {
+  return (
+    <ScrollView
+      horizontal
+      role="radiogroup"
+      aria-label="Year"
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.years}
+    >
+      <YearChip year={null} selected={selectedYear === null} onFilter={onFilter} />
+      {years.map(({ year }) => (
+        <YearChip key={year} year={year} selected={year === selectedYear} onFilter={onFilter} />
+      ))}
+    </ScrollView>
+  );
+});
 
 const YearChip = memo(function YearChip(props: {
   year: number | null;

@@ -2,8 +2,10 @@ import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { ExpenseFilter } from '../../core/dashboard/expense-list';
+import type { Overview } from '../../core/dashboard/overview';
 import { countOf } from '../../core/text';
 import { Button } from '../../ui/button';
+import { Deferred } from '../../ui/deferred';
 import { Column } from '../../ui/layout';
 import { Notice } from '../../ui/notice';
 import { SPACE } from '../../ui/theme';
@@ -14,7 +16,6 @@ import { SyncLine } from '../shared/sync-line';
 import { ImprovementsChart } from './improvements-chart';
 import { Shortcuts } from './shortcuts';
 import { ToDoCard } from './to-do-card';
-import type { Overview } from './use-overview';
 
 export interface SummaryProps {
   overview: Overview;
@@ -43,7 +44,11 @@ export const Summary = memo(function Summary({ overview, onShow }: SummaryProps)
           <Button label="Check them" onPress={() => onShow({ showing: 'to_check' })} />
         </Notice>
       )}
-      {basis.improvements.count > 0 && <ImprovementsChart improvements={basis.improvements} onShow={onShow} />}
+      {basis.improvements.count > 0 && (
+        <Deferred>
+          <ImprovementsChart improvements={basis.improvements} onShow={onShow} />
+        </Deferred>
+      )}
     </Column>
   );
 });

@@ -6,13 +6,13 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { ExpenseFilter } from '../../core/dashboard/expense-list';
+import type { Overview } from '../../core/dashboard/overview';
 import { countOf } from '../../core/text';
 import { Column } from '../../ui/layout';
 import { ListRow, RowGroup } from '../../ui/list-row';
 import { Bar } from '../../ui/progress';
 import { Heading } from '../../ui/text';
 import { SPACE } from '../../ui/theme';
-import type { Overview } from './use-overview';
 
 interface ToDoCardProps {
   overview: Overview;
@@ -36,10 +36,10 @@ export function ToDoCard({ overview: { records, basis, toDo }, onShow }: ToDoCar
           onPress={() => onShow({ showing: 'unsure' })}
         />
       )}
-      {toDo.withoutReceipt.size > 0 && (
+      {toDo.missingReceiptCount > 0 && (
         <ListRow
           icon={Receipt}
-          title={`Find ${countOf(toDo.withoutReceipt.size, 'missing receipt')}`}
+          title={`Find ${countOf(toDo.missingReceiptCount, 'missing receipt')}`}
           onPress={() => onShow({ showing: 'without_receipt' })}
         />
       )}

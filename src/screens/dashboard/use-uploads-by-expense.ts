@@ -8,6 +8,7 @@ export function useUploadsByExpense(documents: readonly DocumentRow[]): Readonly
   const uploads = useSyncStatus((status) => status.uploads);
   return useMemo(() => {
     const unsent = new Map<string | null, string>();
+    if (uploads.size === 0) return unsent;
     for (const { id, expenseId } of documents) {
       const state = uploads.get(id);
       if (state === 'failed' || (state && !unsent.has(expenseId))) unsent.set(expenseId, id);

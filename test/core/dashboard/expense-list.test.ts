@@ -1,10 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
-import { adjustedBasis } from '../../../src/core/basis/adjusted-basis';
-import { filterExpenses, newestFirst, NO_FILTER, withHeadings } from '../../../src/core/dashboard/expense-list';
+import { listExpenseGroups, NO_FILTER } from '../../../src/core/dashboard/expense-list';
+import { buildOverview } from '../../../src/core/dashboard/overview';
 import { createExpenseSearch } from '../../../src/core/dashboard/search';
-import { toDoOf } from '../../../src/core/dashboard/to-do';
-import { countDocuments } from '../../../src/core/documents/document-owners';
 import { aDocument, aHome, anExpense, aProject, aProperty, dollars } from '../../support/records';
 
 const project = aProject();
@@ -34,24 +32,33 @@ const gutters = anExpense({
 const documents = [aDocument({ expenseId: roof.id }), aDocument({ projectId: project.id })];
 const expenses = [roof, kitchen, deck, fence, gutters];
 
-function toDoFor(parts: Parameters<typeof aHome>[0]) {
-  const home = aHome({ expenses, projects: [project], documents, ...parts });
-  return toDoOf(home, adjustedBasis(home), countDocuments(home.documents), '2027-01-07');
+function createOverview(overrides: Parameters<typeof aHome>[0] = {}) {
+  return buildOverview(aHome({ expenses, projects: [project], documents, ...overrides }), '2027-01-07');
 }
 
-function titlesFor(filter: object) {
-  const whole = { ...NO_FILTER, ...filter };
-  const shown = filterExpenses(newestFirst(expenses), whole, toDoFor({}), createExpenseSearch());
-  return withHeadings(shown, whole.showing).map((item) => ('heading' in item ? item.heading : item.title));
+function listGroups(filter: object) {
+  return listExpenseGroups(createOverview().years, { ...NO_FILTER, ...filter }, createExpenseSearch());
+}
+
+function listTitles(filter: object) {
+  return listGroups(filter).flatMap((group) => [group.heading, ...group.expenses.map(({ title }) => title)]);
 }
 
 test('expenses are grouped by year, newest first, with a vague date last in its period', () => {
-  expect(titlesFor({})).toEqual(['2021', 'Gutters', 'Cabinets', 'Deck', '2018', 'New roof', '2012', 'Fence']);
+  expect(listTitles({})).toEqual(['2021', 'Gutters', 'Cabinets', 'Deck', '2018', 'New roof', '2012', 'Fence']);
+});
+
+test('a year’s total includes expenses that are not in the basis', () => {
+  expect(listGroups({ year: 2021 })).toMatchObject([{ spentCents: 22_800_50 }]);
+});
+
+test('a year’s total includes only the expenses that match the filter', () => {
+  expect(listGroups({ year: 2021, showing: 'improvement' })).toMatchObject([{ spentCents: 21_900_50 }]);
 });
 
 test('filters combine', () => {
-  expect(titlesFor({ year: 2021, showing: 'improvement' })).toEqual(['2021', 'Cabinets', 'Deck']);
-  expect(titlesFor({ year: 2018, category: 'kitchen' })).toEqual([]);
+  expect(listTitles({ year: 2021, showing: 'improvement' })).toEqual(['2021', 'Cabinets', 'Deck']);
+  expect(listTitles({ year: 2018, category: 'kitchen' })).toEqual([]);
 });
 
 test.each([
@@ -62,22 +69,22 @@ test.each([
   ['7000', 'Fence'],
   ['$900', 'Gutters'],
 ])('searching for %s finds %s', (query, title) => {
-  expect(titlesFor({ query }).slice(1)).toEqual([title]);
+  expect(listTitles({ query }).slice(1)).toEqual([title]);
 });
 
 test('missing receipts are listed from the largest down', () => {
-  expect(titlesFor({ showing: 'without_receipt' })).toEqual(['Largest first', 'Fence', 'Deck']);
+  expect(listTitles({ showing: 'without_receipt' })).toEqual(['Largest first', 'Fence', 'Deck']);
 });
 
 test('receipts back their improvements, a contract its project, and the closing statement the purchase', () => {
-  expect(toDoFor({})).toMatchObject({ backedCents: 38_900_50, hasClosingStatement: false, unsureCount: 1 });
-  const withStatement = toDoFor({ documents: [...documents, aDocument({ closingStatement: true })] });
+  expect(createOverview().toDo).toMatchObject({ backedCents: 38_900_50, hasClosingStatement: false, unsureCount: 1 });
+  const withStatement = createOverview({ documents: [...documents, aDocument({ closingStatement: true })] }).toDo;
   expect(withStatement.backedCents).toBe(446_900_50);
 });
 
 test('rows that two valid edits put out of line are pointed out', () => {
   const crowd = Array.from({ length: 21 }, () => aDocument({ id: randomUUID(), expenseId: deck.id }));
-  const { problems } = toDoFor({ property: aProperty({ purchaseDate: '2015-01-01' }), documents: crowd });
+  const { problems } = createOverview({ property: aProperty({ purchaseDate: '2015-01-01' }), documents: crowd }).toDo;
   expect(Object.fromEntries(problems)).toEqual({
     [fence.id]: expect.stringContaining('before the purchase date'),
     [deck.id]: 'It has more than 20 documents.',
