@@ -8,7 +8,8 @@ export type SessionState =
   | { phase: 'opening' }
   /** The device's storage could not be opened. */
   | { phase: 'unavailable'; message: string }
-  | { phase: 'signed_in'; email: string; account: Account }
+  /** `hasOrphanedAccount`: signing out leads to the `unknown_user` state of an account that was here before. */
+  | { phase: 'signed_in'; email: string; account: Account; hasOrphanedAccount: boolean }
   | { phase: 'signed_out'; reason: null | 'account_deleted' }
   /** The server refused the session. The device keeps the records, and `account` still reads them for export. */
   | { phase: 'refused'; reason: 'session_ended' | 'unknown_user'; email: string; account: Account };

@@ -4,7 +4,7 @@ import { nextMail } from '../../dev/stack/mail-catcher';
 import { endSessions } from '../support/account-backup';
 import { waitForState, valueOf } from '../support/running-device';
 import { sharedStack } from '../support/stack';
-import { newCredentials } from '../support/users';
+import { newCredentials, signUp } from '../support/users';
 import { addExpense, createPhoto, setUpAccount, launchDevice, syncDevices, getTitles } from './fixtures';
 import { dropReply, expireAccessToken, serveCaptivePortal, interceptRequests, REFRESH } from './network-faults';
 
@@ -115,6 +115,51 @@ test('a server that does not know the user wipes nothing', async () => {
   const state = await waitForState(phone.session.state, ({ phase }) => phase !== 'signed_in');
   expect(state).toMatchObject({ phase: 'refused', reason: 'unknown_user' });
   expect(getTitles(phone)).toEqual(['New roof']);
+});
+
+describe('the records of a user whom the server does not know', () => {
+  /** The server loses the account, and a new account signs in on its device. */
+  async function setUpOrphanedAccount() {
+    const { user, phone } = await setUpAccount();
+    await query(sharedStack().databaseUrl, 'DELETE FROM users WHERE id = $1', [user.userId]);
+    await phone.account.sync();
+    await waitForState(phone.session.state, ({ phase }) => phase === 'refused');
+    const newUser = await signUp(sharedStack());
+    valueOf(await phone.session.signIn(newUser.email, newUser.password));
+    return phone;
+  }
+
+  test('are not shown to the next account', async () => {
+    const phone = await setUpOrphanedAccount();
+    await phone.sync();
+    expect(phone.records().properties.size).toBe(0);
+  });
+
+  test('are reported to the next account, also after a restart', async () => {
+    const phone = await setUpOrphanedAccount();
+    await phone.restart();
+    expect(phone.session.state.getState()).toMatchObject({ phase: 'signed_in', hasOrphanedAccount: true });
+  });
+
+  test('open again when the next account signs out', async () => {
+    const phone = await setUpOrphanedAccount();
+
+    valueOf(await phone.session.signOut());
+
+    const state = await waitForState(phone.session.state, ({ phase }) => phase === 'refused');
+    expect(state).toMatchObject({ reason: 'unknown_user' });
+    expect(getTitles(phone)).toEqual(['New roof']);
+  });
+
+  test('are erased when they are discarded', async () => {
+    const phone = await setUpOrphanedAccount();
+    valueOf(await phone.session.signOut());
+    await waitForState(phone.session.state, ({ phase }) => phase === 'refused');
+
+    valueOf(await phone.session.signOut({ discardUnsent: true }));
+
+    expect(phone.services.disk.text()).not.toMatch(/New roof|unknown_user/);
+  });
 });
 
 describe('a device whose session has ended', () => {

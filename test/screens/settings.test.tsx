@@ -60,6 +60,14 @@ test('when the server no longer knows the user, Sign-up offers the records too',
   expect(screen.getByRole('button', { name: 'Download everything' })).toBeOnTheScreen();
 });
 
+test('the records of an unknown user are removed from the device after a confirmation', async () => {
+  const { device } = await renderApp('/', { homes: [aHomeWithRoof()], refusal: 'unknown_user' });
+  await press('Remove from this device');
+  expect(device.services.disk.text()).toContain('New roof');
+  await press('Remove records');
+  expect(device.services.disk.text()).not.toContain('New roof');
+});
+
 test('an email change link says that it needs a signed-in device', async () => {
   await renderApp('/mail-link?purpose=email-change&token=abc', { refusal: 'session_ended' });
   expect(screen.getByText(/works only where you are signed in/)).toBeOnTheScreen();

@@ -8,7 +8,14 @@ import { openAccount, type OpenAccount } from '../open-account';
 import type { DataServices } from '../services/data-services';
 import type { SessionState } from '../session';
 import { createConnection, type Connection } from './connection';
-import { currentSignIn, endSignIn, startSignIn, type SignIn, type SignInStore } from './sign-in-store';
+import {
+  currentSignIn,
+  endSignIn,
+  findOrphanedSignIn,
+  startSignIn,
+  type SignIn,
+  type SignInStore,
+} from './sign-in-store';
 
 export interface ActiveSession extends OpenAccount {
   signIn: SignIn;
@@ -75,9 +82,8 @@ export function createSessionKeeper(
     const { email, refusal } = signIn;
     const { account } = active;
     if (refusal === 'account_deleted') return wipe(active, refusal);
-    return show(
-      refusal ? { phase: 'refused', reason: refusal, email, account } : { phase: 'signed_in', email, account },
-    );
+    if (refusal) return show({ phase: 'refused', reason: refusal, email, account });
+    return show({ phase: 'signed_in', email, account, hasOrphanedAccount: findOrphanedSignIn(store) !== undefined });
   }
 
   const follow = (): Promise<Result> => runExclusive(followStored);

@@ -17,7 +17,11 @@ const signInSchema = tokensSchema.extend({
 export type SignIn = z.infer<typeof signInSchema>;
 export type SignInStore = JournalStore<{ signIn: SignIn }>;
 
-const KEY = 'current';
+/**
+ * Any other key is the user id of an orphaned sign-in: one that was refused with `unknown_user` and then replaced. Its
+ * user cannot sign in again, and this device may hold the only copy of their records.
+ */
+const CURRENT_KEY = 'current';
 
 export async function openSignInStore(services: DataServices): Promise<Result<SignInStore>> {
   const journal = await attemptStorage(() => services.openSessionJournal());
@@ -25,11 +29,21 @@ export async function openSignInStore(services: DataServices): Promise<Result<Si
 }
 
 export function currentSignIn(store: SignInStore): SignIn | undefined {
-  return store.contents.signIn.get(KEY);
+  return store.contents.signIn.get(CURRENT_KEY);
+}
+
+export function findOrphanedSignIn(store: SignInStore): SignIn | undefined {
+  return [...store.contents.signIn].find(([key]) => key !== CURRENT_KEY)?.[1];
 }
 
 export async function startSignIn(store: SignInStore, started: SignIn): Promise<Result> {
-  const stored = await store.update(({ signIn }) => signIn.set(KEY, started));
+  const stored = await store.update(({ signIn }) => {
+    const replaced = signIn.get(CURRENT_KEY);
+    if (replaced?.refusal === 'unknown_user') signIn.set(replaced.userId, replaced);
+    // A newer backup can bring an orphaned user back.
+    signIn.delete(started.userId);
+    signIn.set(CURRENT_KEY, started);
+  });
   return stored.ok ? store.compact() : stored;
 }
 
@@ -40,15 +54,23 @@ export function amendSignIn(
   changes: Partial<SignIn>,
 ): Promise<Result> {
   return store.update(({ signIn }) => {
-    const stored = signIn.get(KEY);
+    const stored = signIn.get(CURRENT_KEY);
     if (stored?.id !== expected.id || (expected.refreshToken ?? stored.refreshToken) !== stored.refreshToken) return;
-    signIn.set(KEY, { ...stored, ...changes });
+    signIn.set(CURRENT_KEY, { ...stored, ...changes });
   });
 }
 
+/** An orphaned sign-in becomes current again, so that its records can be exported or removed. */
 export async function endSignIn(store: SignInStore, id: string): Promise<Result> {
   const ended = await store.update(({ signIn }) => {
-    if (signIn.get(KEY)?.id === id) signIn.delete(KEY);
+    if (signIn.get(CURRENT_KEY)?.id !== id) return;
+    const orphaned = findOrphanedSignIn(store);
+    if (orphaned) {
+      signIn.delete(orphaned.userId);
+      signIn.set(CURRENT_KEY, orphaned);
+    } else {
+      signIn.delete(CURRENT_KEY);
+    }
   });
   return ended.ok ? store.compact() : ended;
 }

@@ -1,9 +1,10 @@
 import { useRouter } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
 import { Button } from '../../ui/button';
 import { Notice } from '../../ui/notice';
-import { useSessionState } from '../shared/app-context';
+import { useSession, useSessionState } from '../shared/app-context';
+import { ConfirmActionDialog } from '../shared/confirm-action-dialog';
 
 /** Why the user is back at Sign-in, when they did not ask to be. */
 export function SignedOutNotice(): ReactNode {
@@ -17,18 +18,32 @@ export function SignedOutNotice(): ReactNode {
   return <UnknownUserNotice />;
 }
 
-/** The next sign-in replaces the stored session, after which the app cannot open these records. */
 export function UnknownUserNotice(): ReactNode {
   const router = useRouter();
+  const session = useSession();
   const state = useSessionState();
+  const [isConfirmingRemoval, setIsConfirmingRemoval] = useState(false);
   if (state.phase !== 'refused' || state.reason !== 'unknown_user') return null;
+  const closeDialog = (): void => setIsConfirmingRemoval(false);
   return (
     <Notice
       tone="caution"
       title={`The server no longer knows ${state.email}`}
-      message="Your records are still on this device. Download them before anyone signs in here, then restore them into a new account."
+      message="Your records are still on this device. Download them, then restore them into a new account."
     >
       <Button label="Download everything" onPress={() => router.push('/archive')} />
+      <Button destructive label="Remove from this device" onPress={() => setIsConfirmingRemoval(true)} />
+      {isConfirmingRemoval && (
+        <ConfirmActionDialog
+          title="Remove these records?"
+          message="The server has no copy. Unless you have downloaded them, they may be gone for good."
+          confirmLabel="Remove records"
+          destructive
+          action={() => session.signOut({ discardUnsent: true })}
+          onSuccess={closeDialog}
+          onCancel={closeDialog}
+        />
+      )}
     </Notice>
   );
 }
