@@ -1,7 +1,6 @@
 import { addDays as addDaysToDate } from 'date-fns/addDays';
 import { addMonths as addMonthsToDate } from 'date-fns/addMonths';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
-import { format } from 'date-fns/format';
 import { formatISO } from 'date-fns/formatISO';
 import { lastDayOfMonth } from 'date-fns/lastDayOfMonth';
 import { parseISO } from 'date-fns/parseISO';
@@ -52,11 +51,15 @@ export function daysBetween(fromDate: CalendarDate, toDate: CalendarDate): numbe
   return differenceInCalendarDays(parseISO(toDate), parseISO(fromDate));
 }
 
-const READABLE_PATTERNS = { year: 'yyyy', month: 'MMM yyyy', day: 'MMM d, yyyy' };
+const MONTH_NAMES = ['Jan', 'Feb', 'Mar', 'Apr', 'May', 'Jun', 'Jul', 'Aug', 'Sep', 'Oct', 'Nov', 'Dec'];
 
-/** "Mar 9, 2011", "Jun 2004" or "1999". */
+/** "Mar 9, 2011", "Jun 2004" or "1999". Pickers and reports call it for every expense, where date-fns is too slow. */
 export function formatDate(date: PartialDate): string {
-  return format(parseISO(firstDayOf(date)), READABLE_PATTERNS[precisionOf(date)]);
+  const precision = precisionOf(date);
+  if (precision === 'year') return date;
+  const monthName = MONTH_NAMES[Number(date.slice(5, 7)) - 1];
+  if (precision === 'month') return `${monthName} ${yearOf(date)}`;
+  return `${monthName} ${Number(date.slice(8, 10))}, ${yearOf(date)}`;
 }
 
 /** Formats the local calendar day of `instant`, an ISO 8601 timestamp. */

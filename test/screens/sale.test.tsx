@@ -31,6 +31,20 @@ test('the short path goes from dashes to a saved estimate', async () => {
   expect(device.account.unsentWork().draftCount).toBe(0);
 });
 
+test('the estimate includes an expense that was saved while another tab was selected', async () => {
+  await openSale(homeWithEstimate());
+  await press('Overview', 'tab');
+  await press('Add expense');
+  await type('Title', 'New deck');
+  await type('Amount', '10,000');
+  await type('Date', '5/10/2020');
+  await press('Save');
+
+  await press('Sale estimate', 'tab');
+
+  expectTaxable('$72,000');
+});
+
 test('a saved estimate follows the filing status, the records, and an edit from elsewhere', async () => {
   const { device } = await openSale(homeWithEstimate());
   const { property, saleEstimates } = device.home();

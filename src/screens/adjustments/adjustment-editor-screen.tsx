@@ -52,14 +52,20 @@ function Editor({ draftKey, saved, initial }: EditorProps): ReactNode {
   const today = useToday();
   const records = usePropertyRecords();
   const schema = useMemo(() => adjustmentFormSchema(expenseDateLimits(records, today)), [records, today]);
-  const draft = useDraftForm({ draftKey, schema, initial, changeId: saved?.changeId });
+  // Fixed for the life of the form, so that a second tap on Save repeats the same row.
+  const [id] = useState(() => saved?.id ?? services.newId());
+  const draft = useDraftForm({
+    draftKey,
+    schema,
+    initial,
+    changeId: saved?.changeId,
+    newRow: saved ? undefined : { table: 'adjustments', id },
+  });
   const { control, handleSubmit } = draft.form;
   const attachments = useController({ control, name: 'attachments' }).field;
   const discardFiles = (): void => void discardAttachments(account.files, attachments.value);
   const guard = useLeaveGuard(draft, discardFiles);
   const saving = useAction();
-  // Fixed for the life of the form, so that a second tap on Save repeats the same row.
-  const [id] = useState(() => saved?.id ?? services.newId());
   const [preparingFile, setPreparingFile] = useState(false);
   const documents = records.documents.filter(({ adjustmentId }) => adjustmentId === saved?.id);
 

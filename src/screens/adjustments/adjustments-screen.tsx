@@ -1,6 +1,6 @@
 import { useRouter } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
-import { useMemo, type ReactNode } from 'react';
+import { useDeferredValue, useMemo, type ReactNode } from 'react';
 
 import { adjustedBasis } from '../../core/basis/adjusted-basis';
 import { ADJUSTMENT_KINDS } from '../../core/basis/adjustment-kinds';
@@ -16,11 +16,15 @@ import { SpouseDeathRow } from '../spouse-death/spouse-death-row';
 import { AdjustmentRow } from './adjustment-row';
 import { COMMON_KINDS } from './common-kinds';
 
+/** The other rows mount in a second render. */
+const ROWS_ABOVE_FOLD = 10;
+
 export function AdjustmentsScreen(): ReactNode {
   const router = useRouter();
   const records = usePropertyRecords();
   const basis = useMemo(() => adjustedBasis(records), [records]);
   const newestFirst = [...basis.adjustments].sort((a, b) => (a.adjustment.date < b.adjustment.date ? 1 : -1));
+  const renderedCount = useDeferredValue(Infinity, ROWS_ABOVE_FOLD);
   const documentCounts = useMemo(() => countDocuments(records.documents), [records.documents]);
   const openEditor = (path: string): void => router.push(`/homes/${records.property.id}/adjustments/${path}`);
   return (
@@ -48,7 +52,7 @@ export function AdjustmentsScreen(): ReactNode {
         </>
       ) : (
         <RowGroup>
-          {newestFirst.map((effect) => {
+          {newestFirst.slice(0, renderedCount).map((effect) => {
             const { id } = effect.adjustment;
             const documentCount = documentCounts.get(id) ?? 0;
             return (

@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import type { ViewStyle } from 'react-native';
 
@@ -15,7 +15,7 @@ const CHARACTER_WIDTH = 9;
 const DATE_MIN_WIDTH = 180;
 
 /** Side by side where both fit at the user's text size, and stacked otherwise. */
-export const AmountAndDateFields = memo(function AmountAndDateFields({ form }: { form: ExpenseForm }): ReactNode {
+export function AmountAndDateFields({ form }: { form: ExpenseForm }): ReactNode {
   const { control } = form;
   const today = useToday();
   const fontScale = useFontScale();
@@ -44,7 +44,7 @@ export const AmountAndDateFields = memo(function AmountAndDateFields({ form }: {
       />
     </Row>
   );
-});
+}
 
 function getAmountHint(moneyBack: boolean, estimated: boolean): string {
   if (moneyBack) return 'What you got back';

@@ -1,4 +1,4 @@
-import { memo, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 
 import { CATEGORY_LABELS, classificationSchema, STANDING_LABELS } from '../../core/records/expense';
@@ -12,7 +12,7 @@ import type { ExpenseForm } from './use-expense-editor';
 const CATEGORY_OPTIONS = optionsOf(CATEGORY_LABELS);
 const CLASSIFICATION_OPTIONS = classificationSchema.options.map((value) => ({ value, label: STANDING_LABELS[value] }));
 
-export const CategoryField = memo(function CategoryField({ form }: { form: ExpenseForm }): ReactNode {
+export function CategoryField({ form }: { form: ExpenseForm }): ReactNode {
   const { category } = useChoices(form);
   return (
     <Select
@@ -22,9 +22,9 @@ export const CategoryField = memo(function CategoryField({ form }: { form: Expen
       onChange={(value) => form.setValue('category', value)}
     />
   );
-});
+}
 
-export const ClassificationField = memo(function ClassificationField({ form }: { form: ExpenseForm }): ReactNode {
+export function ClassificationField({ form }: { form: ExpenseForm }): ReactNode {
   const choices = useChoices(form);
   const [isHelperOpen, setIsHelperOpen] = useState(false);
   function openHelper(): void {
@@ -54,4 +54,4 @@ export const ClassificationField = memo(function ClassificationField({ form }: {
       )}
     </>
   );
-});
+}

@@ -1,4 +1,4 @@
-import { memo, useMemo, useRef, type ReactNode } from 'react';
+import { useMemo, useRef, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import type { LayoutChangeEvent, TextInput } from 'react-native';
 
@@ -7,12 +7,12 @@ import { Chip } from '../../ui/chip';
 import { TextField } from '../../ui/fields/text-field';
 import { Column, Row, useIsWide } from '../../ui/layout';
 import { usePropertyRecords } from '../shared/app-context';
-import type { ExpenseEditor } from './use-expense-editor';
+import type { EditorHandle } from './use-expense-editor';
 
-type ContractorFieldProps = Pick<ExpenseEditor, 'form' | 'scrollRef'>;
+type ContractorFieldProps = Pick<EditorHandle, 'form' | 'scrollRef'>;
 
 /** Must be a direct child of the editor's ScrollView, so that its layout `y` is a scroll offset. */
-export const ContractorField = memo(function ContractorField({ form, scrollRef }: ContractorFieldProps): ReactNode {
+export function ContractorField({ form, scrollRef }: ContractorFieldProps): ReactNode {
   const { expenses } = usePropertyRecords();
   const isWide = useIsWide();
   const inputRef = useRef<TextInput>(null);
@@ -51,4 +51,4 @@ export const ContractorField = memo(function ContractorField({ form, scrollRef }
       )}
     </Column>
   );
-});
+}

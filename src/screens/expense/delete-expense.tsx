@@ -4,9 +4,9 @@ import { useState, type ReactNode } from 'react';
 import type { Expense } from '../../core/records/expense';
 import { Button } from '../../ui/button';
 import { DeleteExpensesDialog } from '../shared/delete-expenses-dialog';
-import type { ExpenseEditor } from './use-expense-editor';
+import type { EditorHandle } from './use-expense-editor';
 
-export function DeleteExpense({ expense, editor }: { expense: Expense; editor: ExpenseEditor }): ReactNode {
+export function DeleteExpense({ expense, editor }: { expense: Expense; editor: EditorHandle }): ReactNode {
   const [asking, setAsking] = useState(false);
   function leave(): void {
     setAsking(false);

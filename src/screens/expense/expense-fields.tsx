@@ -1,9 +1,11 @@
 import { memo, useEffect, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 
+import { Deferred } from '../../ui/deferred';
 import { FormText } from '../../ui/form/form-fields';
 import { Column } from '../../ui/layout';
 import { AttachArea } from '../attachments/attach-area';
+import { PausedRecords } from '../shared/paused-records';
 import { RestoredDraftNotice } from '../shared/restored-draft-notice';
 import { AmountAndDateFields } from './amount-and-date-fields';
 import { CategoryField, ClassificationField } from './classification-fields';
@@ -11,7 +13,7 @@ import { ContractorField } from './contractor-field';
 import { MoreDetails } from './more-details';
 import { OffsetOffer } from './offsets';
 import { TitleField } from './title-field';
-import type { ExpenseEditor } from './use-expense-editor';
+import type { EditorHandle, ExpenseEditor } from './use-expense-editor';
 
 interface ExpenseFieldsProps {
   editor: ExpenseEditor;
@@ -20,11 +22,20 @@ interface ExpenseFieldsProps {
   lastSavedTitle?: string;
 }
 
-/**
- * The form without its footer, shared by the editor and the receipt pile. The fields are memoized, because `editor`
- * changes several times during a save.
- */
-export function ExpenseFields({ editor, autoFocus, lastSavedTitle }: ExpenseFieldsProps): ReactNode {
+/** The form without its footer, shared by the editor and the receipt pile. A save does not re-render the fields. */
+export function ExpenseFields({ editor, ...titleProps }: ExpenseFieldsProps): ReactNode {
+  const { schema, saving, dialogs, startAnother, ...handle } = editor;
+  return (
+    <PausedRecords isPaused={saving.busy}>
+      <Fields {...handle} {...titleProps} />
+      {dialogs}
+    </PausedRecords>
+  );
+}
+
+type FieldsProps = EditorHandle & Omit<ExpenseFieldsProps, 'editor'>;
+
+const Fields = memo(function Fields({ autoFocus, lastSavedTitle, ...editor }: FieldsProps): ReactNode {
   const { form } = editor;
   const { control } = form;
 
@@ -45,22 +56,19 @@ export function ExpenseFields({ editor, autoFocus, lastSavedTitle }: ExpenseFiel
         <OffsetOffer editor={editor} />
       </Column>
       <AttachmentsField form={form} documents={editor.documents} setAttaching={editor.setAttaching} />
-      <CategoryField form={form} />
-      <ContractorField form={form} scrollRef={editor.scrollRef} />
-      <FormText control={control} name="notes" label="Notes" placeholder="Optional" multiline />
-      <MoreDetails editor={editor} />
-      {editor.dialogs}
+      <Deferred>
+        <CategoryField form={form} />
+        <ContractorField form={form} scrollRef={editor.scrollRef} />
+        <FormText control={control} name="notes" label="Notes" placeholder="Optional" multiline />
+        <MoreDetails editor={editor} />
+      </Deferred>
     </>
   );
-}
+});
 
-type AttachmentsFieldProps = Pick<ExpenseEditor, 'form' | 'documents' | 'setAttaching'>;
+type AttachmentsFieldProps = Pick<EditorHandle, 'form' | 'documents' | 'setAttaching'>;
 
-const AttachmentsField = memo(function AttachmentsField({
-  form,
-  documents,
-  setAttaching,
-}: AttachmentsFieldProps): ReactNode {
+function AttachmentsField({ form, documents, setAttaching }: AttachmentsFieldProps): ReactNode {
   const { field } = useController({ control: form.control, name: 'attachments' });
   return <AttachArea saved={documents} value={field.value} onChange={field.onChange} onBusyChange={setAttaching} />;
-});
+}

@@ -8,10 +8,10 @@ import { Column } from '../../ui/layout';
 import { usePropertyRecords, useToday } from '../shared/app-context';
 import { TiedOffsets, useTiedAdjustments } from './offsets';
 import { useChoices } from './use-choices';
-import type { ExpenseEditor } from './use-expense-editor';
+import type { EditorHandle } from './use-expense-editor';
 
 /** What few expenses need. It opens by itself for one that uses any of it. */
-export function MoreDetails({ editor }: { editor: ExpenseEditor }): ReactNode {
+export function MoreDetails({ editor }: { editor: EditorHandle }): ReactNode {
   const { control } = editor.form;
   const { projects } = usePropertyRecords();
   const today = useToday();

@@ -15,7 +15,7 @@ import { Money } from '../../ui/money';
 import { Notice } from '../../ui/notice';
 import { usePropertyRecords } from '../shared/app-context';
 import { useChoices } from './use-choices';
-import type { ExpenseEditor } from './use-expense-editor';
+import type { EditorHandle } from './use-expense-editor';
 
 const OFFERS: Record<Offset, { question: string; advice: string; answer: string }> = {
   energy_credit: {
@@ -31,23 +31,23 @@ const OFFERS: Record<Offset, { question: string; advice: string; answer: string 
 };
 const SAVES_FIRST = ' This expense is saved first.';
 
-export function useTiedAdjustments({ opened }: ExpenseEditor): Adjustment[] {
+export function useTiedAdjustments({ opened }: EditorHandle): Adjustment[] {
   return usePropertyRecords().adjustments.filter(({ expenseId }) => expenseId === opened?.id);
 }
 
-function useAddOffset({ opened, saving, save, leave }: ExpenseEditor): (kind: Offset) => void {
+function useAddOffset({ opened, save, leave }: EditorHandle): (kind: Offset) => void {
   const router = useRouter();
   const { property } = usePropertyRecords();
   return (kind) => {
     const addressFor = (expenseId: string): string =>
       `/homes/${property.id}/adjustments/new?kind=${kind}&expenseId=${expenseId}`;
     if (opened) router.push(addressFor(opened.id));
-    else if (!saving.busy) save(({ id }) => leave(() => router.replace(addressFor(id))));
+    else save(({ id }) => leave(() => router.replace(addressFor(id))));
   };
 }
 
 /** Asked up front for energy and storm work, where forgetting it would overstate the basis. */
-export function OffsetOffer({ editor }: { editor: ExpenseEditor }): ReactNode {
+export function OffsetOffer({ editor }: { editor: EditorHandle }): ReactNode {
   const { suggestion, classification } = useChoices(editor.form);
   const tied = useTiedAdjustments(editor);
   const add = useAddOffset(editor);
@@ -64,7 +64,7 @@ export function OffsetOffer({ editor }: { editor: ExpenseEditor }): ReactNode {
   );
 }
 
-export function TiedOffsets({ editor }: { editor: ExpenseEditor }): ReactNode {
+export function TiedOffsets({ editor }: { editor: EditorHandle }): ReactNode {
   const router = useRouter();
   const tied = useTiedAdjustments(editor);
   const add = useAddOffset(editor);

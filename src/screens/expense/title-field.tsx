@@ -1,6 +1,6 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import { verdictOf } from '../../core/classification/rulings';
@@ -26,7 +26,7 @@ interface TitleFieldProps {
 }
 
 /** The title and its status line. The line is always rendered, so the fields below do not shift during typing. */
-export const TitleField = memo(function TitleField({ form, autoFocus, lastSavedTitle }: TitleFieldProps): ReactNode {
+export function TitleField({ form, autoFocus, lastSavedTitle }: TitleFieldProps): ReactNode {
   const colors = useColors();
   const { suggestion } = useChoices(form);
   const [title, moneyBack] = useWatch({ control: form.control, name: ['title', 'moneyBack'] });
@@ -58,7 +58,7 @@ export const TitleField = memo(function TitleField({ form, autoFocus, lastSavedT
       )}
     </Column>
   );
-});
+}
 
 function formatSuggestion(suggestion: Suggestion): string {
   const verdict = verdictOf(suggestion);

@@ -1,6 +1,7 @@
 import { useMemo, useRef, useState, type ReactNode, type RefObject } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 import { Keyboard, type ScrollView } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import * as z from 'zod';
 
 import { expenseDateLimits } from '../../core/expenses/expense-date';
@@ -36,19 +37,23 @@ export interface EditorOptions {
   receipt?: DocumentRow;
 }
 
-export interface ExpenseEditor extends Pick<LeaveGuard, 'leave'> {
+/** The part of the editor that its fields use. Each member keeps its identity between renders. */
+export interface EditorHandle extends Pick<LeaveGuard, 'leave'> {
   opened: Expense | null;
   form: ExpenseForm;
-  schema: z.ZodType;
   scrollRef: RefObject<ScrollView | null>;
   documents: readonly DocumentRow[];
   restored: boolean;
-  saving: Pick<Action, 'busy' | 'failure'>;
-  dialogs: ReactNode;
   save(onSaved: SavedCallback): void;
-  startAnother(preset: Partial<Expense>): void;
   discardDraft(): void;
   setAttaching(attaching: boolean): void;
+}
+
+export interface ExpenseEditor extends EditorHandle {
+  schema: z.ZodType;
+  saving: Pick<Action, 'busy' | 'failure'>;
+  dialogs: ReactNode;
+  startAnother(preset: Partial<Expense>): void;
 }
 
 export function useExpenseEditor({ opened, preset = {}, receipt }: EditorOptions): ExpenseEditor {
@@ -58,9 +63,10 @@ export function useExpenseEditor({ opened, preset = {}, receipt }: EditorOptions
   const today = useToday();
   const action = useAction();
   const scrollRef = useRef<ScrollView>(null);
-  // Not stored in the draft: browser tabs share drafts, and two expenses with one id would overwrite each other.
   const [expenseId, setExpenseId] = useState(() => opened?.id ?? services.newId());
+  // The ref rejects a second tap before the next render. The state keeps Save busy until the screen closes.
   const savedIdRef = useRef<string>(null);
+  const [savedId, setSavedId] = useState<string>();
   const [attaching, setAttaching] = useState(false);
   const [pendingSave, setPendingSave] = useState<{ plan: ExpenseSave; onSaved: SavedCallback } | null>(null);
 
@@ -70,7 +76,13 @@ export function useExpenseEditor({ opened, preset = {}, receipt }: EditorOptions
   );
   const initial = createEditorValues(opened ?? preset);
   const draftKey = opened ? `expense/${opened.id}` : `expense/new/${receipt?.id ?? records.property.id}`;
-  const draft = useDraftForm({ draftKey, schema, initial, changeId: opened?.changeId });
+  const draft = useDraftForm({
+    draftKey,
+    schema,
+    initial,
+    changeId: opened?.changeId,
+    newRow: opened ? undefined : { table: 'expenses', id: expenseId },
+  });
   const { form } = draft;
   const discardFiles = (): void => void discardAttachments(account.files, form.getValues('attachments'));
   const guard = useLeaveGuard(draft, discardFiles);
@@ -94,19 +106,29 @@ export function useExpenseEditor({ opened, preset = {}, receipt }: EditorOptions
     ];
     if (!(await action.run(() => account.save(edits)))) return;
     savedIdRef.current = id;
+    setSavedId(id);
     onSaved(plan.expense);
   }
 
-  function save(onSaved: SavedCallback): void {
+  const busy = action.busy || attaching || savedId === expenseId;
+  const save = useLatestCallback((onSaved: SavedCallback): void => {
+    if (busy) return;
     if (opened && !draft.changed) return onSaved(opened);
-    void form.handleSubmit(async (entry) => {
-      const base = { importId: null, ...opened, id: expenseId, changeId: draft.openedChangeId };
-      const plan = planExpenseSave(entry, base, records, services.newId());
-      if (plan.mayReplace.length === 0) return writeExpense(plan, [], onSaved);
-      Keyboard.dismiss();
-      setPendingSave({ plan, onSaved });
-    })();
-  }
+    // `handleSubmit` would re-render every field before the busy state is painted.
+    const entry = schema.safeParse(form.getValues());
+    if (!entry.success) return void form.trigger(undefined, { shouldFocus: true });
+
+    const base = { importId: null, ...opened, id: expenseId, changeId: draft.openedChangeId };
+    const plan = planExpenseSave(entry.data, base, records, services.newId());
+    if (plan.mayReplace.length === 0) return void writeExpense(plan, [], onSaved);
+    Keyboard.dismiss();
+    setPendingSave({ plan, onSaved });
+  });
+
+  const discardDraft = useLatestCallback((): void => {
+    discardFiles();
+    void draft.clear({ values: initial, changeId: opened?.changeId });
+  });
 
   const replacementDialog = pendingSave && (
     <ReplacementDialog
@@ -126,19 +148,16 @@ export function useExpenseEditor({ opened, preset = {}, receipt }: EditorOptions
     scrollRef,
     documents,
     restored: draft.restored,
-    saving: { busy: action.busy || attaching, failure: action.failure },
+    saving: { busy, failure: action.failure },
     dialogs: guard.dialog ?? replacementDialog,
     save,
-    leave: guard.leave,
+    leave: useLatestCallback(guard.leave),
     setAttaching,
     startAnother: (nextPreset) => {
       setExpenseId(services.newId());
       void draft.clear({ values: createEditorValues(nextPreset) });
     },
-    discardDraft: () => {
-      discardFiles();
-      void draft.clear({ values: initial, changeId: opened?.changeId });
-    },
+    discardDraft,
   };
 }
 

@@ -34,6 +34,7 @@ function Editor({ opened }: { opened?: Project }): ReactNode {
     schema: projectFormSchema,
     initial: { name: opened?.name ?? '', notes: opened?.notes ?? '' },
     changeId: opened?.changeId,
+    newRow: opened ? undefined : { table: 'projects', id },
   });
   const guard = useLeaveGuard(draft);
   const { control, handleSubmit } = draft.form;

@@ -4,6 +4,7 @@ import { Fragment, useMemo, useState, type ReactNode } from 'react';
 
 import { propertyFieldsOf, propertyFormOf, propertyFormSchema } from '../../core/property/property-form';
 import { Button } from '../../ui/button';
+import { Deferred } from '../../ui/deferred';
 import { SaveBar } from '../../ui/form/save-bar';
 import { Divider } from '../../ui/layout';
 import { Heading } from '../../ui/text';
@@ -17,6 +18,8 @@ import { useDraftForm } from '../shared/use-draft-form';
 import { useGoBack } from '../shared/use-go-back';
 import { useLeaveGuard } from '../shared/use-leave-guard';
 import { STEPS } from './steps';
+
+const SECTIONS_ABOVE_FOLD = 2;
 
 export function PropertyEditorScreen(): ReactNode {
   const router = useRouter();
@@ -48,6 +51,13 @@ export function PropertyEditorScreen(): ReactNode {
     guard.leave(() => router.dismissTo('/'));
   }
 
+  const sections = STEPS.map(({ title, Fields }) => (
+    <Fragment key={title}>
+      <Heading>{title}</Heading>
+      <Fields control={control} />
+      <Divider />
+    </Fragment>
+  ));
   return (
     <Screen
       title="Edit property"
@@ -63,14 +73,11 @@ export function PropertyEditorScreen(): ReactNode {
       }
     >
       {draft.restored && <RestoredDraftNotice />}
-      {STEPS.map(({ title, Fields }) => (
-        <Fragment key={title}>
-          <Heading>{title}</Heading>
-          <Fields control={control} />
-          <Divider />
-        </Fragment>
-      ))}
-      <Button destructive icon={Trash} label="Delete property" onPress={() => setIsConfirmingDelete(true)} />
+      {sections.slice(0, SECTIONS_ABOVE_FOLD)}
+      <Deferred>
+        {sections.slice(SECTIONS_ABOVE_FOLD)}
+        <Button destructive icon={Trash} label="Delete property" onPress={() => setIsConfirmingDelete(true)} />
+      </Deferred>
       {isConfirmingDelete && (
         <ConfirmActionDialog
           title={`Delete ${property.nickname}?`}

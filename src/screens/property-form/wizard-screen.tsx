@@ -31,11 +31,11 @@ export function WizardScreen(): ReactNode {
     blankPropertyForm(settings.defaultFilingStatus, settings.disclaimerAckAt !== null, () => services.newId()),
   );
   const schema = useMemo(() => propertyFormSchema(today), [today]);
-  const draft = useDraftForm({ draftKey: 'property/new', schema, initial });
-  const guard = useLeaveGuard(draft);
-  const saving = useAction();
   // Fixed for the life of the form, so that a second tap on Save repeats the same row.
   const [{ id, createdAt }] = useState(() => ({ id: services.newId(), createdAt: services.now().toISOString() }));
+  const draft = useDraftForm({ draftKey: 'property/new', schema, initial, newRow: { table: 'properties', id } });
+  const guard = useLeaveGuard(draft);
+  const saving = useAction();
   const { control, getValues, handleSubmit } = draft.form;
   // A restored draft can be unacknowledged although another device has acknowledged the disclaimer since.
   const [asksAcknowledgment] = useState(() => !initial.acknowledged || !getValues('acknowledged'));

@@ -11,7 +11,7 @@ import type { SaleResult } from '../../core/sale/sale-result';
 import { usePropertyRecords, useToday } from '../shared/app-context';
 import type { SalePartProps } from './use-sale-form';
 
-interface LiveEstimate extends SaleReading {
+export interface LiveEstimate extends SaleReading {
   exclusion: Exclusion;
   result: SaleResult;
   /** While this is set, the figures in `result` rest on incomplete input and must not be displayed. */

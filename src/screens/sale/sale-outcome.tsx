@@ -5,7 +5,7 @@ import { Card } from '../../ui/layout';
 import { Disclaimer, Notice } from '../../ui/notice';
 import { Heading, Text } from '../../ui/text';
 import { IncompleteNotice } from '../shared/incomplete-notice';
-import { useLiveEstimate } from './live-estimate';
+import { useLiveEstimate, type LiveEstimate } from './live-estimate';
 import { PriceBar } from './price-bar';
 import { RemarkText } from './remark-text';
 import { ReportingCard } from './reporting-card';
@@ -15,33 +15,38 @@ import { useCrossFieldErrors } from './use-cross-field-errors';
 import type { SaleForm, SalePartProps } from './use-sale-form';
 
 export function SaleOutcome({ form }: Pick<SaleForm, 'form'>): ReactNode {
-  const { result, problems, blockingProblem } = useLiveEstimate();
-  useCrossFieldErrors(form, problems);
-  // A keystroke paints the field and the taxable gain first, and the detail cards in a later frame.
-  const deferredResult = useDeferredValue(result);
+  const estimate = useLiveEstimate();
+  useCrossFieldErrors(form, estimate.problems);
+  // A keystroke paints the field and `ResultLink` first, and these cards in a later frame.
+  return <OutcomeCards control={form.control} estimate={useDeferredValue(estimate)} />;
+}
+
+const OutcomeCards = memo(function OutcomeCards({
+  control,
+  estimate,
+}: SalePartProps & { estimate: LiveEstimate }): ReactNode {
+  const { result, problems, blockingProblem, exclusion } = estimate;
   if (result.kind === 'referral') return <ReferralCard referrals={result.referrals} />;
 
   const isComplete = blockingProblem === undefined;
   return (
     <>
       <IncompleteNotice />
-      <TaxableGainCard figures={result} />
+      <TaxableGainCard figures={result} blockingProblem={blockingProblem} exclusion={exclusion} />
       {isComplete &&
         result.warnings.map(({ key, title, text }) => <Notice key={key} tone="caution" title={title} message={text} />)}
       <Disclaimer />
-      {isComplete && deferredResult.kind === 'figures' && (
-        <DetailCards control={form.control} figures={deferredResult} hasTaxFieldError={problems.length > 0} />
-      )}
+      {isComplete && <DetailCards control={control} figures={result} hasTaxFieldError={problems.length > 0} />}
     </>
   );
-}
+});
 
 interface DetailCardsProps extends SalePartProps {
   figures: SaleFigures;
   hasTaxFieldError: boolean;
 }
 
-const DetailCards = memo(function DetailCards({ control, figures, hasTaxFieldError }: DetailCardsProps): ReactNode {
+function DetailCards({ control, figures, hasTaxFieldError }: DetailCardsProps): ReactNode {
   return (
     <>
       <PriceBar figures={figures} />
@@ -55,7 +60,7 @@ const DetailCards = memo(function DetailCards({ control, figures, hasTaxFieldErr
       <ReportingCard control={control} reporting={figures.reporting} />
     </>
   );
-});
+}
 
 function ReferralCard({ referrals }: { referrals: readonly Remark[] }): ReactNode {
   return (

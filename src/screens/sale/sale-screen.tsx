@@ -1,6 +1,7 @@
 import { useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, type ScrollView } from 'react-native';
 
+import { Deferred } from '../../ui/deferred';
 import { SaveBar } from '../../ui/form/save-bar';
 import { Column, Row, useIsWide } from '../../ui/layout';
 import { PageBody } from '../../ui/page';
@@ -29,15 +30,17 @@ export function SaleScreen(): ReactNode {
         {restored && <RestoredDraftNotice />}
         {areQuestionsFirst && <QuestionsCard control={control} />}
         <SaleCard control={control} />
-        {!areQuestionsFirst && <QuestionsCard control={control} />}
-        <ExclusionCard control={control} />
+        <Deferred>
+          {!areQuestionsFirst && <QuestionsCard control={control} />}
+          <ExclusionCard control={control} />
+        </Deferred>
       </>
     ),
     results: (
-      <>
+      <Deferred>
         <SaleOutcome form={form} />
         <SavedEstimates saleForm={saleForm} />
-      </>
+      </Deferred>
     ),
     saveBar: (
       <SaveBar

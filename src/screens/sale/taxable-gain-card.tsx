@@ -7,11 +7,14 @@ import type { SaleFigures } from '../../core/sale/sale-result';
 import { Text } from '../../ui/text';
 import { useColors } from '../../ui/theme';
 import { FigureCard, Worksheet } from '../../ui/worksheet';
-import { useLiveEstimate } from './live-estimate';
+import type { LiveEstimate } from './live-estimate';
 
-export function TaxableGainCard({ figures }: { figures: SaleFigures }): ReactNode {
+interface TaxableGainCardProps extends Pick<LiveEstimate, 'blockingProblem' | 'exclusion'> {
+  figures: SaleFigures;
+}
+
+export function TaxableGainCard({ figures, blockingProblem, exclusion }: TaxableGainCardProps): ReactNode {
   const { hero } = useColors();
-  const { blockingProblem, exclusion } = useLiveEstimate();
   return (
     <FigureCard label="Estimated taxable gain" cents={blockingProblem ? null : figures.taxableCents}>
       <Text variant="secondary" color={hero.softInk}>

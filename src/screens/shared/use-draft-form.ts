@@ -3,9 +3,16 @@ import { useEffect, useState } from 'react';
 import { useForm, type DefaultValues, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import * as z from 'zod';
 
+import type { Table } from '../../core/records/tables';
+import type { Account } from '../../data/account';
 import { useAccount } from './app-context';
 
-const draftSchema = z.object({ values: z.record(z.string(), z.unknown()), openedChangeId: z.string().optional() });
+const draftSchema = z.object({
+  values: z.record(z.string(), z.unknown()),
+  openedChangeId: z.string().optional(),
+  /** The id under which the form that wrote this draft saves its new row. */
+  newRowId: z.string().optional(),
+});
 
 interface DraftFormOptions<Values, Output> {
   /** Names the thing being edited, such as `expense/<id>`. Remount the form if it changes. */
@@ -15,6 +22,8 @@ interface DraftFormOptions<Values, Output> {
   initial: Values;
   /** Of the row being edited. */
   changeId?: string;
+  /** The row that saving creates. Its id is never restored: browser tabs share drafts, and would overwrite each other. */
+  newRow?: { table: Table; id: string };
 }
 
 export interface DraftForm<Values extends FieldValues, Output> {
@@ -32,10 +41,12 @@ export interface DraftForm<Values extends FieldValues, Output> {
 export function useDraftForm<Values extends FieldValues, Output>(
   options: DraftFormOptions<Values, Output>,
 ): DraftForm<Values, Output> {
-  const { draftKey, schema, initial, changeId } = options;
-  const { drafts } = useAccount();
+  const { draftKey, schema, initial, changeId, newRow } = options;
+  const account = useAccount();
+  const { drafts } = account;
+  const newRowId = newRow?.id;
   const [opened, setOpened] = useState(() => {
-    const draft = draftSchema.safeParse(drafts.read(draftKey)).data;
+    const draft = readUnsavedDraft(account, draftKey, newRow?.table);
     return { values: initial, changeId: draft ? draft.openedChangeId : changeId, draftValues: draft?.values };
   });
   const restored = opened.draftValues !== undefined;
@@ -45,6 +56,12 @@ export function useDraftForm<Values extends FieldValues, Output>(
     mode: 'onChange',
     defaultValues: { ...opened.values, ...opened.draftValues } as DefaultValues<Values>,
   });
+
+  // A restored draft can be saved without a keystroke, so it gets this form's id at once.
+  useEffect(() => {
+    if (newRowId !== undefined && opened.draftValues)
+      void drafts.write(draftKey, { values: opened.draftValues, newRowId });
+  }, [drafts, draftKey, opened, newRowId]);
 
   useEffect(() => {
     const untouched = JSON.stringify(opened.values);
@@ -56,10 +73,10 @@ export function useDraftForm<Values extends FieldValues, Output>(
         setChanged(typed !== untouched);
         // A draft that cannot be written needs no alarm of its own: Save fails the same way, and says so.
         if (typed === untouched) void drafts.remove(draftKey);
-        else void drafts.write(draftKey, { values: JSON.parse(typed), openedChangeId: opened.changeId });
+        else void drafts.write(draftKey, { values: JSON.parse(typed), openedChangeId: opened.changeId, newRowId });
       },
     });
-  }, [form, drafts, draftKey, opened]);
+  }, [form, drafts, draftKey, opened, newRowId]);
 
   function clear(next?: { values: Values; changeId?: string }): Promise<void> {
     if (next) {
@@ -71,4 +88,12 @@ export function useDraftForm<Values extends FieldValues, Output>(
   }
 
   return { form, changed, restored, openedChangeId: opened.changeId, clear };
+}
+
+/** A draft outlives its save if the app is killed between the two writes. Restoring it would duplicate the row. */
+function readUnsavedDraft(account: Account, draftKey: string, table?: Table): z.infer<typeof draftSchema> | undefined {
+  const draft = draftSchema.safeParse(account.drafts.read(draftKey)).data;
+  const isSaved =
+    table !== undefined && draft?.newRowId !== undefined && account.versionOf(table, draft.newRowId) !== null;
+  return isSaved ? undefined : draft;
 }

@@ -30,7 +30,7 @@ export function useLeaveGuard(draft: { changed: boolean; clear(): Promise<void> 
   function leaveScreen(navigate: () => void = goBack): void {
     if (isLeaving.current) return;
     isLeaving.current = true;
-    // If the tab closed before the removal was stored, the saved form would reappear as a draft and be saved twice.
+    // If the tab closed before the removal was stored, the form would reappear as a draft.
     void draft.clear().then(() => navigate());
   }
 

@@ -7,6 +7,7 @@ import { IconButton } from '../../ui/button';
 import { useIsWide } from '../../ui/layout';
 import { Page } from '../../ui/page';
 import { usePropertyRecords } from '../shared/app-context';
+import { PausedRecords } from '../shared/paused-records';
 import { SettingsButton } from '../shared/settings-button';
 import { WindowTitle } from '../shared/window-title';
 import { HiddenWhenUnfocused } from './hidden-when-unfocused';
@@ -46,12 +47,16 @@ const TabScreens = memo(function TabScreens({ propertyId }: { propertyId: string
           onSelect={(name) => navigation.navigate(name, { propertyId })}
         />
       )}
-      screenLayout={({ options, children }) => (
-        <HiddenWhenUnfocused>
-          <WindowTitle title={options.title ?? ''} />
-          {children}
-        </HiddenWhenUnfocused>
-      )}
+      screenLayout={({ navigation, route, options, children }) => {
+        // The selected tab stays current under another screen, because a back swipe reveals it before it has focus.
+        const { routes, index } = navigation.getState();
+        return (
+          <HiddenWhenUnfocused>
+            <WindowTitle title={options.title ?? ''} />
+            <PausedRecords isPaused={routes[index]?.key !== route.key}>{children}</PausedRecords>
+          </HiddenWhenUnfocused>
+        );
+      }}
     >
       {TABS.map(({ name, title }) => (
         <Tabs.Screen key={name} name={name} options={{ title }} />

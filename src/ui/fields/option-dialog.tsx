@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useDeferredValue, useState, type ReactNode } from 'react';
 
 import { Button } from '../button';
 import { Dialog } from '../dialog';
@@ -9,6 +9,8 @@ import type { Option } from './choice';
 import { SearchField } from './search-field';
 
 const MOST_SHOWN = 30;
+/** Enough to fill a phone's screen. The rest mount in a second render. */
+const INITIALLY_RENDERED = 12;
 const FEWEST_SEARCHED = 15;
 
 interface OptionDialogProps<Value> {
@@ -23,15 +25,19 @@ interface OptionDialogProps<Value> {
 /** One of many. A long list gets a search box, and only its first matches are drawn. */
 export function OptionDialog<Value>({ title, options, value, onPick, onDismiss }: OptionDialogProps<Value>): ReactNode {
   const [query, setQuery] = useState('');
+  const renderedCount = useDeferredValue(MOST_SHOWN, INITIALLY_RENDERED);
   const sought = query.trim().toLowerCase();
-  const matches = options.filter(({ label, hint = '' }) => `${label} ${hint}`.toLowerCase().includes(sought));
+  const matches =
+    sought === ''
+      ? options
+      : options.filter(({ label, hint = '' }) => `${label} ${hint}`.toLowerCase().includes(sought));
   return (
     <Dialog title={title} onDismiss={onDismiss} actions={<Button label="Cancel" onPress={onDismiss} />}>
       {options.length >= FEWEST_SEARCHED && (
         <SearchField label="Search the list" value={query} onChangeText={setQuery} />
       )}
       <Column gap="sm" role="radiogroup" aria-label={title}>
-        {matches.slice(0, MOST_SHOWN).map((option) => (
+        {matches.slice(0, renderedCount).map((option) => (
           <Checkbox
             key={String(option.value)}
             role="radio"

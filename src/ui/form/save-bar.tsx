@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useWatch, type Control, type FieldValues } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import type * as z from 'zod';
@@ -8,10 +8,7 @@ import { Row } from '../layout';
 import { FailureNotice } from '../notice';
 import { Text } from '../text';
 
-interface SaveBarProps<Values extends FieldValues, Output> {
-  control: Control<Values, unknown, Output>;
-  /** Save is disabled, with the reason, until the form's values pass this. */
-  schema: z.ZodType;
+interface SaveActions {
   label?: string;
   cancelLabel?: string;
   busy?: boolean;
@@ -22,20 +19,25 @@ interface SaveBarProps<Values extends FieldValues, Output> {
   also?: { label: string; onPress(): void };
 }
 
+interface SaveBarProps<Values extends FieldValues, Output> extends SaveActions {
+  control: Control<Values, unknown, Output>;
+  /** Save is disabled, with the reason, until the form's values pass this. */
+  schema: z.ZodType;
+}
+
 /** A form's footer. */
-export function SaveBar<Values extends FieldValues, Output>(props: SaveBarProps<Values, Output>): ReactNode {
-  const {
-    control,
-    schema,
-    label = 'Save',
-    cancelLabel = 'Cancel',
-    busy,
-    failure = null,
-    onSave,
-    onCancel,
-    also,
-  } = props;
+export function SaveBar<Values extends FieldValues, Output>({
+  control,
+  schema,
+  ...actions
+}: SaveBarProps<Values, Output>): ReactNode {
   const problem = schema.safeParse(useWatch({ control })).error?.issues[0]?.message;
+  return <SaveButtons {...actions} problem={problem} />;
+}
+
+/** Memoized, because `SaveBar` renders on every keystroke. */
+const SaveButtons = memo(function SaveButtons(props: SaveActions & { problem: string | undefined }): ReactNode {
+  const { problem, label = 'Save', cancelLabel = 'Cancel', busy, failure = null, onSave, onCancel, also } = props;
   const blocked = problem !== undefined;
   return (
     <>
@@ -48,7 +50,7 @@ export function SaveBar<Values extends FieldValues, Output>(props: SaveBarProps<
       </Row>
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   main: { flexGrow: 1 },
