@@ -25,7 +25,6 @@ annotation class RateLimitedByClient
 class AuthenticationFilter(
     private val settings: Settings,
     private val signer: TokenSigner,
-    private val sessions: Sessions,
     private val rateLimiter: RateLimiter,
 ) {
     @RequestFilter
@@ -33,8 +32,9 @@ class AuthenticationFilter(
     fun authenticateRequest(request: HttpRequest<*>) {
         val header = request.headers[HttpHeaders.AUTHORIZATION]?.takeIf { it.startsWith("Bearer ", ignoreCase = true) }
         val caller = header?.let { signer.verifyAccessToken(it.substringAfter(' ')) }
-        if (caller == null || !sessions.hasSession(caller)) throw UnauthorizedException()
-        rateLimiter.consumeQuota(settings.requestsPerAccount, "${caller.userId}")
+            ?: throw UnauthorizedException()
+        val isSignedIn = rateLimiter.consumeQuotaIfSignedIn(settings.requestsPerAccount, caller)
+        if (!isSignedIn) throw UnauthorizedException()
         request.setAttribute(CALLER, caller)
     }
 }

@@ -37,10 +37,6 @@ class Sessions(private val database: Database, private val signer: TokenSigner) 
         return if (insertedCount == 1) issueTokens(user, RefreshClaim(caller, 0)) else null
     }
 
-    fun hasSession(caller: Caller): Boolean = database.withHandle {
-        it.hasRows("SELECT 1 FROM sessions WHERE id = ? AND user_id = ?", caller.sessionId, caller.userId)
-    }
-
     fun refreshSession(refreshToken: String): Tokens = database.withHandle { handle ->
         val claim = signer.verifyRefreshToken(refreshToken) ?: throw createInvalidTokenException(handle, refreshToken)
         val user = handle.findUser(claim.caller.userId) ?: throw createMissingUserException(handle, claim.caller.userId)

@@ -18,20 +18,26 @@ class ChangeHistory(private val handle: Handle, private val userId: UUID, versio
         userId,
     ) { getUuid("change_id") }.toHashSet()
 
-    private val replacedVersions = handle.selectList(
-        "SELECT row_id, replaces FROM ${buildLookupSql("changes WHERE replaces = lookup_id")} WHERE user_id = ?",
-        changeIds,
-        userId,
-    ) { getUuid("row_id") to getUuid("replaces") }.toHashSet()
+    private val replacedInBatch = HashSet<Pair<UUID, UUID>>()
+
+    // Lazy, because a change that replaces the current version never needs it.
+    private val replacedEarlier by lazy {
+        handle.selectList(
+            "SELECT row_id, replaces FROM ${buildLookupSql("changes WHERE replaces = lookup_id")} WHERE user_id = ?",
+            changeIds,
+            userId,
+        ) { getUuid("row_id") to getUuid("replaces") }.toSet()
+    }
 
     fun hasSeen(version: Row): Boolean = version.changeId in seenChangeIds
 
-    fun wasReplaced(rowId: UUID, changeId: UUID): Boolean = rowId to changeId in replacedVersions
+    fun wasReplaced(rowId: UUID, changeId: UUID): Boolean =
+        rowId to changeId in replacedInBatch || rowId to changeId in replacedEarlier
 
     fun addVersion(version: Row) {
         unsavedVersions.add(version)
         seenChangeIds.add(version.changeId)
-        version.replaces?.let { replacedVersions.add(version.id to it) }
+        version.replaces?.let { replacedInBatch.add(version.id to it) }
     }
 
     fun saveVersions() {

@@ -13,8 +13,9 @@ class Merge(
     private val propertyId: UUID,
     stored: List<StoredRow>,
     private val history: ChangeHistory,
-    private val usage: Usage,
+    readUsage: () -> Usage,
 ) {
+    private val usage by lazy(readUsage)
     private val keysInOtherProperties = stored.filter { it.propertyId != propertyId }.mapTo(HashSet()) { it.row.key }
     private val currentVersions =
         stored.filter { it.propertyId == propertyId }.map(StoredRow::row).associateByTo(HashMap(), Row::key)
@@ -58,7 +59,7 @@ class Merge(
         val changedFileField = FILE_FIELDS.find { change.fields[it] != existing.fields[it] }
         if (changedFileField != null) return createFieldError(changedFileField, "cannot change")
         val mayConflict = change.replaces != existing.changeId
-        return usage.plus(usageDelta).checkQuota(Usage(rowCount = if (mayConflict) 1 else 0))
+        return if (mayConflict) usage.plus(usageDelta).checkQuota(Usage(rowCount = 1)) else null
     }
 
     private fun recordConflict(loser: Row) {

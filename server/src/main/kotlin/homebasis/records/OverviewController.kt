@@ -3,7 +3,6 @@ package homebasis.records
 import homebasis.accounts.CALLER
 import homebasis.accounts.Caller
 import homebasis.accounts.UnauthorizedException
-import homebasis.accounts.findUser
 import homebasis.accounts.withAccountLock
 import homebasis.database.DATABASE_EXECUTOR
 import homebasis.database.Database
@@ -27,7 +26,14 @@ private const val SETTINGS = "settings"
 @ExecuteOn(DATABASE_EXECUTOR)
 class OverviewController(private val database: Database, private val validator: RowValidator) {
     private val columns = ColumnMapping(ROW_SCHEMAS[SETTINGS])
-    private val selectSettings = "SELECT ${columns.buildJsonSql(SETTINGS)} AS body FROM settings WHERE id = ?"
+    private val overviewSql =
+        """
+        SELECT email,
+          (SELECT ${columns.buildJsonSql(SETTINGS)} FROM settings WHERE settings.id = users.id) AS settings,
+          (SELECT coalesce(json_agg(json_build_object('id', property_id, 'cursor', cursor) ORDER BY property_id), '[]')
+           FROM property_revisions WHERE user_id = users.id) AS properties
+        FROM users WHERE id = ?
+        """
 
     @Get(headRoute = false)
     fun getOverview(@RequestAttribute(CALLER) caller: Caller): Map<String, Any?> =
@@ -47,11 +53,14 @@ class OverviewController(private val database: Database, private val validator: 
         }
     }
 
-    private fun readOverview(handle: Handle, userId: UUID): Map<String, Any?> = mapOf(
-        "userId" to userId,
-        "email" to (handle.findUser(userId) ?: throw UnauthorizedException()).email,
-        "serverTime" to getServerTime(),
-        SETTINGS to handle.selectFirst(selectSettings, userId) { json.readTree(getString("body")) },
-        "properties" to handle.listPropertyCursors(userId),
-    )
+    private fun readOverview(handle: Handle, userId: UUID): Map<String, Any?> =
+        handle.selectFirst(overviewSql, userId) {
+            mapOf(
+                "userId" to userId,
+                "email" to getString("email"),
+                "serverTime" to getServerTime(),
+                SETTINGS to getString("settings")?.let(json::readTree),
+                "properties" to json.readTree(getString("properties")),
+            )
+        } ?: throw UnauthorizedException()
 }

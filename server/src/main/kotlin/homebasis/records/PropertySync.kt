@@ -34,7 +34,7 @@ class PropertySync(
             val versions = batch.changes.filterIsInstance<ValidChange>().map(ValidChange::row)
             val stored = handle.readRows(property.userId, collectAffectedKeys(property, versions))
             val history = ChangeHistory(handle, property.userId, versions + stored.map(StoredRow::row))
-            val merge = Merge(property.propertyId, stored, history, handle.readUsage(property.userId))
+            val merge = Merge(property.propertyId, stored, history) { handle.readUsage(property.userId) }
             if (merge.property == null && !batch.hasPropertyChange) throw UnknownPropertyException()
 
             val (refused, accepted) = applyChanges(merge, batch.changes).partition { it is RefusedChange }

@@ -6,15 +6,8 @@ import homebasis.database.selectList
 import org.jdbi.v3.core.Handle
 import java.util.UUID
 
-class PropertyCursor(val id: UUID, val cursor: UUID)
-
 /** [sinceRevision] is null when the request's cursor is missing or unknown, as after a restore. */
 class SyncPosition(val latestCursor: UUID, val sinceRevision: Long?)
-
-fun Handle.listPropertyCursors(userId: UUID): List<PropertyCursor> =
-    selectList("SELECT property_id, cursor FROM property_revisions WHERE user_id = ? ORDER BY property_id", userId) {
-        PropertyCursor(getUuid("property_id"), getUuid("cursor"))
-    }
 
 fun Handle.readUsage(userId: UUID): Usage {
     val sql = "SELECT count(*), sum(row_count), sum(document_bytes) FROM property_revisions WHERE user_id = ?"
