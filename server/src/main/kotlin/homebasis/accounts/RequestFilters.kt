@@ -1,5 +1,6 @@
 package homebasis.accounts
 
+import homebasis.database.AccountBatcher
 import homebasis.database.DATABASE_EXECUTOR
 import homebasis.http.ClientAddressResolver
 import homebasis.settings.Settings
@@ -8,7 +9,12 @@ import io.micronaut.http.HttpRequest
 import io.micronaut.http.annotation.FilterMatcher
 import io.micronaut.http.annotation.RequestFilter
 import io.micronaut.http.annotation.ServerFilter
+import io.micronaut.scheduling.TaskExecutors
 import io.micronaut.scheduling.annotation.ExecuteOn
+import jakarta.inject.Named
+import java.util.UUID
+import java.util.concurrent.CompletableFuture
+import java.util.concurrent.ExecutorService
 
 /** The request attribute that holds the [Caller]. */
 const val CALLER = "caller"
@@ -25,17 +31,26 @@ annotation class RateLimitedByClient
 class AuthenticationFilter(
     private val settings: Settings,
     private val signer: TokenSigner,
+    private val sessions: Sessions,
     private val rateLimiter: RateLimiter,
+    @Named(TaskExecutors.BLOCKING) executor: ExecutorService,
 ) {
+    private val batcher = AccountBatcher(executor, processGroup = ::countSignedInRequests)
+
     @RequestFilter
-    @ExecuteOn(DATABASE_EXECUTOR)
-    fun authenticateRequest(request: HttpRequest<*>) {
+    fun authenticateRequest(request: HttpRequest<*>): CompletableFuture<HttpRequest<*>> {
         val header = request.headers[HttpHeaders.AUTHORIZATION]?.takeIf { it.startsWith("Bearer ", ignoreCase = true) }
-        val caller = header?.let { signer.verifyAccessToken(it.substringAfter(' ')) }
-            ?: throw UnauthorizedException()
-        val isSignedIn = rateLimiter.consumeQuotaIfSignedIn(settings.requestsPerAccount, caller)
-        if (!isSignedIn) throw UnauthorizedException()
-        request.setAttribute(CALLER, caller)
+        val caller = header?.let { signer.verifyAccessToken(it.substringAfter(' ')) } ?: throw UnauthorizedException()
+        return batcher.submitCall(caller.userId, caller).thenApply { requestCount ->
+            if (requestCount == null) throw UnauthorizedException()
+            requestCount.checkLimit()
+            request.setAttribute(CALLER, caller)
+        }
+    }
+
+    private fun countSignedInRequests(callers: List<Caller>): Map<UUID, RequestCount> {
+        val userIds = sessions.filterSignedIn(callers).map(Caller::userId).toSet()
+        return rateLimiter.countRequests(settings.requestsPerAccount, userIds)
     }
 }
 

@@ -1,7 +1,9 @@
 package homebasis.accounts
 
 import homebasis.database.Database
+import homebasis.database.getUuid
 import homebasis.database.hasRows
+import homebasis.database.selectList
 import homebasis.http.ApiException
 import io.micronaut.http.HttpStatus
 import jakarta.inject.Singleton
@@ -35,6 +37,14 @@ class Sessions(private val database: Database, private val signer: TokenSigner) 
             user.passwordHash,
         )
         return if (insertedCount == 1) issueTokens(user, RefreshClaim(caller, 0)) else null
+    }
+
+    /** Returns those of [callers] whose session exists. */
+    fun filterSignedIn(callers: List<Caller>): List<Caller> = database.withHandle { handle ->
+        val sql = "SELECT user_id, id FROM sessions WHERE id = ANY(?::uuid[])"
+        val sessionIds = callers.map(Caller::sessionId).toTypedArray()
+        val signedIn = handle.selectList(sql, sessionIds) { Caller(getUuid("user_id"), getUuid("id")) }.toSet()
+        callers.filter { it in signedIn }
     }
 
     fun refreshSession(refreshToken: String): Tokens = database.withHandle { handle ->

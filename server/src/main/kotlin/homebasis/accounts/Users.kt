@@ -3,6 +3,7 @@ package homebasis.accounts
 import homebasis.database.Database
 import homebasis.database.getUuid
 import homebasis.database.selectFirst
+import homebasis.database.selectList
 import org.jdbi.v3.core.Handle
 import org.jdbi.v3.core.statement.StatementException
 import org.postgresql.util.PSQLState
@@ -51,6 +52,12 @@ fun Handle.setEmail(userId: UUID, email: String): Boolean {
  */
 fun Handle.lockUser(id: UUID): User? =
     selectFirst("SELECT * FROM users WHERE id = ? FOR NO KEY UPDATE", id) { toUser() }
+
+/** Takes the [lockUser] locks that are free, without waiting for the others. Returns the ids that it locked. */
+fun Handle.tryLockUsers(ids: Collection<UUID>): Set<UUID> {
+    val sql = "SELECT id FROM users WHERE id = ANY(?::uuid[]) FOR NO KEY UPDATE SKIP LOCKED"
+    return selectList(sql, ids.toTypedArray()) { getUuid("id") }.toSet()
+}
 
 fun <T> Database.withAccountLock(userId: UUID, block: (Handle) -> T): T = inTransaction { handle ->
     handle.lockUser(userId) ?: throw UnauthorizedException()

@@ -60,6 +60,10 @@ fun <T> Handle.selectList(statement: String, vararg values: Any?, mapRow: Result
 fun <T> Handle.selectFirst(statement: String, vararg values: Any?, mapRow: ResultSet.() -> T): T? =
     selectList(statement, *values, mapRow = mapRow).firstOrNull()
 
+/** Groups the mapped rows by their `user_id` column. A user without rows is omitted. */
+fun <T> Handle.selectByUser(statement: String, vararg values: Any?, mapRow: ResultSet.() -> T): Map<UUID, List<T>> =
+    selectList(statement, *values) { getUuid("user_id") to mapRow() }.groupBy({ it.first }, { it.second })
+
 fun Handle.hasRows(statement: String, vararg values: Any?): Boolean = selectList(statement, *values) {
     true
 }.isNotEmpty()

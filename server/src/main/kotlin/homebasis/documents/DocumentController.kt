@@ -13,13 +13,14 @@ import homebasis.http.StorageFullException
 import homebasis.http.parsePathId
 import homebasis.records.MissingFiles
 import homebasis.records.PropertyKey
+import homebasis.records.Revision
 import homebasis.records.RowKey
-import homebasis.records.RowWriter
 import homebasis.records.StoredRow
 import homebasis.records.Table
 import homebasis.records.Usage
 import homebasis.records.createRevision
 import homebasis.records.readRows
+import homebasis.records.writeRevisions
 import io.micronaut.http.HttpHeaders
 import io.micronaut.http.HttpResponse
 import io.micronaut.http.HttpStatus
@@ -81,7 +82,7 @@ class DocumentController(
             if (document.row.deleted) return@withAccountLock
             val property = PropertyKey(key.userId, document.propertyId)
             val revision = handle.createRevision(property, Usage(documentBytes = -document.row.documentBytes))
-            RowWriter(handle, property, revision).writeRows(listOf(document.row.toTombstone()))
+            handle.writeRevisions(listOf(Revision(property, revision, listOf(document.row.toTombstone()))))
             fileRemovals.enqueueRemovals(handle, key.userId, listOf(key.documentId))
         }
         fileRemovals.processRemovals(key.userId)
@@ -118,7 +119,7 @@ class DocumentController(
 
     private fun requireDocument(handle: Handle, key: FileKey): StoredRow {
         val rowKey = RowKey(Table.DOCUMENTS, key.documentId)
-        return handle.readRows(key.userId, setOf(rowKey)).find { it.row.key == rowKey }
+        return handle.readRows(mapOf(key.userId to setOf(rowKey)))[key.userId]?.find { it.row.key == rowKey }
             ?: throw ApiException(HttpStatus.NOT_FOUND, "unknown_document", "The server has no such document.")
     }
 

@@ -26,7 +26,7 @@ open class ApiException(
         .body(error)
 }
 
-class InvalidFieldException(field: String, message: String) :
+open class InvalidFieldException(field: String, message: String) :
     ApiException(HttpStatus.BAD_REQUEST, "invalid", message, field)
 
 class RequestTooLargeException(

@@ -1,35 +1,26 @@
 package homebasis.http
 
-import io.micronaut.http.HttpResponse
-import io.micronaut.http.MediaType
+import io.micronaut.http.body.ByteBody
 import io.micronaut.http.exceptions.ContentLengthExceededException
 import org.slf4j.LoggerFactory
 import java.io.ByteArrayOutputStream
 import java.io.IOException
 import java.io.InputStream
-import java.io.OutputStream
 import java.nio.channels.Channels
 import java.nio.channels.FileChannel
 import java.nio.file.Files
 import java.nio.file.StandardOpenOption.DELETE_ON_CLOSE
 import java.nio.file.StandardOpenOption.READ
 import java.nio.file.StandardOpenOption.WRITE
+import java.util.concurrent.CompletableFuture
 
 private const val MAX_REQUEST_BYTES_IN_MEMORY = 64 * 1024
-private const val MAX_RESPONSE_BYTES_IN_MEMORY = 1024 * 1024
 
-/** Buffers the JSON that [write] produces and responds with it, so that a slow client holds no transaction open. */
-fun buildJsonResponse(write: (OutputStream) -> Unit): HttpResponse<*> {
-    val buffer = BodyBuffer(MAX_RESPONSE_BYTES_IN_MEMORY)
-    try {
-        write(buffer)
-        val body = if (buffer.isOnDisk) buffer.openStream() else buffer.toByteArray()
-        return HttpResponse.ok(body).contentType(MediaType.APPLICATION_JSON_TYPE)
-    } catch (exception: Exception) {
-        buffer.close()
-        throw exception
-    }
-}
+private class IncompleteBodyException : InvalidFieldException("body", "The request's body is incomplete.")
+
+/** Reads the whole body into memory without blocking. The caller must have checked its length. */
+fun ByteBody.readBytesAsync(): CompletableFuture<ByteArray> =
+    buffer().handle { body, _ -> body?.toByteArray() ?: throw IncompleteBodyException() }
 
 /** Reads [body] to its end before it calls [block], so that a slow client holds nothing that [block] acquires. */
 fun <T> withBufferedBody(body: InputStream, maxBytes: Int, block: (BodyBuffer) -> T): T =
@@ -38,7 +29,7 @@ fun <T> withBufferedBody(body: InputStream, maxBytes: Int, block: (BodyBuffer) -
             body.use { it.copyTo(buffer) }
         } catch (exception: IOException) {
             if (exception.cause is ContentLengthExceededException) throw RequestTooLargeException()
-            throw InvalidFieldException("body", "The request's body is incomplete.")
+            throw IncompleteBodyException()
         }
         if (sizeBytes > maxBytes) throw RequestTooLargeException()
         block(buffer)

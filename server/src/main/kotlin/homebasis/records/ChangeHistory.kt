@@ -1,33 +1,24 @@
 package homebasis.records
 
+import homebasis.database.LookupKey
+import homebasis.database.buildLookupSql
 import homebasis.database.getUuid
+import homebasis.database.selectByUser
 import homebasis.database.selectList
+import homebasis.database.toLookupParameters
 import org.jdbi.v3.core.Handle
 import java.util.UUID
 
-/** Records which of the given versions were already accepted, and which were replaced by a later change. */
-class ChangeHistory(private val handle: Handle, private val userId: UUID, versions: List<Row>) {
-    // A conflict's id is its loser's `changeId`.
-    private val changeIds =
-        (versions.map(Row::changeId) + versions.filter { it.table == Table.CONFLICTS }.map(Row::id)).toTypedArray()
-    private val unsavedVersions = mutableListOf<Row>()
-
-    private val seenChangeIds = handle.selectList(
-        "SELECT change_id FROM ${buildLookupSql("changes WHERE user_id = ? AND change_id = lookup_id")}",
-        changeIds,
-        userId,
-    ) { getUuid("change_id") }.toHashSet()
-
+/** Records which of one account's [changeIds] were already accepted, and which were replaced by a later change. */
+class ChangeHistory(handle: Handle, val userId: UUID, changeIds: List<UUID>, storedChangeIds: List<UUID>) {
+    private val seenChangeIds = storedChangeIds.toHashSet()
+    private val addedVersions = mutableListOf<Row>()
     private val replacedInBatch = HashSet<Pair<UUID, UUID>>()
 
     // Lazy, because a change that replaces the current version never needs it.
-    private val replacedEarlier by lazy {
-        handle.selectList(
-            "SELECT row_id, replaces FROM ${buildLookupSql("changes WHERE replaces = lookup_id")} WHERE user_id = ?",
-            changeIds,
-            userId,
-        ) { getUuid("row_id") to getUuid("replaces") }.toSet()
-    }
+    private val replacedEarlier by lazy { handle.readReplacedVersions(userId, changeIds) }
+
+    val unsavedVersions: List<Row> get() = addedVersions
 
     fun hasSeen(version: Row): Boolean = version.changeId in seenChangeIds
 
@@ -35,19 +26,43 @@ class ChangeHistory(private val handle: Handle, private val userId: UUID, versio
         rowId to changeId in replacedInBatch || rowId to changeId in replacedEarlier
 
     fun addVersion(version: Row) {
-        unsavedVersions.add(version)
+        addedVersions.add(version)
         seenChangeIds.add(version.changeId)
         version.replaces?.let { replacedInBatch.add(version.id to it) }
     }
+}
 
-    fun saveVersions() {
-        if (unsavedVersions.isEmpty()) return
-        handle.execute(
-            "INSERT INTO changes SELECT ?, * FROM unnest(?::uuid[], ?::uuid[], ?::uuid[])",
-            userId,
-            unsavedVersions.map(Row::changeId).toTypedArray(),
-            unsavedVersions.map(Row::id).toTypedArray(),
-            unsavedVersions.map(Row::replaces).toTypedArray(),
-        )
+fun Handle.readChangeHistories(versionsByUser: Map<UUID, List<Row>>): Map<UUID, ChangeHistory> {
+    // A conflict's id is its loser's `changeId`.
+    val changeIdsByUser = versionsByUser.mapValues { (_, versions) ->
+        versions.map(Row::changeId) + versions.filter { it.table == Table.CONFLICTS }.map(Row::id)
     }
+    val keys = changeIdsByUser.flatMap { (userId, changeIds) -> changeIds.map { LookupKey(userId, it) } }
+    // This table's primary key starts with `user_id`, so the lookup needs it too.
+    val sql = "SELECT user_id, change_id FROM ${buildLookupSql("changes", "change_id", "user_id = lookup_user_id")}"
+    val storedChangeIds = selectByUser(sql, *keys.toLookupParameters()) { getUuid("change_id") }
+    return changeIdsByUser.mapValues { (userId, changeIds) ->
+        ChangeHistory(this, userId, changeIds, storedChangeIds[userId].orEmpty())
+    }
+}
+
+fun Handle.saveChangeHistories(histories: Collection<ChangeHistory>) {
+    val (userIds, versions) = histories.flatMap { history ->
+        history.unsavedVersions.map { history.userId to it }
+    }.unzip()
+    if (versions.isEmpty()) return
+    execute(
+        "INSERT INTO changes SELECT * FROM unnest(?::uuid[], ?::uuid[], ?::uuid[], ?::uuid[])",
+        userIds.toTypedArray(),
+        versions.map(Row::changeId).toTypedArray(),
+        versions.map(Row::id).toTypedArray(),
+        versions.map(Row::replaces).toTypedArray(),
+    )
+}
+
+/** Returns pairs of row id and change id. */
+private fun Handle.readReplacedVersions(userId: UUID, changeIds: List<UUID>): Set<Pair<UUID, UUID>> {
+    val sql = "SELECT row_id, replaces FROM ${buildLookupSql("changes", "replaces")}"
+    val keys = changeIds.map { LookupKey(userId, it) }
+    return selectList(sql, *keys.toLookupParameters()) { getUuid("row_id") to getUuid("replaces") }.toSet()
 }

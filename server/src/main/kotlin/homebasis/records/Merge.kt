@@ -10,11 +10,12 @@ private val FILE_FIELDS = listOf("sha256", "sizeBytes", "mime")
  * and the conflicts that refer to those rows.
  */
 class Merge(
-    private val propertyId: UUID,
+    val propertyKey: PropertyKey,
     stored: List<StoredRow>,
     private val history: ChangeHistory,
     readUsage: () -> Usage,
 ) {
+    private val propertyId = propertyKey.propertyId
     private val usage by lazy(readUsage)
     private val keysInOtherProperties = stored.filter { it.propertyId != propertyId }.mapTo(HashSet()) { it.row.key }
     private val currentVersions =

@@ -4,9 +4,11 @@ import homebasis.accounts.CALLER
 import homebasis.accounts.Caller
 import homebasis.accounts.UnauthorizedException
 import homebasis.accounts.withAccountLock
+import homebasis.database.AccountBatcher
 import homebasis.database.DATABASE_EXECUTOR
 import homebasis.database.Database
-import homebasis.database.selectFirst
+import homebasis.database.getUuid
+import homebasis.database.selectList
 import homebasis.http.InvalidFieldException
 import homebasis.http.json
 import homebasis.http.toJsonObject
@@ -15,32 +17,44 @@ import io.micronaut.http.annotation.Controller
 import io.micronaut.http.annotation.Get
 import io.micronaut.http.annotation.Put
 import io.micronaut.http.annotation.RequestAttribute
+import io.micronaut.scheduling.TaskExecutors
 import io.micronaut.scheduling.annotation.ExecuteOn
+import jakarta.inject.Named
 import org.jdbi.v3.core.Handle
 import java.util.UUID
+import java.util.concurrent.CompletableFuture
+import java.util.concurrent.ExecutorService
 
 private const val SETTINGS = "settings"
 
+typealias Overview = Map<String, Any?>
+
 /** Account-level sync: the list of properties, and the user's settings. */
 @Controller("/account")
-@ExecuteOn(DATABASE_EXECUTOR)
-class OverviewController(private val database: Database, private val validator: RowValidator) {
+class OverviewController(
+    private val database: Database,
+    private val validator: RowValidator,
+    @Named(TaskExecutors.BLOCKING) executor: ExecutorService,
+) {
     private val columns = ColumnMapping(ROW_SCHEMAS[SETTINGS])
     private val overviewSql =
         """
-        SELECT email,
+        SELECT id, email,
           (SELECT ${columns.buildJsonSql(SETTINGS)} FROM settings WHERE settings.id = users.id) AS settings,
           (SELECT coalesce(json_agg(json_build_object('id', property_id, 'cursor', cursor) ORDER BY property_id), '[]')
            FROM property_revisions WHERE user_id = users.id) AS properties
-        FROM users WHERE id = ?
+        FROM users WHERE id = ANY(?::uuid[])
         """
+    private val batcher =
+        AccountBatcher<UUID, Overview>(executor) { userIds -> database.withHandle { readOverviews(it, userIds) } }
 
     @Get(headRoute = false)
-    fun getOverview(@RequestAttribute(CALLER) caller: Caller): Map<String, Any?> =
-        database.withHandle { readOverview(it, caller.userId) }
+    fun getOverview(@RequestAttribute(CALLER) caller: Caller): CompletableFuture<Overview> =
+        batcher.submitCall(caller.userId, caller.userId).thenApply { it ?: throw UnauthorizedException() }
 
     @Put("/settings")
-    fun saveSettings(@RequestAttribute(CALLER) caller: Caller, @Body bytes: ByteArray?): Map<String, Any?> {
+    @ExecuteOn(DATABASE_EXECUTOR)
+    fun saveSettings(@RequestAttribute(CALLER) caller: Caller, @Body bytes: ByteArray?): Overview {
         val row = bytes.toJsonObject().path("row")
         validator.validateRow(SETTINGS, row)?.let { throw InvalidFieldException(it.field, it.message) }
         if (row["id"].textValue() != "${caller.userId}") {
@@ -49,18 +63,21 @@ class OverviewController(private val database: Database, private val validator: 
         return database.withAccountLock(caller.userId) { handle ->
             val isLater = "(excluded.updated_at, excluded.change_id) > (settings.updated_at, settings.change_id)"
             handle.upsert(SETTINGS, "id", listOf(columns.toColumns(row)), onlyIf = isLater)
-            readOverview(handle, caller.userId) + ("accepted" to listOf(row["changeId"]))
+            val overview = readOverviews(handle, listOf(caller.userId)).getValue(caller.userId)
+            overview + ("accepted" to listOf(row["changeId"]))
         }
     }
 
-    private fun readOverview(handle: Handle, userId: UUID): Map<String, Any?> =
-        handle.selectFirst(overviewSql, userId) {
-            mapOf(
+    /** A deleted user is omitted. */
+    private fun readOverviews(handle: Handle, userIds: List<UUID>): Map<UUID, Overview> =
+        handle.selectList(overviewSql, userIds.toTypedArray()) {
+            val userId = getUuid("id")
+            userId to mapOf(
                 "userId" to userId,
                 "email" to getString("email"),
                 "serverTime" to getServerTime(),
                 SETTINGS to getString("settings")?.let(json::readTree),
                 "properties" to json.readTree(getString("properties")),
             )
-        } ?: throw UnauthorizedException()
+        }.toMap()
 }

@@ -1,106 +1,104 @@
 package homebasis.records
 
+import homebasis.accounts.tryLockUsers
 import homebasis.accounts.withAccountLock
 import homebasis.database.Database
 import homebasis.files.FileRemovals
 import homebasis.http.ApiException
+import homebasis.http.ResponseBodies
 import homebasis.http.json
-import homebasis.http.toUuidOrNull
 import io.micronaut.http.HttpStatus
 import jakarta.inject.Singleton
 import org.jdbi.v3.core.Handle
-import java.io.OutputStream
+import java.util.UUID
 
-private class UnknownPropertyException :
+class UnknownPropertyException :
     ApiException(HttpStatus.NOT_FOUND, "unknown_property", "The server has no such property.")
 
-/** Reads and writes one property's rows. `output` must be a buffer that is sent only after the commit. */
+/** The transactions of pulls and pushes. Their `bodies` must be sent only after the function returns. */
 @Singleton
 class PropertySync(
     private val database: Database,
+    private val pushProcessor: PushProcessor,
     private val missingFiles: MissingFiles,
     private val fileRemovals: FileRemovals,
 ) {
-    fun pullRows(property: PropertyKey, cursor: String?, output: OutputStream) {
-        val missing = database.inSnapshot { handle ->
-            val position = handle.findSyncPosition(property, cursor?.toUuidOrNull()) ?: throw UnknownPropertyException()
-            writeResponse(handle, property, position, emptyMap(), output)
+    /** The file store work that follows a commit. */
+    private class FileTasks(val userIdsWithRemovals: Set<UUID>, val propertiesWithLostFiles: List<PropertyKey>)
+
+    fun pullRows(request: SyncRequest, bodies: ResponseBodies) {
+        val propertiesWithLostFiles = database.inSnapshot { handle ->
+            val positions = handle.findSyncPositions(listOf(request))
+            if (positions.isEmpty()) throw UnknownPropertyException()
+            writeResponses(handle, listOf(request.property), positions, emptyMap(), bodies)
         }
-        if (missing.any(MissingFile::lost)) missingFiles.recordLostFiles(property)
+        propertiesWithLostFiles.forEach(missingFiles::recordLostFiles)
     }
 
-    fun pushChanges(property: PropertyKey, batch: Batch, output: OutputStream) {
-        val (hasFileRemovals, missing) = database.withAccountLock(property.userId) { handle ->
-            val versions = batch.changes.filterIsInstance<ValidChange>().map(ValidChange::row)
-            val stored = handle.readRows(property.userId, collectAffectedKeys(property, versions))
-            val history = ChangeHistory(handle, property.userId, versions + stored.map(StoredRow::row))
-            val merge = Merge(property.propertyId, stored, history) { handle.readUsage(property.userId) }
-            if (merge.property == null && !batch.hasPropertyChange) throw UnknownPropertyException()
-
-            val (refused, accepted) = applyChanges(merge, batch.changes).partition { it is RefusedChange }
-            history.saveVersions()
-            val hasFileRemovals = saveWinners(handle, property, merge)
-
-            val results = mapOf("accepted" to accepted.map(Change::changeId), "refused" to refused)
-            val position = handle.findSyncPosition(property, batch.cursor?.toUuidOrNull())
-            hasFileRemovals to writeResponse(handle, property, position, results, output)
-        }
-        if (hasFileRemovals) fileRemovals.processRemovals(property.userId)
-        if (missing.any(MissingFile::lost)) missingFiles.recordLostFiles(property)
+    fun pushAlone(push: Push, bodies: ResponseBodies) {
+        runFileTasks(database.withAccountLock(push.userId) { processPushes(it, listOf(push), bodies) })
     }
 
-    /** Changes to the property row are applied first, because no other row can be stored without it. */
-    private fun applyChanges(merge: Merge, changes: List<Change>): List<Change> {
-        val (propertyChanges, otherChanges) =
-            changes.partition { it is ValidChange && it.row.table == Table.PROPERTIES }
-        return (propertyChanges + otherChanges).map { change ->
-            val error = if (change is ValidChange) merge.applyChange(change.row) else null
-            if (error == null) change else RefusedChange(change.changeId, error)
+    /**
+     * Commits pushes of different users in one transaction. It skips a push that would delay the others, and writes no
+     * body for it: one whose account is locked, or whose response would hold the whole property.
+     */
+    fun pushTogether(pushes: List<Push>, bodies: ResponseBodies) {
+        val fileTasks = database.inTransaction { handle ->
+            val positions = handle.findSyncPositions(pushes)
+            val lockedUserIds = handle.tryLockUsers(positions.filterValues { it.sinceRevision != null }.keys)
+            val lockedPushes = pushes.filter { it.userId in lockedUserIds }
+            if (lockedPushes.isEmpty()) null else processPushes(handle, lockedPushes, bodies)
         }
+        fileTasks?.let(::runFileTasks)
     }
 
-    /** Returns whether it enqueued file removals. */
-    private fun saveWinners(handle: Handle, property: PropertyKey, merge: Merge): Boolean {
-        if (merge.winners.isEmpty()) return false
-        val writer = RowWriter(handle, property, handle.createRevision(property, merge.usageDelta))
-        val erasedProperty = merge.property?.takeIf(Row::erased)
-        val deletedDocumentIds = when (erasedProperty) {
-            null -> merge.winners.filter { it.table == Table.DOCUMENTS && it.deleted }.map(Row::id)
-            else -> writer.removeAllRows()
-        }
-        writer.writeRows(erasedProperty?.let(::listOf) ?: merge.winners)
-        fileRemovals.enqueueRemovals(handle, property.userId, deletedDocumentIds)
-        return deletedDocumentIds.isNotEmpty()
+    private fun processPushes(handle: Handle, pushes: List<Push>, bodies: ResponseBodies): FileTasks {
+        val results = pushProcessor.applyPushes(handle, pushes)
+        val positions = handle.findSyncPositions(pushes)
+        val propertiesWithLostFiles = writeResponses(handle, pushes.map(Push::property), positions, results, bodies)
+        return FileTasks(results.filterValues(PushResult::hasFileRemovals).keys, propertiesWithLostFiles)
     }
 
-    /** [position] is null if the property does not exist, because its first version was refused. */
-    private fun writeResponse(
+    private fun runFileTasks(tasks: FileTasks) {
+        tasks.userIdsWithRemovals.forEach(fileRemovals::processRemovals)
+        tasks.propertiesWithLostFiles.forEach(missingFiles::recordLostFiles)
+    }
+
+    /**
+     * Returns the properties that have a lost file. [positions] lacks a property whose first version was refused.
+     */
+    private fun writeResponses(
         handle: Handle,
-        property: PropertyKey,
-        position: SyncPosition?,
-        results: Map<String, Any>,
-        output: OutputStream,
-    ): List<MissingFile> {
-        val sinceRevision = position?.sinceRevision
-        val missing = missingFiles.findMissingFiles(handle, property, verifyStored = sinceRevision == null)
-        val summary = json.writeValueAsString(
-            results + mapOf(
+        properties: List<PropertyKey>,
+        positions: Map<UUID, SyncPosition>,
+        pushResults: Map<UUID, PushResult>,
+        bodies: ResponseBodies,
+    ): List<PropertyKey> {
+        val (complete, incremental) = properties.partition { positions[it.userId]?.sinceRevision == null }
+        val missing = missingFiles.findMissingFiles(handle, complete, verifyStored = true) +
+            missingFiles.findMissingFiles(handle, incremental, verifyStored = false)
+
+        // PostgreSQL returns the rows as JSON, which is copied to the bodies without being parsed.
+        for ((userId) in properties) {
+            val summary = formatSummary(positions[userId], pushResults[userId], missing[userId].orEmpty())
+            bodies[userId].write("""${summary.removeSuffix("}")},"rows":""".toByteArray())
+        }
+        handle.writeChangedRows(properties.associateWith { positions[it.userId]?.sinceRevision ?: 0 }, bodies)
+        for ((userId) in properties) bodies[userId].write("}".toByteArray())
+
+        return properties.filter { missing[it.userId].orEmpty().any(MissingFile::lost) }
+    }
+
+    private fun formatSummary(position: SyncPosition?, pushResult: PushResult?, missing: List<MissingFile>): String {
+        val pushFields = pushResult?.let { mapOf("accepted" to it.acceptedChangeIds, "refused" to it.refused) }
+        return json.writeValueAsString(
+            pushFields.orEmpty() + mapOf(
                 "serverTime" to getServerTime(),
                 "cursor" to position?.latestCursor,
-                "everything" to (sinceRevision == null),
+                "everything" to (position?.sinceRevision == null),
                 "missingFiles" to missing.map(MissingFile::documentId),
             ),
         )
-        // PostgreSQL returns the rows as JSON, which is copied to the output without being parsed.
-        output.write("""${summary.removeSuffix("}")},"rows":""".toByteArray())
-        handle.writeChangedRows(property, sinceRevision ?: 0, output)
-        output.write("}".toByteArray())
-        return missing
-    }
-
-    private fun collectAffectedKeys(property: PropertyKey, versions: List<Row>): Set<RowKey> = buildSet {
-        add(RowKey(Table.PROPERTIES, property.propertyId))
-        addAll(versions.map(Row::key))
-        addAll(versions.filter { it.table == Table.CONFLICTS }.map(Row::targetKey))
     }
 }

@@ -1,11 +1,14 @@
 package homebasis.records
 
 import com.fasterxml.jackson.databind.node.ObjectNode
+import homebasis.database.LookupKey
+import homebasis.database.buildLookupSql
 import homebasis.database.getUuid
-import homebasis.database.selectList
+import homebasis.database.selectByUser
+import homebasis.database.toLookupParameters
+import homebasis.http.ResponseBodies
 import homebasis.http.json
 import org.jdbi.v3.core.Handle
-import java.io.OutputStream
 import java.util.UUID
 
 private const val ROWS_PER_FETCH = 500
@@ -24,46 +27,58 @@ private val SELECTIONS: Map<String, String> = Table.entries.associate { table ->
         "'${table.jsonName}' AS row_table, property_id, ${table.columns.buildJsonSql("stored", childRowsSql)} AS body"
 } + (ERASED_ROWS to "row_table, property_id, ${ERASED_COLUMNS.buildJsonSql("stored", "true AS erased")} AS body")
 
-private val CHANGED_ROWS = SELECTIONS.entries.joinToString(" UNION ALL ", postfix = " ORDER BY row_table") {
-    "SELECT ${it.value} FROM ${it.key} stored WHERE property_id = :property AND user_id = :user AND revision > :since"
+private val CHANGED_ROWS_SQL = run {
+    val filter = "property_id = request.property_id AND user_id = request.user_id AND revision > since_revision"
+    val changedRows = SELECTIONS.entries.joinToString(" UNION ALL ") { (table, selection) ->
+        "SELECT user_id, $selection FROM $table stored WHERE $filter"
+    }
+    """
+    SELECT changed.user_id, row_table, body
+    FROM unnest(?::uuid[], ?::uuid[], ?::bigint[]) request (user_id, property_id, since_revision),
+    LATERAL ($changedRows ORDER BY row_table) changed
+    """
 }
 
-/** The current versions of [keys], erased rows included, and the conflicts that refer to them. */
-fun Handle.readRows(userId: UUID, keys: Set<RowKey>): List<StoredRow> {
-    val allIds = keys.map(RowKey::id).distinct()
-    val lookups = keys.groupBy({ it.table.sqlName }, RowKey::id).toSortedMap().map { Triple(it.key, "id", it.value) } +
-        Triple(ERASED_ROWS, "id", allIds) + Triple(Table.CONFLICTS.sqlName, "row_id", allIds)
-    // Filtering by user outside the lookup leaves the planner only the index that starts with `column`.
-    val statement = lookups.joinToString(" UNION ALL ") { (table, column) ->
-        "SELECT ${SELECTIONS[table]} FROM ${buildLookupSql("$table WHERE $column = lookup_id")} WHERE user_id = ?"
+/** For each user, the current versions of their keys, erased rows included, and the conflicts that refer to them. */
+fun Handle.readRows(keysByUser: Map<UUID, Set<RowKey>>): Map<UUID, List<StoredRow>> {
+    val keysByTable = keysByUser
+        .flatMap { (userId, keys) -> keys.map { it.table.sqlName to LookupKey(userId, it.id) } }
+        .groupBy({ it.first }, { it.second })
+    val allKeys = keysByTable.values.flatten().distinct()
+    val lookups = keysByTable.toSortedMap().map { (table, keys) -> Triple(table, "id", keys) } +
+        Triple(ERASED_ROWS, "id", allKeys) + Triple(Table.CONFLICTS.sqlName, "row_id", allKeys)
+    val sql = lookups.joinToString(" UNION ALL ") { (table, idColumn) ->
+        "SELECT user_id, ${SELECTIONS[table]} FROM ${buildLookupSql(table, idColumn)}"
     }
-    val values = lookups.flatMap { (_, _, ids) -> listOf<Any>(ids.toTypedArray(), userId) }
-    return selectList(statement, *values.toTypedArray()) {
+    val parameters = lookups.flatMap { (_, _, keys) -> keys.toLookupParameters().asList() }
+    return selectByUser(sql, *parameters.toTypedArray()) {
         val table = checkNotNull(Table.findByJsonName(getString("row_table")))
-        StoredRow(getUuid("property_id"), Row(table, json.readTree(getString("body")) as ObjectNode))
+        StoredRow(getUuid("property_id"), Row(table, json.readTree(getBytes("body")) as ObjectNode))
     }
 }
 
-/** Writes `{"expenses": [...], ...}` with the rows changed after a revision. Tables with none are left out. */
-fun Handle.writeChangedRows(property: PropertyKey, sinceRevision: Long, output: OutputStream) {
-    var openTable: String? = null
-    createQuery(CHANGED_ROWS)
-        .bind("property", property.propertyId)
-        .bind("user", property.userId)
-        .bind("since", sinceRevision)
+/**
+ * Writes `{"expenses": [...], ...}` to each user's body, with the rows changed after a revision. Tables with none are
+ * left out.
+ */
+fun Handle.writeChangedRows(sinceRevisions: Map<PropertyKey, Long>, bodies: ResponseBodies) {
+    val userIds = sinceRevisions.keys.map(PropertyKey::userId)
+    val propertyIds = sinceRevisions.keys.map(PropertyKey::propertyId)
+    val openTables = HashMap<UUID, String>()
+    select(CHANGED_ROWS_SQL, userIds.toTypedArray(), propertyIds.toTypedArray(), sinceRevisions.values.toTypedArray())
         .setFetchSize(ROWS_PER_FETCH)
-        .map { result, _ -> result.getString("row_table") to result.getBytes("body") }
+        .map { result, _ -> Triple(result.getUuid("user_id"), result.getString("row_table"), result.getBytes("body")) }
         .useIterator<RuntimeException> { rows ->
-            for ((table, body) in rows) {
-                val separator = when (openTable) {
+            for ((userId, table, rowJson) in rows) {
+                val separator = when (openTables[userId]) {
                     table -> ","
                     null -> """{"$table":["""
                     else -> """],"$table":["""
                 }
-                output.write(separator.toByteArray())
-                output.write(body)
-                openTable = table
+                bodies[userId].write(separator.toByteArray())
+                bodies[userId].write(rowJson)
+                openTables[userId] = table
             }
         }
-    output.write((if (openTable == null) "{}" else "]}").toByteArray())
+    for (userId in userIds) bodies[userId].write((if (userId in openTables) "]}" else "{}").toByteArray())
 }

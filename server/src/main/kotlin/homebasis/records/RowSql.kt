@@ -41,10 +41,3 @@ fun Handle.upsert(table: String, key: String, records: List<ObjectNode>, onlyIf:
         json.writeValueAsString(records),
     )
 }
-
-/**
- * A FROM clause that runs [lookup] for each `lookup_id` in an array parameter. `OFFSET 0` stops the planner from
- * flattening it into a join, which with stale statistics can scan the whole table.
- */
-fun buildLookupSql(lookup: String): String =
-    "unnest(?::uuid[]) lookup_id, LATERAL (SELECT * FROM $lookup OFFSET 0) stored"

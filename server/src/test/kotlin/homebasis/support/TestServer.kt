@@ -76,10 +76,12 @@ class TestServer(
     }
 
     /** Every route of the running server, like `GET /documents/{id}`. */
-    fun listRoutes() = server.applicationContext.getBean(Router::class.java).uriRoutes().toList()
+    fun listRoutes() = getBean(Router::class.java).uriRoutes().toList()
         .map { "${it.httpMethodName} ${it.uriMatchTemplate}" }.toSortedSet()
 
-    fun runCleanup() = server.applicationContext.getBean(CleanupJob::class.java).runCleanup()
+    fun <T> getBean(type: Class<T>): T = server.applicationContext.getBean(type)
+
+    fun runCleanup() = getBean(CleanupJob::class.java).runCleanup()
 
     fun executeSql(sql: String, vararg values: Any) = database.withHandle { it.execute(sql, *values) }
 
