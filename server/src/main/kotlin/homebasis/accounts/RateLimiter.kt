@@ -2,6 +2,7 @@ package homebasis.accounts
 
 import homebasis.database.Database
 import homebasis.database.selectList
+import homebasis.database.shortenNetworkTimeout
 import homebasis.http.ApiException
 import homebasis.settings.Settings
 import io.micronaut.http.HttpStatus
@@ -42,6 +43,7 @@ class RateLimiter(private val database: Database, private val hasher: KeyedHashe
     fun <Subject> countRequests(limit: RateLimit, subjects: Set<Subject>): Map<Subject, RequestCount> {
         val subjectsByKeyHash = subjects.associateBy { hasher.hashText(limit.name, "$it") }
         return database.withHandle { handle ->
+            handle.shortenNetworkTimeout()
             handle.selectList(
                 """
                 INSERT INTO rate_limits AS existing

@@ -4,6 +4,7 @@ import homebasis.database.Database
 import homebasis.database.getUuid
 import homebasis.database.hasRows
 import homebasis.database.selectList
+import homebasis.database.shortenNetworkTimeout
 import homebasis.http.ApiException
 import io.micronaut.http.HttpStatus
 import jakarta.inject.Singleton
@@ -41,6 +42,7 @@ class Sessions(private val database: Database, private val signer: TokenSigner) 
 
     /** Returns those of [callers] whose session exists. */
     fun filterSignedIn(callers: List<Caller>): List<Caller> = database.withHandle { handle ->
+        handle.shortenNetworkTimeout()
         val sql = "SELECT user_id, id FROM sessions WHERE id = ANY(?::uuid[])"
         val sessionIds = callers.map(Caller::sessionId).toTypedArray()
         val signedIn = handle.selectList(sql, sessionIds) { Caller(getUuid("user_id"), getUuid("id")) }.toSet()

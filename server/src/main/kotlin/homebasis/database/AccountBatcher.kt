@@ -48,11 +48,17 @@ class AccountBatcher<Input, Output : Any>(
 
     private fun runGroup(group: List<Call>) {
         val result = runCatching { processGroup(group.map { it.input }) }
+        // During an outage, an account's waiting calls would otherwise time out one after another.
+        val completedCalls = if (result.isFailure) group + removeWaitingCalls(group.map { it.userId }) else group
         finishGroup(group)
-        for (call in group) {
+        for (call in completedCalls) {
             result.onSuccess { call.output.complete(it[call.userId]) }.onFailure(call.output::completeExceptionally)
         }
     }
+
+    @Synchronized
+    private fun removeWaitingCalls(userIds: List<UUID>): List<Call> =
+        waitingCalls.filter { it.userId in userIds }.onEach(waitingCalls::remove)
 
     @Synchronized
     private fun finishGroup(group: List<Call>) {

@@ -16,6 +16,8 @@ import java.util.UUID
 /** The executor for tasks that block only on PostgreSQL. It is configured in application.properties. */
 const val DATABASE_EXECUTOR = "database"
 
+private const val SHORT_NETWORK_TIMEOUT_MS = 5_000
+
 private val SESSION_SETTINGS = listOf(
     // Releases an account's lock if its server becomes unreachable without closing the connection.
     "SET idle_in_transaction_session_timeout = '60s'",
@@ -53,6 +55,9 @@ class Database(url: ServiceUrl) : AutoCloseable {
 
     override fun close() = pool.close()
 }
+
+/** For an [AccountBatcher] group, where an unresponsive connection blocks other accounts. The pool resets it. */
+fun Handle.shortenNetworkTimeout() = connection.setNetworkTimeout(Runnable::run, SHORT_NETWORK_TIMEOUT_MS)
 
 fun <T> Handle.selectList(statement: String, vararg values: Any?, mapRow: ResultSet.() -> T): List<T> =
     select(statement, *values).map { result, _ -> result.mapRow() }.list()

@@ -10,7 +10,8 @@ data class LookupKey(val userId: UUID, val id: UUID)
  * satisfy [condition]. The table's alias is `stored`, and the parameters are [toLookupParameters].
  *
  * With stale statistics the planner can choose a scan of the whole table or of another index. `OFFSET 0` stops it from
- * flattening the lookup into a join, and the outer user filter leaves it only the indexes on [idColumn].
+ * flattening the lookup into a join, and the outer user filter leaves it only the indexes on [idColumn]. Ids are not
+ * unique across accounts, so that filter is also what excludes other users' rows.
  */
 fun buildLookupSql(table: String, idColumn: String, condition: String = "true"): String =
     """

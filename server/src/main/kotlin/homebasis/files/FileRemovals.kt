@@ -5,11 +5,15 @@ import homebasis.database.getUuid
 import homebasis.database.selectList
 import jakarta.inject.Singleton
 import org.jdbi.v3.core.Handle
+import org.slf4j.LoggerFactory
+import java.io.IOException
 import java.util.UUID
 
 /** A durable queue: a file is removed after its row's deletion commits, even if the server crashes in between. */
 @Singleton
 class FileRemovals(private val database: Database, private val fileStore: FileStore) {
+    private val log = LoggerFactory.getLogger(javaClass)
+
     fun enqueueRemovals(handle: Handle, userId: UUID, documentIds: List<UUID>) {
         if (documentIds.isEmpty()) return
         handle.execute(
@@ -25,8 +29,16 @@ class FileRemovals(private val database: Database, private val fileStore: FileSt
         for (documentId in documentIds) fileStore.removeFile(FileKey(userId, documentId))
     }
 
+    /** A failed removal stays queued. It delays neither other users' removals nor the server's start. */
     fun processAllRemovals() {
-        database.withHandle { it.selectList("SELECT DISTINCT user_id FROM file_removals") { getUuid("user_id") } }
-            .forEach(::processRemovals)
+        val sql = "SELECT DISTINCT user_id FROM file_removals"
+        val userIds = database.withHandle { it.selectList(sql) { getUuid("user_id") } }
+        for (userId in userIds) {
+            try {
+                processRemovals(userId)
+            } catch (exception: IOException) {
+                log.error("Removing a file from FILES_DIR failed: {}", exception.toString())
+            }
+        }
     }
 }

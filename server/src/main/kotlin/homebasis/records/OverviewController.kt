@@ -9,6 +9,7 @@ import homebasis.database.DATABASE_EXECUTOR
 import homebasis.database.Database
 import homebasis.database.getUuid
 import homebasis.database.selectList
+import homebasis.database.shortenNetworkTimeout
 import homebasis.http.InvalidFieldException
 import homebasis.http.json
 import homebasis.http.toJsonObject
@@ -45,8 +46,12 @@ class OverviewController(
            FROM property_revisions WHERE user_id = users.id) AS properties
         FROM users WHERE id = ANY(?::uuid[])
         """
-    private val batcher =
-        AccountBatcher<UUID, Overview>(executor) { userIds -> database.withHandle { readOverviews(it, userIds) } }
+    private val batcher = AccountBatcher<UUID, Overview>(executor) { userIds ->
+        database.withHandle { handle ->
+            handle.shortenNetworkTimeout()
+            readOverviews(handle, userIds)
+        }
+    }
 
     @Get(headRoute = false)
     fun getOverview(@RequestAttribute(CALLER) caller: Caller): CompletableFuture<Overview> =

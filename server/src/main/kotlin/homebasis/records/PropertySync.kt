@@ -3,6 +3,7 @@ package homebasis.records
 import homebasis.accounts.tryLockUsers
 import homebasis.accounts.withAccountLock
 import homebasis.database.Database
+import homebasis.database.shortenNetworkTimeout
 import homebasis.files.FileRemovals
 import homebasis.http.ApiException
 import homebasis.http.ResponseBodies
@@ -11,6 +12,8 @@ import io.micronaut.http.HttpStatus
 import jakarta.inject.Singleton
 import org.jdbi.v3.core.Handle
 import java.util.UUID
+
+private const val MAX_REVISIONS_BEHIND = 8
 
 class UnknownPropertyException :
     ApiException(HttpStatus.NOT_FOUND, "unknown_property", "The server has no such property.")
@@ -23,69 +26,68 @@ class PropertySync(
     private val missingFiles: MissingFiles,
     private val fileRemovals: FileRemovals,
 ) {
-    /** The file store work that follows a commit. */
-    private class FileTasks(val userIdsWithRemovals: Set<UUID>, val propertiesWithLostFiles: List<PropertyKey>)
-
     fun pullRows(request: SyncRequest, bodies: ResponseBodies) {
         val propertiesWithLostFiles = database.inSnapshot { handle ->
             val positions = handle.findSyncPositions(listOf(request))
             if (positions.isEmpty()) throw UnknownPropertyException()
-            writeResponses(handle, listOf(request.property), positions, emptyMap(), bodies)
+            writeResponses(handle, listOf(request), positions, emptyMap(), bodies)
         }
         propertiesWithLostFiles.forEach(missingFiles::recordLostFiles)
     }
 
     fun pushAlone(push: Push, bodies: ResponseBodies) {
-        runFileTasks(database.withAccountLock(push.userId) { processPushes(it, listOf(push), bodies) })
-    }
-
-    /**
-     * Commits pushes of different users in one transaction. It skips a push that would delay the others, and writes no
-     * body for it: one whose account is locked, or whose response would hold the whole property.
-     */
-    fun pushTogether(pushes: List<Push>, bodies: ResponseBodies) {
-        val fileTasks = database.inTransaction { handle ->
-            val positions = handle.findSyncPositions(pushes)
-            val lockedUserIds = handle.tryLockUsers(positions.filterValues { it.sinceRevision != null }.keys)
-            val lockedPushes = pushes.filter { it.userId in lockedUserIds }
-            if (lockedPushes.isEmpty()) null else processPushes(handle, lockedPushes, bodies)
+        val (results, propertiesWithLostFiles) = database.withAccountLock(push.userId) { handle ->
+            val results = pushProcessor.applyPushes(handle, listOf(push))
+            results to writeResponses(handle, listOf(push), handle.findSyncPositions(listOf(push)), results, bodies)
         }
-        fileTasks?.let(::runFileTasks)
-    }
-
-    private fun processPushes(handle: Handle, pushes: List<Push>, bodies: ResponseBodies): FileTasks {
-        val results = pushProcessor.applyPushes(handle, pushes)
-        val positions = handle.findSyncPositions(pushes)
-        val propertiesWithLostFiles = writeResponses(handle, pushes.map(Push::property), positions, results, bodies)
-        return FileTasks(results.filterValues(PushResult::hasFileRemovals).keys, propertiesWithLostFiles)
-    }
-
-    private fun runFileTasks(tasks: FileTasks) {
-        tasks.userIdsWithRemovals.forEach(fileRemovals::processRemovals)
-        tasks.propertiesWithLostFiles.forEach(missingFiles::recordLostFiles)
+        if (results.getValue(push.userId).hasFileRemovals) fileRemovals.processRemovals(push.userId)
+        propertiesWithLostFiles.forEach(missingFiles::recordLostFiles)
     }
 
     /**
-     * Returns the properties that have a lost file. [positions] lacks a property whose first version was refused.
+     * Commits pushes of different users in one transaction. A push that would delay the others is skipped and gets no
+     * body. The caller must pass it to [pushAlone].
      */
+    fun pushTogether(pushes: List<Push>, bodies: ResponseBodies): Unit = database.inTransaction { handle ->
+        handle.shortenNetworkTimeout()
+        val group = lockGroup(handle, pushes)
+        if (group.isNotEmpty()) {
+            val results = pushProcessor.applyPushes(handle, group)
+            writeResponses(handle, group, handle.findSyncPositions(group), results, bodies)
+        }
+    }
+
+    /** Returns the pushes that remove no files, have a bounded response, and whose account lock was free. */
+    private fun lockGroup(handle: Handle, pushes: List<Push>): List<Push> {
+        val positions = handle.findSyncPositions(pushes.filterNot(Push::hasIrreversibleDeletion))
+        val recentPositions = positions.filterValues { position ->
+            position.sinceRevision != null && position.latestRevision - position.sinceRevision <= MAX_REVISIONS_BEHIND
+        }
+        val lockedUserIds = handle.tryLockUsers(recentPositions.keys)
+        return pushes.filter { it.userId in lockedUserIds }
+    }
+
+    /** Returns the properties that have a lost file. [positions] lacks a property whose first version was refused. */
     private fun writeResponses(
         handle: Handle,
-        properties: List<PropertyKey>,
+        requests: List<SyncRequest>,
         positions: Map<UUID, SyncPosition>,
         pushResults: Map<UUID, PushResult>,
         bodies: ResponseBodies,
     ): List<PropertyKey> {
+        val properties = requests.map(SyncRequest::property)
+        val userIds = requests.map(SyncRequest::userId)
         val (complete, incremental) = properties.partition { positions[it.userId]?.sinceRevision == null }
         val missing = missingFiles.findMissingFiles(handle, complete, verifyStored = true) +
             missingFiles.findMissingFiles(handle, incremental, verifyStored = false)
 
         // PostgreSQL returns the rows as JSON, which is copied to the bodies without being parsed.
-        for ((userId) in properties) {
+        for (userId in userIds) {
             val summary = formatSummary(positions[userId], pushResults[userId], missing[userId].orEmpty())
             bodies[userId].write("""${summary.removeSuffix("}")},"rows":""".toByteArray())
         }
         handle.writeChangedRows(properties.associateWith { positions[it.userId]?.sinceRevision ?: 0 }, bodies)
-        for ((userId) in properties) bodies[userId].write("}".toByteArray())
+        for (userId in userIds) bodies[userId].write("}".toByteArray())
 
         return properties.filter { missing[it.userId].orEmpty().any(MissingFile::lost) }
     }

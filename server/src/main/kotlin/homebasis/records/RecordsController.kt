@@ -44,7 +44,7 @@ class RecordsController(
 
     // A parsed batch takes several times its size in heap. Large batches have their own, lower limit, so that they
     // neither exhaust the heap nor delay small ones.
-    private val smallBatchLimiter = ConcurrencyLimiter(maxConcurrent = 3)
+    private val smallBatchLimiter = ConcurrencyLimiter(maxConcurrent = 6)
     private val largeBatchLimiter = ConcurrencyLimiter(maxConcurrent = 2)
 
     @Get(headRoute = false)
@@ -72,13 +72,7 @@ class RecordsController(
 
     private fun submitToGroup(property: PropertyKey, body: ByteArray): CompletableFuture<HttpResponse<*>> =
         pushBatcher.submitCall(property.userId, parsePush(property, body.inputStream())).thenCompose { response ->
-            if (response ==
-                null
-            ) {
-                submitAlone(property, body.inputStream())
-            } else {
-                CompletableFuture.completedFuture(response)
-            }
+            response?.let { CompletableFuture.completedFuture(it) } ?: submitAlone(property, body.inputStream())
         }
 
     /** A push without a response is repeated alone, which is idempotent. So one push cannot make another fail. */

@@ -8,7 +8,7 @@ import java.util.UUID
 // A function that takes several properties requires that they have different users, and keys its result by user id.
 
 /** [sinceRevision] is null when the request's cursor is missing or unknown, as after a restore. */
-class SyncPosition(val latestCursor: UUID, val sinceRevision: Long?)
+class SyncPosition(val latestCursor: UUID, val latestRevision: Long, val sinceRevision: Long?)
 
 /** An account without properties is omitted. */
 fun Handle.readUsages(userIds: Collection<UUID>): Map<UUID, Usage> = selectList(
@@ -22,7 +22,7 @@ fun Handle.readUsages(userIds: Collection<UUID>): Map<UUID, Usage> = selectList(
 /** A property that does not exist is omitted. */
 fun Handle.findSyncPositions(requests: List<SyncRequest>): Map<UUID, SyncPosition> = selectList(
     """
-    SELECT latest.user_id, latest.cursor, (
+    SELECT latest.user_id, latest.cursor, latest.revision, (
       SELECT revision FROM cursors
       WHERE property_id = request.property_id AND user_id = request.user_id AND cursor = request.cursor
     ) AS since_revision
@@ -33,7 +33,9 @@ fun Handle.findSyncPositions(requests: List<SyncRequest>): Map<UUID, SyncPositio
     requests.map(SyncRequest::userId).toTypedArray(),
     requests.map { it.property.propertyId }.toTypedArray(),
     requests.map(SyncRequest::cursor).toTypedArray(),
-) { getUuid("user_id") to SyncPosition(getUuid("cursor"), getObject("since_revision") as Long?) }.toMap()
+) {
+    getUuid("user_id") to SyncPosition(getUuid("cursor"), getLong("revision"), getObject("since_revision") as Long?)
+}.toMap()
 
 /** Increments each property's revision, creates a cursor for it, and returns it. Requires the account locks. */
 fun Handle.createRevisions(usageDeltas: Map<PropertyKey, Usage>): Map<UUID, Long> = selectList(

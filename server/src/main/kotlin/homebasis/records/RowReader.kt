@@ -15,6 +15,8 @@ private const val ROWS_PER_FETCH = 500
 
 class StoredRow(val propertyId: UUID, val row: Row)
 
+private class TableLookup(val table: String, val idColumn: String, val keys: List<LookupKey>)
+
 /** The select list for each SQL table, whose alias must be `stored`. */
 private val SELECTIONS: Map<String, String> = Table.entries.associate { table ->
     val childRowsSql = table.childTable?.run {
@@ -41,16 +43,20 @@ private val CHANGED_ROWS_SQL = run {
 
 /** For each user, the current versions of their keys, erased rows included, and the conflicts that refer to them. */
 fun Handle.readRows(keysByUser: Map<UUID, Set<RowKey>>): Map<UUID, List<StoredRow>> {
-    val keysByTable = keysByUser
-        .flatMap { (userId, keys) -> keys.map { it.table.sqlName to LookupKey(userId, it.id) } }
-        .groupBy({ it.first }, { it.second })
-    val allKeys = keysByTable.values.flatten().distinct()
-    val lookups = keysByTable.toSortedMap().map { (table, keys) -> Triple(table, "id", keys) } +
-        Triple(ERASED_ROWS, "id", allKeys) + Triple(Table.CONFLICTS.sqlName, "row_id", allKeys)
-    val sql = lookups.joinToString(" UNION ALL ") { (table, idColumn) ->
-        "SELECT user_id, ${SELECTIONS[table]} FROM ${buildLookupSql(table, idColumn)}"
+    fun listLookupKeys(isIncluded: (RowKey) -> Boolean): List<LookupKey> =
+        keysByUser.flatMap { (userId, keys) -> keys.filter(isIncluded).map { LookupKey(userId, it.id) } }
+
+    val allKeys = listLookupKeys { true }.distinct()
+    val rowLookups = Table.entries.map { table ->
+        TableLookup(table.sqlName, "id", listLookupKeys { it.table == table })
     }
-    val parameters = lookups.flatMap { (_, _, keys) -> keys.toLookupParameters().asList() }
+    val lookups = rowLookups.filter { it.keys.isNotEmpty() } +
+        TableLookup(ERASED_ROWS, "id", allKeys) +
+        TableLookup(Table.CONFLICTS.sqlName, "row_id", allKeys)
+    val sql = lookups.joinToString(" UNION ALL ") {
+        "SELECT user_id, ${SELECTIONS[it.table]} FROM ${buildLookupSql(it.table, it.idColumn)}"
+    }
+    val parameters = lookups.flatMap { it.keys.toLookupParameters().asList() }
     return selectByUser(sql, *parameters.toTypedArray()) {
         val table = checkNotNull(Table.findByJsonName(getString("row_table")))
         StoredRow(getUuid("property_id"), Row(table, json.readTree(getBytes("body")) as ObjectNode))

@@ -12,4 +12,5 @@ open class SyncRequest(val property: PropertyKey, cursorText: String?) {
 /** A [SyncRequest] that first applies the changes of [batch]. */
 class Push(property: PropertyKey, val batch: Batch) : SyncRequest(property, batch.cursor) {
     val versions: List<Row> = batch.changes.filterIsInstance<ValidChange>().map(ValidChange::row)
+    val hasIrreversibleDeletion: Boolean = versions.any { it.deletionRank > 0 }
 }

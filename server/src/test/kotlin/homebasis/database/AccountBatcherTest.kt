@@ -70,10 +70,21 @@ class AccountBatcherTest : FunSpec({
         outputs.drop(1).forEach { shouldThrow<ExecutionException> { it.get() } }
     }
 
-    test("an account's next call runs after a failed group") {
+    test("an exception fails the waiting calls of its own accounts only") {
         val batcher = TestBatcher()
-        val outputs = batcher.submitCalls("a fail", "a2")
+        val outputs = batcher.submitCalls("a fail", "a2", "b")
         batcher.runAllGroups()
-        outputs.last().get() shouldBe "A2"
+        outputs.map { it.isCompletedExceptionally } shouldBe listOf(true, true, false)
+    }
+
+    test("a call that is submitted after its account's group failed succeeds") {
+        val batcher = TestBatcher()
+        batcher.submitCalls("a fail")
+        batcher.runAllGroups()
+
+        val outputs = batcher.submitCalls("a2")
+        batcher.runAllGroups()
+
+        outputs.single().get() shouldBe "A2"
     }
 })

@@ -83,4 +83,15 @@ class FileStoreFailureTest : FunSpec({
 
         user.listFiles().shouldBeEmpty()
     }
+
+    test("cleanup continues after a file that cannot be removed") {
+        val users = List(2) { server.signUp() }
+        every { server.fileStore.removeFile(any()) } throws IOException()
+        for (user in users) user.createProperty().run { deleteDocument(createUploadedDocument()) }
+        every { server.fileStore.removeFile(any()) } throws IOException() andThenAnswer { callOriginal() }
+
+        server.runCleanup()
+
+        users.flatMap { it.listFiles() } shouldHaveSize 1
+    }
 })

@@ -109,15 +109,43 @@ class PushGroupTest : FunSpec({
         responses.map { it!!.getTexts("missingFiles") } shouldBe listOf(listOf(document.id), emptyList())
     }
 
-    test("erasing a property removes only its own account's rows and files") {
+    test("pushes that remove files are skipped") {
         val (first, second) = createAccounts(2)
-        first.property.createUploadedDocument()
-        val document = second.property.createUploadedDocument()
+        val erasure = first.property.row.createErasure()
+        val deletion = second.property.createUploadedDocument().createEdit("deleted" to true)
 
-        pushTogether(first.buildPush(first.property.row.createErasure()), second.buildPush(document.createEdit()))
+        pushTogether(first.buildPush(erasure), second.buildPush(deletion)) shouldBe listOf(null, null)
+    }
 
-        listOf(first, second).map { it.property.listRows("documents").size } shouldBe listOf(0, 1)
-        listOf(first, second).map { it.user.listFiles().size } shouldBe listOf(0, 1)
+    test("a skipped push is completed by its request") {
+        val (account) = createAccounts(1)
+        val deletion = account.property.createUploadedDocument().createEdit("deleted" to true)
+
+        val response = account.property.pushRows(deletion, cursor = account.getCursor())
+
+        response.getRows("documents") shouldBe listOf(deletion)
+        account.user.listFiles().shouldBeEmpty()
+    }
+
+    test("a push whose cursor is nine revisions behind is skipped") {
+        val (account) = createAccounts(1)
+        val cursor = account.getCursor()
+        repeat(9) { account.property.createExpense() }
+
+        pushTogether(account.buildPush(cursor = cursor)) shouldBe listOf(null)
+    }
+
+    test("a group's statement that does not return fails its request with a 503") {
+        val (account) = createAccounts(1)
+
+        val response = sharedServer.database.inTransaction { handle ->
+            // Releases the lock before the pool's default timeout of 60 s would also cause a 503.
+            handle.execute("SET LOCAL idle_in_transaction_session_timeout = '30s'")
+            handle.execute("LOCK TABLE settings")
+            account.user.getAccount()
+        }
+
+        response.shouldHaveError(503, "database_unavailable")
     }
 
     test("a full quota refuses only its own account's change") {
