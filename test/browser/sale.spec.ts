@@ -5,6 +5,7 @@ import { expectAccessible } from '../support/browser/accessibility';
 import { downloadFiles } from '../support/browser/downloads';
 import { expect, test } from '../support/browser/fixtures';
 import {
+  addExpense,
   enterSale,
   getButton,
   getField,
@@ -177,4 +178,23 @@ test('at desk width, a first estimate shows the questions before any result', as
 
   await expect(page.getByText('Has a spouse died?')).toBeInViewport();
   await expect(getFigure(page, 'Estimated taxable gain')).toHaveText('—');
+});
+
+test('returning to the Sale tab after an edit never shows the earlier gain', async ({ page, openHome }) => {
+  await openHome(aHome({ expenses: [anExpense()], saleEstimates: [aSaleEstimate()] }), { path: '/sale' });
+  const figure = await getFigure(page, 'Estimated taxable gain').elementHandle();
+  await openTab(page, 'Overview');
+  await addExpense(page, { title: 'New deck', amount: '10,000', date: '5/10/2020' });
+  const shownAmounts = await figure!.evaluateHandle((element) => {
+    const amounts = new Set<string>();
+    const observer = new MutationObserver(() => {
+      if (element.checkVisibility({ visibilityProperty: true })) amounts.add(element.textContent);
+    });
+    observer.observe(document, { subtree: true, attributes: true, characterData: true });
+    return amounts;
+  });
+
+  await openTab(page, 'Sale estimate');
+
+  await expect.poll(() => shownAmounts.evaluate((amounts) => [...amounts])).toEqual(['$72,000']);
 });

@@ -11,7 +11,7 @@ import { createConnection, type Connection } from './connection';
 import {
   currentSignIn,
   endSignIn,
-  findOrphanedSignIn,
+  hasOrphanedSignIn,
   startSignIn,
   type SignIn,
   type SignInStore,
@@ -58,6 +58,7 @@ export function createSessionKeeper(
     await closeActive();
     const destroyed = await session.destroy();
     const ended = destroyed.ok ? await endSignIn(store, session.signIn.id) : destroyed;
+    if (ended.ok && currentSignIn(store)) return followStored();
     show(ended.ok ? { phase: 'signed_out', reason } : { phase: 'unavailable', message: ended.message });
     return ended;
   }
@@ -83,7 +84,7 @@ export function createSessionKeeper(
     const { account } = active;
     if (refusal === 'account_deleted') return wipe(active, refusal);
     if (refusal) return show({ phase: 'refused', reason: refusal, email, account });
-    return show({ phase: 'signed_in', email, account, hasOrphanedAccount: findOrphanedSignIn(store) !== undefined });
+    return show({ phase: 'signed_in', email, account, hasOrphanedAccount: hasOrphanedSignIn(store) });
   }
 
   const follow = (): Promise<Result> => runExclusive(followStored);

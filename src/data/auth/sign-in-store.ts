@@ -32,8 +32,8 @@ export function currentSignIn(store: SignInStore): SignIn | undefined {
   return store.contents.signIn.get(CURRENT_KEY);
 }
 
-export function findOrphanedSignIn(store: SignInStore): SignIn | undefined {
-  return [...store.contents.signIn].find(([key]) => key !== CURRENT_KEY)?.[1];
+export function hasOrphanedSignIn(store: SignInStore): boolean {
+  return [...store.contents.signIn.keys()].some((key) => key !== CURRENT_KEY);
 }
 
 export async function startSignIn(store: SignInStore, started: SignIn): Promise<Result> {
@@ -64,7 +64,7 @@ export function amendSignIn(
 export async function endSignIn(store: SignInStore, id: string): Promise<Result> {
   const ended = await store.update(({ signIn }) => {
     if (signIn.get(CURRENT_KEY)?.id !== id) return;
-    const orphaned = findOrphanedSignIn(store);
+    const orphaned = signIn.where((stored) => stored.id !== id)[0]?.[1];
     if (orphaned) {
       signIn.delete(orphaned.userId);
       signIn.set(CURRENT_KEY, orphaned);

@@ -16,7 +16,6 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { listExpenseGroups, NO_FILTER, type ExpenseFilter } from '../../core/dashboard/expense-list';
 import { createExpenseSearch } from '../../core/dashboard/search';
 import { FloatingButton } from '../../ui/button';
-import { Deferred } from '../../ui/deferred';
 import { Row, useIsWide } from '../../ui/layout';
 import { PageBody } from '../../ui/page';
 import { SPACE } from '../../ui/theme';
@@ -76,23 +75,23 @@ const Dashboard = memo(function Dashboard({ listFilter, setFilter }: DashboardPr
     [router, propertyId],
   );
 
+  // The first paint shows the basis. The chart, the controls and the rows mount together after it, so nothing shifts.
+  const hasPainted = useValueAfterPaint(true, false);
   const hasExpenses = years.length > 0;
-  const summary = <Summary overview={overview} onShow={showFilteredList} />;
+  const summary = <Summary overview={overview} showChart={hasPainted} onShow={showFilteredList} />;
   const header = (
     <>
       {!isWide && (
         <View onLayout={(event) => (summaryHeight.current = event.nativeEvent.layout.height)}>{summary}</View>
       )}
-      {hasExpenses && (
-        <Deferred>
-          <ListControls
-            years={years}
-            count={groups.reduce((count, { expenses }) => count + expenses.length, 0)}
-            selecting={selection.ids !== null}
-            onFilter={updateFilter}
-            onSelecting={selection.setActive}
-          />
-        </Deferred>
+      {hasExpenses && hasPainted && (
+        <ListControls
+          years={years}
+          count={groups.reduce((count, { expenses }) => count + expenses.length, 0)}
+          selecting={selection.ids !== null}
+          onFilter={updateFilter}
+          onSelecting={selection.setActive}
+        />
       )}
     </>
   );
@@ -115,6 +114,7 @@ const Dashboard = memo(function Dashboard({ listFilter, setFilter }: DashboardPr
           ref={list}
           overview={overview}
           groups={groups}
+          showRows={hasPainted}
           filter={listFilter}
           selectedIds={selection.ids}
           onPress={selection.ids ? selection.toggle : openExpense}

@@ -14,7 +14,6 @@ import { usePullToSync } from '../shared/use-pull-to-sync';
 import { VirtualList } from '../../ui/virtual-list';
 import { ExpenseRow } from '../shared/expense-row';
 import { useUploadsByExpense } from './use-uploads-by-expense';
-import { useValueAfterPaint } from '../../ui/use-value-after-paint';
 
 export type ListItem = ExpenseGroup | Expense;
 
@@ -22,6 +21,7 @@ interface ExpenseListProps {
   ref: Ref<FlashListRef<ListItem>>;
   overview: Overview;
   groups: readonly ExpenseGroup[];
+  showRows: boolean;
   filter: ExpenseFilter;
   selectedIds: ReadonlySet<string> | null;
   onPress(expenseId: string): void;
@@ -41,6 +41,7 @@ export function ExpenseList({
   ref,
   overview,
   groups,
+  showRows,
   filter,
   selectedIds,
   onPress,
@@ -51,8 +52,6 @@ export function ExpenseList({
   const { height } = useWindowDimensions();
   const uploads = useUploadsByExpense(overview.records.documents);
   const items = useMemo(() => groups.flatMap((group) => [group, ...group.expenses]), [groups]);
-  // The rows start below the fold, so they mount after the first paint, which shows the basis.
-  const shouldRenderRows = useValueAfterPaint(true, false);
   const renderItem = useCallback(
     ({ item, index }: ListRenderItemInfo<ListItem>): ReactElement =>
       isHeading(item) ? (
@@ -83,7 +82,7 @@ export function ExpenseList({
     <Column fill>
       <VirtualList
         ref={ref}
-        data={shouldRenderRows ? items : []}
+        data={showRows ? items : []}
         drawDistance={DRAW_DISTANCE_PX}
         renderItem={renderItem}
         keyExtractor={getItemKey}

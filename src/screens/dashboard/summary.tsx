@@ -5,7 +5,6 @@ import type { ExpenseFilter } from '../../core/dashboard/expense-list';
 import type { Overview } from '../../core/dashboard/overview';
 import { countOf } from '../../core/text';
 import { Button } from '../../ui/button';
-import { Deferred } from '../../ui/deferred';
 import { Column } from '../../ui/layout';
 import { Notice } from '../../ui/notice';
 import { SPACE } from '../../ui/theme';
@@ -19,10 +18,11 @@ import { ToDoCard } from './to-do-card';
 
 export interface SummaryProps {
   overview: Overview;
+  showChart: boolean;
   onShow(only: Partial<ExpenseFilter>): void;
 }
 
-export const Summary = memo(function Summary({ overview, onShow }: SummaryProps): ReactNode {
+export const Summary = memo(function Summary({ overview, showChart, onShow }: SummaryProps): ReactNode {
   const { records, basis, toDo } = overview;
   return (
     <Column style={styles.summary}>
@@ -44,10 +44,8 @@ export const Summary = memo(function Summary({ overview, onShow }: SummaryProps)
           <Button label="Check them" onPress={() => onShow({ showing: 'to_check' })} />
         </Notice>
       )}
-      {basis.improvements.count > 0 && (
-        <Deferred>
-          <ImprovementsChart improvements={basis.improvements} onShow={onShow} />
-        </Deferred>
+      {showChart && basis.improvements.count > 0 && (
+        <ImprovementsChart improvements={basis.improvements} onShow={onShow} />
       )}
     </Column>
   );

@@ -6,9 +6,9 @@ import { usePropertyRecords, useToday } from '../shared/app-context';
 export function useOverview(): Overview {
   const records = usePropertyRecords();
   const today = useToday();
-  const [previous, setPrevious] = useState(() => buildOverview(records, today));
-  if (previous.records === records && previous.dateLimits.today === today) return previous;
-  const overview = buildOverview(records, today, previous);
-  setPrevious(overview);
-  return overview;
+  const [overview, setOverview] = useState(() => buildOverview(records, today));
+  if (overview.records === records && overview.dateLimits.today === today) return overview;
+  const updatedOverview = buildOverview(records, today, overview);
+  setOverview(updatedOverview);
+  return updatedOverview;
 }

@@ -24,7 +24,7 @@ interface ExpenseFieldsProps {
 
 /** The form without its footer, shared by the editor and the receipt pile. A save does not re-render the fields. */
 export function ExpenseFields({ editor, ...titleProps }: ExpenseFieldsProps): ReactNode {
-  const { schema, saving, dialogs, startAnother, ...handle } = editor;
+  const { handle, saving, dialogs } = editor;
   return (
     <PausedRecords isPaused={saving.busy}>
       <Fields {...handle} {...titleProps} />

@@ -30,22 +30,22 @@ export function ExpenseScreen(): ReactNode {
 
 function Editor(options: EditorOptions): ReactNode {
   const editor = useExpenseEditor(options);
-  const { form, opened, scrollRef } = editor;
+  const { form, opened, scrollRef, save, leave } = editor.handle;
   const goBack = useGoBack();
   const toast = useToast();
   const [lastSavedTitle, setLastSavedTitle] = useState<string>();
   const canAddAnother = !opened && !options.receipt;
 
   function saveAndLeave(): void {
-    editor.save(() => {
+    save(() => {
       toast('Expense saved.');
-      editor.leave();
+      leave();
     });
   }
 
   // Confirmed in the form, because a toast would be hidden by the keyboard or cover the next field.
   function saveAndAddAnother(): void {
-    editor.save(({ title, date, projectId }) => {
+    save(({ title, date, projectId }) => {
       setLastSavedTitle(title);
       form.setFocus('title');
       editor.startAnother({ date, projectId });
@@ -63,7 +63,7 @@ function Editor(options: EditorOptions): ReactNode {
       scrollRef={scrollRef}
       actions={
         <>
-          {opened && <DeleteExpense expense={opened} editor={editor} />}
+          {opened && <DeleteExpense expense={opened} editor={editor.handle} />}
           {canAddAnother && <Button kind="text" label="Cancel" onPress={goBack} />}
         </>
       }

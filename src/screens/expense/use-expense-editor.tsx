@@ -37,7 +37,7 @@ export interface EditorOptions {
   receipt?: DocumentRow;
 }
 
-/** The part of the editor that its fields use. Each member keeps its identity between renders. */
+/** The part of the editor that its fields use. No member changes with the progress of a save. */
 export interface EditorHandle extends Pick<LeaveGuard, 'leave'> {
   opened: Expense | null;
   form: ExpenseForm;
@@ -49,7 +49,8 @@ export interface EditorHandle extends Pick<LeaveGuard, 'leave'> {
   setAttaching(attaching: boolean): void;
 }
 
-export interface ExpenseEditor extends EditorHandle {
+export interface ExpenseEditor {
+  handle: EditorHandle;
   schema: z.ZodType;
   saving: Pick<Action, 'busy' | 'failure'>;
   dialogs: ReactNode;
@@ -141,23 +142,16 @@ export function useExpenseEditor({ opened, preset = {}, receipt }: EditorOptions
       }}
     />
   );
+  const leave = useLatestCallback(guard.leave);
   return {
-    opened,
-    form,
+    handle: { opened, form, scrollRef, documents, restored: draft.restored, save, leave, discardDraft, setAttaching },
     schema,
-    scrollRef,
-    documents,
-    restored: draft.restored,
     saving: { busy, failure: action.failure },
     dialogs: guard.dialog ?? replacementDialog,
-    save,
-    leave: useLatestCallback(guard.leave),
-    setAttaching,
     startAnother: (nextPreset) => {
       setExpenseId(services.newId());
       void draft.clear({ values: createEditorValues(nextPreset) });
     },
-    discardDraft,
   };
 }
 

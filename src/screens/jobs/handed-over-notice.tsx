@@ -9,7 +9,7 @@ import { formatShortList } from './short-list';
 
 const ADVICE_BY_FAILURE_CODE: Record<string, string> = {
   offline: 'The server is out of reach. Check your connection and try again.',
-  signed_out: 'Files that are only on the server need a sign-in.',
+  signed_out: 'They are not on this device. A device where you added or viewed them may have them.',
   locked: 'Send a PDF that has a password by itself, from Documents.',
   unreadable: 'Send a file that cannot be merged by itself, from Documents.',
 };

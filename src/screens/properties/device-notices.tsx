@@ -1,12 +1,15 @@
+import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { countOf } from '../../core/text';
+import { Button } from '../../ui/button';
 import { Notice } from '../../ui/notice';
 import { useAccountRecords, useSessionState } from '../shared/app-context';
 import { StorageDamageNotice } from '../shared/storage-damage-notice';
 
 /** Reasons why this device may show less than the user saved. */
 export function DeviceNotices(): ReactNode {
+  const router = useRouter();
   const unreadableCount = useAccountRecords((records) => records.unreadablePropertyCount);
   const session = useSessionState();
   return (
@@ -15,8 +18,10 @@ export function DeviceNotices(): ReactNode {
         <Notice
           tone="caution"
           title="Earlier records are on this device"
-          message="They belong to an account that the server no longer knows. Sign out to download or remove them."
-        />
+          message="They belong to an account that the server no longer has. Sign out to download them, or to remove them once they are restored."
+        >
+          <Button label="Go to Settings" onPress={() => router.push('/settings')} />
+        </Notice>
       )}
       {unreadableCount > 0 && (
         <Notice

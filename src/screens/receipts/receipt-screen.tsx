@@ -47,6 +47,7 @@ function ReceiptStep({ receipt, following }: { receipt: DocumentRow; following: 
   const isWide = useIsWide();
   const [isShort, setIsShort] = useState(false);
   const editor = useExpenseEditor({ opened: null, receipt });
+  const { form, scrollRef, save, leave, discardDraft } = editor.handle;
 
   function goToNext(): void {
     const pileAddress = `/homes/${receipt.propertyId}/receipts`;
@@ -55,16 +56,16 @@ function ReceiptStep({ receipt, following }: { receipt: DocumentRow; following: 
   }
 
   function saveAndContinue(): void {
-    editor.save(() => {
+    save(() => {
       // The next receipt confirms the save, and a toast would cover its fields.
       if (following.length === 0) toast('Expense saved.');
-      editor.leave(goToNext);
+      leave(goToNext);
     });
   }
 
   async function attachToExpense(expense: Expense): Promise<Result> {
     // Files added to the form, such as a second page, go with the receipt.
-    const { added } = editor.form.getValues('attachments');
+    const { added } = form.getValues('attachments');
     const fileEdits = added.map((file) =>
       newDocumentEdit(file, { propertyId: expense.propertyId, expenseId: expense.id }),
     );
@@ -72,15 +73,15 @@ function ReceiptStep({ receipt, following }: { receipt: DocumentRow; following: 
     const saved = edit.ok ? await account.save([edit.value, ...fileEdits]) : edit;
     if (saved.ok) {
       toast(`Attached to “${expense.title}”.`);
-      editor.discardDraft();
-      editor.leave(goToNext);
+      discardDraft();
+      leave(goToNext);
     }
     return saved;
   }
 
   const footer = (
     <SaveBar
-      control={editor.form.control}
+      control={form.control}
       schema={editor.schema}
       {...editor.saving}
       label={following.length > 0 ? 'Save and next' : 'Save'}
@@ -104,7 +105,7 @@ function ReceiptStep({ receipt, following }: { receipt: DocumentRow; following: 
           <DocumentPreview document={receipt} />
         </View>
         <View style={styles.form}>
-          <PageBody footer={footer} scrollRef={editor.scrollRef}>
+          <PageBody footer={footer} scrollRef={scrollRef}>
             <ExpensePicker
               icon={Paperclip}
               label="Attach to a saved expense"

@@ -1,6 +1,7 @@
 import { createContext, use, useMemo, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 
+import type { PropertyRecords } from '../../core/records/property-records';
 import { estimatePreparedSale } from '../../core/sale/estimate-sale';
 import type { Exclusion, SaleTiming } from '../../core/sale/exclusion';
 import type { FieldProblem } from '../../core/sale/form/field-reader';
@@ -12,6 +13,7 @@ import { usePropertyRecords, useToday } from '../shared/app-context';
 import type { SalePartProps } from './use-sale-form';
 
 export interface LiveEstimate extends SaleReading {
+  records: PropertyRecords;
   exclusion: Exclusion;
   result: SaleResult;
   /** While this is set, the figures in `result` rest on incomplete input and must not be displayed. */
@@ -22,11 +24,12 @@ const LiveEstimateContext = createContext<LiveEstimate | null>(null);
 
 /** Computes the estimate once for each change of the form. Only the callers of `useLiveEstimate` re-render. */
 export function LiveEstimateProvider({ control, children }: SalePartProps & { children: ReactNode }): ReactNode {
-  const { property } = usePropertyRecords();
+  const records = usePropertyRecords();
   const today = useToday();
-  const { sale, problems } = readSale(useWatch({ control }) as TypedSale, property, today);
+  const { sale, problems } = readSale(useWatch({ control }) as TypedSale, records.property, today);
   const prepared = usePreparedSale(sale);
   const estimate = {
+    records,
     sale,
     problems,
     exclusion: prepared.exclusion,

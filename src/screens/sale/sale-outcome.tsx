@@ -18,7 +18,10 @@ export function SaleOutcome({ form }: Pick<SaleForm, 'form'>): ReactNode {
   const estimate = useLiveEstimate();
   useCrossFieldErrors(form, estimate.problems);
   // A keystroke paints the field and `ResultLink` first, and these cards in a later frame.
-  return <OutcomeCards control={form.control} estimate={useDeferredValue(estimate)} />;
+  const deferredEstimate = useDeferredValue(estimate);
+  // Changed records are not deferred, or returning to this tab would first paint the gain from before an edit.
+  const hasSameRecords = deferredEstimate.records === estimate.records;
+  return <OutcomeCards control={form.control} estimate={hasSameRecords ? deferredEstimate : estimate} />;
 }
 
 const OutcomeCards = memo(function OutcomeCards({

@@ -37,10 +37,10 @@ export function SaleScreen(): ReactNode {
       </>
     ),
     results: (
-      <Deferred>
+      <>
         <SaleOutcome form={form} />
         <SavedEstimates saleForm={saleForm} />
-      </Deferred>
+      </>
     ),
     saveBar: (
       <SaveBar
@@ -79,7 +79,7 @@ function OneColumnLayout({ inputs, results, saveBar, isSaved }: LayoutProps & { 
       <Column gap="lg" onLayout={({ nativeEvent }) => (resultsOffset.current = nativeEvent.layout.height + SPACE.lg)}>
         {inputs}
       </Column>
-      {results}
+      <Deferred>{results}</Deferred>
     </PageBody>
   );
 }

@@ -6,6 +6,7 @@ import { Button } from '../../ui/button';
 import { TextField } from '../../ui/fields/text-field';
 import { FailureNotice, Notice } from '../../ui/notice';
 import { Text } from '../../ui/text';
+import { useToast } from '../../ui/toast';
 import { useSession } from '../shared/app-context';
 import { Screen } from '../shared/screen';
 import { useAction } from '../shared/use-action';
@@ -13,8 +14,16 @@ import { useAction } from '../shared/use-action';
 export function DeleteAccountScreen(): ReactNode {
   const router = useRouter();
   const session = useSession();
+  const toast = useToast();
   const action = useAction();
   const [typed, setTyped] = useState('');
+
+  async function deleteAccount(): Promise<void> {
+    const isDeleted = await action.run(() => session.deleteAccount());
+    // Sign-in confirms the deletion, unless it shows the notice of an orphaned account.
+    if (isDeleted && session.state.getState().phase === 'refused') toast('Your account was deleted.');
+  }
+
   return (
     <Screen title="Delete account">
       <Text>
@@ -42,7 +51,7 @@ export function DeleteAccountScreen(): ReactNode {
         label="Delete my account"
         disabled={typed.trim() !== 'DELETE'}
         busy={action.busy}
-        onPress={() => void action.run(() => session.deleteAccount())}
+        onPress={() => void deleteAccount()}
       />
     </Screen>
   );

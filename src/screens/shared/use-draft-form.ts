@@ -90,10 +90,10 @@ export function useDraftForm<Values extends FieldValues, Output>(
   return { form, changed, restored, openedChangeId: opened.changeId, clear };
 }
 
-/** A draft outlives its save if the app is killed between the two writes. Restoring it would duplicate the row. */
+/** Removes a draft whose row exists, which a kill between the two writes leaves. Restoring it would duplicate the row. */
 function readUnsavedDraft(account: Account, draftKey: string, table?: Table): z.infer<typeof draftSchema> | undefined {
   const draft = draftSchema.safeParse(account.drafts.read(draftKey)).data;
-  const isSaved =
-    table !== undefined && draft?.newRowId !== undefined && account.versionOf(table, draft.newRowId) !== null;
-  return isSaved ? undefined : draft;
+  if (table === undefined || draft?.newRowId === undefined || !account.versionOf(table, draft.newRowId)) return draft;
+  void account.drafts.remove(draftKey);
+  return undefined;
 }

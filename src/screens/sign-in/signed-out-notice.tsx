@@ -28,15 +28,15 @@ export function UnknownUserNotice(): ReactNode {
   return (
     <Notice
       tone="caution"
-      title={`The server no longer knows ${state.email}`}
-      message="Your records are still on this device. Download them, then restore them into a new account."
+      title="Records of an earlier account"
+      message={`They belong to ${state.email}, and the server no longer has them. Download them, restore them into a new account, then remove this copy.`}
     >
       <Button label="Download everything" onPress={() => router.push('/archive')} />
       <Button destructive label="Remove from this device" onPress={() => setIsConfirmingRemoval(true)} />
       {isConfirmingRemoval && (
         <ConfirmActionDialog
           title="Remove these records?"
-          message="The server has no copy. Unless you have downloaded them, they may be gone for good."
+          message={`They are from the earlier account of ${state.email}. Unless you have downloaded them, they may be gone for good.`}
           confirmLabel="Remove records"
           destructive
           action={() => session.signOut({ discardUnsent: true })}
