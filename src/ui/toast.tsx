@@ -1,15 +1,9 @@
 import { createContext, use, useCallback, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Snackbar } from 'react-native-paper';
 
-import { Text } from './text';
-import { MAX_WIDTH, RADIUS, TYPE, useColors } from './theme';
+import { MAX_WIDTH } from './theme';
+import { ToastBar, type ToastAction } from './toast-bar';
 import { useAnnouncement } from './use-announcement';
-
-interface ToastAction {
-  label: string;
-  onPress(): void;
-}
 
 type ShowToast = (message: string, action?: ToastAction) => void;
 
@@ -23,7 +17,6 @@ export function useToast(): ShowToast {
 }
 
 export function ToastProvider({ children }: { children: ReactNode }): ReactNode {
-  const colors = useColors();
   const [toast, setToast] = useState<{ serial: number; message: string; action?: ToastAction } | null>(null);
   const show = useCallback<ShowToast>((message, action) => {
     setToast((last) => ({ serial: (last?.serial ?? 0) + 1, message, action }));
@@ -34,18 +27,7 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
       {children}
       <View role="status" style={[styles.container, toast?.action ? styles.tappable : styles.inert]}>
         {toast && (
-          <Snackbar
-            key={toast.serial}
-            visible
-            duration={toast.action ? 10_000 : 4000}
-            onDismiss={() => setToast(null)}
-            action={toast.action && { ...toast.action, labelStyle: styles.action }}
-            pointerEvents={toast.action ? 'auto' : 'none'}
-            wrapperStyle={styles.wrapper}
-            style={styles.toast}
-          >
-            <Text color={colors.background}>{toast.message}</Text>
-          </Snackbar>
+          <ToastBar key={toast.serial} message={toast.message} action={toast.action} onDismiss={() => setToast(null)} />
         )}
       </View>
     </ToastContext>
@@ -57,7 +39,4 @@ const styles = StyleSheet.create({
   container: { position: 'absolute', bottom: 140, alignSelf: 'center', width: '100%', maxWidth: MAX_WIDTH.form },
   tappable: { pointerEvents: 'box-none' },
   inert: { pointerEvents: 'none' },
-  wrapper: { position: 'relative' },
-  toast: { borderRadius: RADIUS.control },
-  action: { ...TYPE.body, fontWeight: '600' },
 });
