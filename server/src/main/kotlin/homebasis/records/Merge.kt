@@ -7,15 +7,17 @@ private val FILE_FIELDS = listOf("sha256", "sizeBytes", "mime")
 
 /**
  * Applies a batch of changes to one property, in memory. `stored` holds the current version of each row in the batch,
- * and the conflicts that refer to those rows.
+ * the conflicts that refer to those rows, and the property's row if it is erased.
  */
 class Merge(
     val propertyKey: PropertyKey,
+    private val isPropertyStored: Boolean,
     stored: List<StoredRow>,
     private val history: ChangeHistory,
     readUsage: () -> Usage,
 ) {
     private val propertyId = propertyKey.propertyId
+    private val propertyRowKey = RowKey(Table.PROPERTIES, propertyId)
     private val usage by lazy(readUsage)
     private val keysInOtherProperties = stored.filter { it.propertyId != propertyId }.mapTo(HashSet()) { it.row.key }
     private val currentVersions =
@@ -31,11 +33,13 @@ class Merge(
     var usageDelta: Usage = Usage()
         private set
 
-    val property: Row? get() = currentVersions[RowKey(Table.PROPERTIES, propertyId)]
+    val hasProperty: Boolean get() = isPropertyStored || propertyRowKey in currentVersions
+
+    val erasedProperty: Row? get() = currentVersions[propertyRowKey]?.takeIf(Row::erased)
 
     /** Returns null if [change] is accepted. Duplicates and losing versions count as accepted. */
     fun applyChange(change: Row): FieldError? {
-        if (property?.erased == true || history.hasSeen(change)) return null
+        if (erasedProperty != null || history.hasSeen(change)) return null
         val existing = currentVersions[change.key]
         validateChange(change, existing)?.let { return it }
         history.addVersion(change)
@@ -52,7 +56,7 @@ class Merge(
 
     private fun validateChange(change: Row, existing: Row?): FieldError? {
         if (change.key in keysInOtherProperties) return createFieldError("propertyId", "cannot change")
-        if (property == null && change.table != Table.PROPERTIES) {
+        if (!hasProperty && change.table != Table.PROPERTIES) {
             return FieldError("propertyId", "The server refused the property that this belongs to.")
         }
         if (existing == null) return usage.plus(usageDelta).checkQuota(computeUsageDelta(change))

@@ -37,8 +37,8 @@ class PropertySync(
 
     fun pushAlone(push: Push, bodies: ResponseBodies) {
         val (results, propertiesWithLostFiles) = database.withAccountLock(push.userId) { handle ->
-            val results = pushProcessor.applyPushes(handle, listOf(push))
-            results to writeResponses(handle, listOf(push), handle.findSyncPositions(listOf(push)), results, bodies)
+            val results = pushProcessor.applyPushes(handle, listOf(push), handle.findSyncPositions(listOf(push)))
+            results to writeResponses(handle, listOf(push), results.mapValues { it.value.position }, results, bodies)
         }
         if (results.getValue(push.userId).hasFileRemovals) fileRemovals.processRemovals(push.userId)
         propertiesWithLostFiles.forEach(missingFiles::recordLostFiles)
@@ -46,32 +46,28 @@ class PropertySync(
 
     /**
      * Commits pushes of different users in one transaction. A push that would delay the others is skipped and gets no
-     * body. The caller must pass it to [pushAlone].
+     * body. The caller must pass it to [pushAlone] after this returns, because its account can be locked until then.
      */
     fun pushTogether(pushes: List<Push>, bodies: ResponseBodies): Unit = database.inTransaction { handle ->
         handle.shortenNetworkTimeout()
-        val group = lockGroup(handle, pushes)
+        val lockedUserIds = handle.tryLockUsers(pushes.filterNot(Push::hasIrreversibleDeletion).map(Push::userId))
+        val positions = handle.findSyncPositions(pushes.filter { it.userId in lockedUserIds }).filterValues(::isRecent)
+        val group = pushes.filter { it.userId in positions }
         if (group.isNotEmpty()) {
-            val results = pushProcessor.applyPushes(handle, group)
-            writeResponses(handle, group, handle.findSyncPositions(group), results, bodies)
+            val results = pushProcessor.applyPushes(handle, group, positions)
+            writeResponses(handle, group, results.mapValues { it.value.position }, results, bodies)
         }
     }
 
-    /** Returns the pushes that remove no files, have a bounded response, and whose account lock was free. */
-    private fun lockGroup(handle: Handle, pushes: List<Push>): List<Push> {
-        val positions = handle.findSyncPositions(pushes.filterNot(Push::hasIrreversibleDeletion))
-        val recentPositions = positions.filterValues { position ->
-            position.sinceRevision != null && position.latestRevision - position.sinceRevision <= MAX_REVISIONS_BEHIND
-        }
-        val lockedUserIds = handle.tryLockUsers(recentPositions.keys)
-        return pushes.filter { it.userId in lockedUserIds }
-    }
+    /** Whether the response to a request at [position] has a bounded size. */
+    private fun isRecent(position: SyncPosition): Boolean =
+        position.sinceRevision != null && position.latest.number - position.sinceRevision <= MAX_REVISIONS_BEHIND
 
-    /** Returns the properties that have a lost file. [positions] lacks a property whose first version was refused. */
+    /** Returns the properties that have a lost file. A position is null if the property does not exist. */
     private fun writeResponses(
         handle: Handle,
         requests: List<SyncRequest>,
-        positions: Map<UUID, SyncPosition>,
+        positions: Map<UUID, SyncPosition?>,
         pushResults: Map<UUID, PushResult>,
         bodies: ResponseBodies,
     ): List<PropertyKey> {
@@ -97,7 +93,7 @@ class PropertySync(
         return json.writeValueAsString(
             pushFields.orEmpty() + mapOf(
                 "serverTime" to getServerTime(),
-                "cursor" to position?.latestCursor,
+                "cursor" to position?.latest?.cursor,
                 "everything" to (position?.sinceRevision == null),
                 "missingFiles" to missing.map(MissingFile::documentId),
             ),

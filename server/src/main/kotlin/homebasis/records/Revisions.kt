@@ -3,12 +3,15 @@ package homebasis.records
 import homebasis.database.getUuid
 import homebasis.database.selectList
 import org.jdbi.v3.core.Handle
+import java.sql.ResultSet
 import java.util.UUID
 
 // A function that takes several properties requires that they have different users, and keys its result by user id.
 
+class LatestRevision(val number: Long, val cursor: UUID)
+
 /** [sinceRevision] is null when the request's cursor is missing or unknown, as after a restore. */
-class SyncPosition(val latestCursor: UUID, val latestRevision: Long, val sinceRevision: Long?)
+class SyncPosition(val latest: LatestRevision, val sinceRevision: Long?)
 
 /** An account without properties is omitted. */
 fun Handle.readUsages(userIds: Collection<UUID>): Map<UUID, Usage> = selectList(
@@ -34,11 +37,11 @@ fun Handle.findSyncPositions(requests: List<SyncRequest>): Map<UUID, SyncPositio
     requests.map { it.property.propertyId }.toTypedArray(),
     requests.map(SyncRequest::cursor).toTypedArray(),
 ) {
-    getUuid("user_id") to SyncPosition(getUuid("cursor"), getLong("revision"), getObject("since_revision") as Long?)
+    getUuid("user_id") to SyncPosition(toLatestRevision(), getObject("since_revision") as Long?)
 }.toMap()
 
 /** Increments each property's revision, creates a cursor for it, and returns it. Requires the account locks. */
-fun Handle.createRevisions(usageDeltas: Map<PropertyKey, Usage>): Map<UUID, Long> = selectList(
+fun Handle.createRevisions(usageDeltas: Map<PropertyKey, Usage>): Map<UUID, LatestRevision> = selectList(
     """
     WITH latest AS (
       INSERT INTO property_revisions (revision, user_id, property_id, cursor, row_count, document_bytes)
@@ -50,14 +53,16 @@ fun Handle.createRevisions(usageDeltas: Map<PropertyKey, Usage>): Map<UUID, Long
         document_bytes = property_revisions.document_bytes + excluded.document_bytes
       RETURNING *
     )
-    INSERT INTO cursors SELECT cursor, user_id, property_id, revision FROM latest RETURNING user_id, revision
+    INSERT INTO cursors SELECT cursor, user_id, property_id, revision FROM latest RETURNING user_id, revision, cursor
     """,
     usageDeltas.keys.map(PropertyKey::userId).toTypedArray(),
     usageDeltas.keys.map(PropertyKey::propertyId).toTypedArray(),
     Array(usageDeltas.size) { UUID.randomUUID() },
     usageDeltas.values.map(Usage::rowCount).toTypedArray(),
     usageDeltas.values.map(Usage::documentBytes).toTypedArray(),
-) { getUuid("user_id") to getLong("revision") }.toMap()
+) { getUuid("user_id") to toLatestRevision() }.toMap()
 
 fun Handle.createRevision(property: PropertyKey, usageDelta: Usage = Usage()): Long =
-    createRevisions(mapOf(property to usageDelta)).getValue(property.userId)
+    createRevisions(mapOf(property to usageDelta)).getValue(property.userId).number
+
+private fun ResultSet.toLatestRevision(): LatestRevision = LatestRevision(getLong("revision"), getUuid("cursor"))

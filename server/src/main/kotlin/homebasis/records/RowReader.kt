@@ -41,8 +41,14 @@ private val CHANGED_ROWS_SQL = run {
     """
 }
 
-/** For each user, the current versions of their keys, erased rows included, and the conflicts that refer to them. */
-fun Handle.readRows(keysByUser: Map<UUID, Set<RowKey>>): Map<UUID, List<StoredRow>> {
+/**
+ * For each user, the current versions of their keys, erased rows included, and the conflicts that refer to them.
+ * The rows of [erasedRowKeys] are returned only if they are erased.
+ */
+fun Handle.readRows(
+    keysByUser: Map<UUID, Set<RowKey>>,
+    erasedRowKeys: List<LookupKey> = emptyList(),
+): Map<UUID, List<StoredRow>> {
     fun listLookupKeys(isIncluded: (RowKey) -> Boolean): List<LookupKey> =
         keysByUser.flatMap { (userId, keys) -> keys.filter(isIncluded).map { LookupKey(userId, it.id) } }
 
@@ -51,7 +57,7 @@ fun Handle.readRows(keysByUser: Map<UUID, Set<RowKey>>): Map<UUID, List<StoredRo
         TableLookup(table.sqlName, "id", listLookupKeys { it.table == table })
     }
     val lookups = rowLookups.filter { it.keys.isNotEmpty() } +
-        TableLookup(ERASED_ROWS, "id", allKeys) +
+        TableLookup(ERASED_ROWS, "id", (allKeys + erasedRowKeys).distinct()) +
         TableLookup(Table.CONFLICTS.sqlName, "row_id", allKeys)
     val sql = lookups.joinToString(" UNION ALL ") {
         "SELECT user_id, ${SELECTIONS[it.table]} FROM ${buildLookupSql(it.table, it.idColumn)}"
