@@ -13,6 +13,7 @@ import { repairStore } from './records/repair-store';
 import { createRowReader } from './records/row-reader';
 import { settle } from './records/settle';
 import { rowKey } from './records/synced-row';
+import { refreshStamps } from './records/validation-stamp';
 import type { AccountStorage, DataServices } from './services/data-services';
 import { JournalStore } from './store/journal-store';
 import { attemptStorage } from './store/storage-failure';
@@ -39,8 +40,8 @@ interface LocalData {
 function startAccount(services: DataServices, connection: Connection, localData: LocalData): OpenAccount {
   const { storage, store, drafts, wasDamaged } = localData;
   const { userId, send } = connection;
-  const context: AccountContext = { services, userId, store, send };
   const readRow = createRowReader();
+  const context: AccountContext = { services, userId, store, readRow, send };
   const records = createRecordView(store, readRow);
   const engine = createSyncEngine(context, connection.noteEmail);
   const uploader = createUploader(context, storage.files, engine);
@@ -99,6 +100,7 @@ function startAccount(services: DataServices, connection: Connection, localData:
   });
   // A repaired store lacks rows until the next sync, so their files would look orphaned.
   if (!wasDamaged) void keptFiles.sweep(drafts.mentions);
+  void refreshStamps(store, readRow);
   void connection.recheckRefusal();
   void engine.sync();
 

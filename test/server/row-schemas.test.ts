@@ -1,7 +1,14 @@
 // RowExamplesTest.kt runs the same examples against the server.
 import { readFileSync } from 'node:fs';
+import * as z from 'zod';
 
-import { buildRowJsonSchemas, ROW_SCHEMAS_PATH, SERVER_ROW_SCHEMAS } from '../../scripts/row-json-schemas';
+import {
+  buildRowJsonSchemas,
+  computeRowSchemaHash,
+  ROW_SCHEMAS_PATH,
+  SERVER_ROW_SCHEMAS,
+} from '../../scripts/row-json-schemas';
+import { ROW_SCHEMA_HASH } from '../../src/core/records/schema-hash';
 import examples from '../fixtures/row-examples.json';
 
 type SchemaName = keyof typeof SERVER_ROW_SCHEMAS;
@@ -33,8 +40,23 @@ test('row-schemas.json is current: `npm run schema` regenerates it', () => {
   expect(JSON.parse(readFileSync(ROW_SCHEMAS_PATH, 'utf8'))).toEqual(buildRowJsonSchemas());
 });
 
+test('schema-hash.ts is current: `npm run schema` regenerates it', () => {
+  expect(ROW_SCHEMA_HASH).toBe(computeRowSchemaHash());
+});
+
 test.each(Object.entries(SERVER_ROW_SCHEMAS))('accepts the base row of %s', (name, schema) => {
   expect(schema.safeParse(examples.baseRows[name as SchemaName]).error).toBeUndefined();
+});
+
+test.each(Object.entries(SERVER_ROW_SCHEMAS))('%s has no refinement, which JSON Schema would omit', (_name, schema) => {
+  const checkKinds: string[] = [];
+  z.toJSONSchema(schema, {
+    override({ zodSchema }) {
+      for (const check of zodSchema._zod.def.checks ?? []) checkKinds.push(check._zod.def.check);
+    },
+  });
+  expect(checkKinds).toContain('string_format');
+  expect(checkKinds).not.toContain('custom');
 });
 
 test.each<Example>(examples.valid)('accepts %j', (example) => {

@@ -1,5 +1,5 @@
 // The server validates rows against JSON Schema generated from these, so a stored shape uses only rules
-// that JSON Schema can state: no refine, transform or default.
+// that JSON Schema can state: no refine, transform or default. `ROW_SCHEMA_HASH` would not cover them either.
 import * as z from 'zod';
 
 import { MAX_AMOUNT_CENTS } from '../money';

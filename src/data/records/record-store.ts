@@ -2,16 +2,21 @@ import * as z from 'zod';
 
 import type { Contents, JournalStore, Schemas } from '../store/journal-store';
 import type { Transaction } from '../store/transaction';
-import { isFinal, syncedRowSchema, type Place, type PlacedRow, type SyncedRow } from './synced-row';
+import { isFinal, isPlacedRow, syncedRowSchema, type Place, type PlacedRow, type SyncedRow } from './synced-row';
 
 /** One row's versions that the server has not acknowledged, oldest first. */
 export interface PendingChange extends Place {
   versions: SyncedRow[];
 }
 
+export interface StampedRow extends PlacedRow {
+  /** Identifies the row schemas that `row` passed. See validation-stamp.ts. */
+  schemaHash?: string;
+}
+
 interface RecordShape {
   /** By row key: the server's version, as of the property's cursor. */
-  confirmed: PlacedRow;
+  confirmed: StampedRow;
   /** By row key. */
   pending: PendingChange;
   /** By change id. */
@@ -38,7 +43,7 @@ const propertyId = z.string().nullable();
 const place = { table: z.string(), propertyId };
 
 export const recordSchemas: Schemas<RecordShape> = {
-  confirmed: z.object({ ...place, row: syncedRowSchema }),
+  confirmed: { validate: isPlacedRow },
   pending: z.object({ ...place, versions: z.array(syncedRowSchema).min(1) }),
   refused: z.object({ ...place, row: syncedRowSchema, message: z.string() }),
   cursors: z.string(),
@@ -50,7 +55,7 @@ export const recordSchemas: Schemas<RecordShape> = {
 };
 
 /** The version that the device shows: the last pending one, on top of the confirmed one. */
-export function shownVersion(source: RecordContents | RecordTransaction, key: string): PlacedRow | undefined {
+export function shownVersion(source: RecordContents | RecordTransaction, key: string): StampedRow | undefined {
   const confirmed = source.confirmed.get(key);
   const pending = source.pending.get(key);
   const row = pending?.versions[pending.versions.length - 1];

@@ -4,17 +4,27 @@ import { shallow } from 'zustand/vanilla/shallow';
 
 import type { PropertyRecords } from '../../core/records/property-records';
 import type { Settings } from '../../core/records/settings';
+import type { TableRow } from '../../core/records/tables';
 import type { AccountRecords, DeletedItem, Watchable } from '../account';
 import { attentionItems } from './attention';
 import { HomeRows } from './home-rows';
-import { shownVersion, type RecordStore } from './record-store';
+import { shownVersion, type RecordStore, type StampedRow } from './record-store';
 import type { RowReader } from './row-reader';
 import { rowKey, type Place } from './synced-row';
+import { hasCurrentStamp } from './validation-stamp';
 
 function deletedItems({ property, deletedExpenses }: HomeRows): DeletedItem[] {
   if (property === null) return [];
   if (property.deleted) return [{ table: 'properties', row: property }];
   return deletedExpenses.all().map((row) => ({ table: 'expenses', row }));
+}
+
+function toReadableRow(version: StampedRow, readRow: RowReader): TableRow | undefined {
+  const { table, row } = version;
+  if (row.erased) return undefined;
+  if (hasCurrentStamp(version)) return { table, row } as TableRow;
+  const result = readRow(table, row);
+  return result.ok ? result.value : undefined;
 }
 
 /** What screens read. It follows the store row by row, so that an edit does not go over the whole account. */
@@ -33,8 +43,7 @@ export function createRecordView(store: RecordStore, readRow: RowReader): Watcha
     if (shown) places.set(key, shown);
     else places.delete(key);
 
-    const read = shown && !shown.row.erased ? readRow(shown.table, shown.row) : undefined;
-    const readable = read?.ok ? read.value : undefined;
+    const readable = shown && toReadableRow(shown, readRow);
     if (place.propertyId === null) {
       settings = readable?.table === 'settings' ? readable.row : null;
       return;

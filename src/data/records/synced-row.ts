@@ -24,7 +24,7 @@ export interface PlacedRow extends Place {
   row: SyncedRow;
 }
 
-// Runs for every row at launch, where `z.object` would allocate a copy of each.
+// These guards run for every row at launch, where `z.object` would allocate a copy of each.
 function isSyncedRow(value: unknown): value is SyncedRow {
   const row = value as Partial<SyncedRow> | null | undefined;
   return (
@@ -33,6 +33,15 @@ function isSyncedRow(value: unknown): value is SyncedRow {
     (row.replaces === null || typeof row.replaces === 'string') &&
     typeof row.updatedAt === 'string' &&
     typeof row.deleted === 'boolean'
+  );
+}
+
+export function isPlacedRow(value: unknown): value is PlacedRow {
+  const version = value as Partial<PlacedRow> | null | undefined;
+  return (
+    typeof version?.table === 'string' &&
+    (version.propertyId === null || typeof version.propertyId === 'string') &&
+    isSyncedRow(version.row)
   );
 }
 

@@ -1,15 +1,14 @@
 import pLimit from 'p-limit';
-import type * as z from 'zod';
 
 import { failure, success, type Failure, type Result } from '../../core/result';
 import type { Journal } from '../services/data-services';
-import { formatEntry, parseEntry, type Entry } from './entry-format';
+import { formatEntry, parseEntry, type Entry, type Validator } from './entry-format';
 import { attemptStorage } from './storage-failure';
 import { StagedCollection, type Transaction, type Write } from './transaction';
 
 const MIN_STALE_WRITES_TO_COMPACT = 100;
 
-export type Schemas<Shape> = { [Name in keyof Shape]: z.ZodType<Shape[Name]> };
+export type Schemas<Shape> = { [Name in keyof Shape]: Validator<Shape[Name]> };
 export type Contents<Shape> = { [Name in keyof Shape]: ReadonlyMap<string, Shape[Name]> };
 type Listener<Shape> = (writes: readonly Write<keyof Shape>[]) => void;
 

@@ -2,7 +2,9 @@ import type { Pull } from '../api/replies';
 import { dequeue, sendAgain, setAside } from '../records/queue';
 import { shownVersion, type RecordTransaction } from '../records/record-store';
 import { clearAfterFinal } from '../records/removal';
+import type { RowReader } from '../records/row-reader';
 import { isFinal, rowKey, type PlacedRow } from '../records/synced-row';
+import { stampIfValid } from '../records/validation-stamp';
 import { noteLateWork } from './late-work';
 
 export interface Exchange {
@@ -23,7 +25,7 @@ function resendLostVersions(transaction: RecordTransaction, { propertyId, pull }
 }
 
 /** Gives the versions that are new to this device. */
-function confirmRows(transaction: RecordTransaction, { propertyId, pull }: Exchange): PlacedRow[] {
+function confirmRows(transaction: RecordTransaction, { propertyId, pull }: Exchange, readRow: RowReader): PlacedRow[] {
   const foreign: PlacedRow[] = [];
   for (const [table, rows] of Object.entries(pull.rows)) {
     for (const row of rows) {
@@ -34,7 +36,7 @@ function confirmRows(transaction: RecordTransaction, { propertyId, pull }: Excha
       // The device's own copy keeps its identity, so an acknowledgment redraws nothing.
       const own = transaction.pending.get(key)?.versions.find(isSame);
       const confirmed = { table, propertyId, row: own ?? row };
-      transaction.confirmed.set(key, confirmed);
+      transaction.confirmed.set(key, stampIfValid(confirmed, readRow));
       if (!own) foreign.push(confirmed);
     }
   }
@@ -69,13 +71,13 @@ function noteMissingFiles(transaction: RecordTransaction, { propertyId, pull }: 
   }
 }
 
-export function applyPull(transaction: RecordTransaction, exchange: Exchange): void {
+export function applyPull(transaction: RecordTransaction, exchange: Exchange, readRow: RowReader): void {
   const { propertyId, sent, pull } = exchange;
   const propertyKey = rowKey('properties', propertyId);
   const propertyBefore = shownVersion(transaction, propertyKey);
 
   if (pull.everything) resendLostVersions(transaction, exchange);
-  const foreign = confirmRows(transaction, exchange);
+  const foreign = confirmRows(transaction, exchange, readRow);
   setAsideRefusedChanges(transaction, exchange);
   // Precedes the dequeue, since an erased property's files are found through its queued documents.
   // `propertyBefore` covers a reply that was in flight when this device erased the property.

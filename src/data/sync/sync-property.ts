@@ -24,7 +24,7 @@ async function exchangeRecords(
   propertyId: string,
   sent: readonly PlacedRow[],
 ): Promise<Result> {
-  const { services, store, send } = context;
+  const { services, store, readRow, send } = context;
   const cursor = store.contents.cursors.get(propertyId) ?? null;
   const reply = await send(sent.length > 0 ? putRecords(propertyId, cursor, sent) : getRecords(propertyId, cursor));
   if (!reply.ok && reply.code !== 'unknown_property') return reply;
@@ -36,7 +36,7 @@ async function exchangeRecords(
     // Another tab has stored a reply meanwhile, and this one may be the older.
     if ((transaction.cursors.get(propertyId) ?? null) !== cursor) return;
     if (reply.ok) noteServerTime(transaction, reply.value.serverTime, receivedAt);
-    applyPull(transaction, { propertyId, sent, pull });
+    applyPull(transaction, { propertyId, sent, pull }, readRow);
   });
   if (!applied.ok) return applied;
   if (reply.ok && !hasOutcomeForEveryChange(pull, sent)) return UNANSWERED;
