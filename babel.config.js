@@ -1,5 +1,5 @@
 module.exports = {
-  presets: ['babel-preset-expo'],
+  presets: [['babel-preset-expo', { web: { lazyImports: () => true } }]],
   env: {
     // Leaves out the components of Paper that the app does not use.
     production: { plugins: ['react-native-paper/babel'] },

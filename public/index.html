@@ -18,6 +18,24 @@
         text-underline-offset: 0.3em;
         background: light-dark(#f7f5f0, #111614);
       }
+      /* The splash screen. The app's opaque pages cover it, and screen readers skip it. */
+      body::before {
+        content: 'Home Basis' / '';
+        position: fixed;
+        inset: 0;
+        z-index: -1;
+        display: grid;
+        place-content: center;
+        color: light-dark(#14594a, #8ad5bd);
+        font:
+          600 1.25rem -apple-system,
+          BlinkMacSystemFont,
+          'Segoe UI',
+          Roboto,
+          Helvetica,
+          Arial,
+          sans-serif;
+      }
       #root {
         display: flex;
       }

@@ -1,4 +1,5 @@
 import { failure, success, type Result } from './result';
+import { groupThousands } from './text';
 
 export const MAX_AMOUNT_CENTS = 100_000_000_00;
 
@@ -25,8 +26,7 @@ export function parseTypedMoney(text: string): Result<number> {
 /** "$428,000", or "$1,200.50". A column of amounts passes `showCents` so that its decimal points line up. */
 export function formatMoney(cents: number, showCents: boolean = false): string {
   const [dollars = '', fraction] = formatDecimalDollars(Math.abs(cents)).split('.');
-  const grouped = dollars.replace(/\B(?=(\d{3})+$)/g, ',');
-  return `${cents < 0 ? '−' : ''}$${grouped}${showCents || fraction !== '00' ? `.${fraction}` : ''}`;
+  return `${cents < 0 ? '−' : ''}$${groupThousands(dollars)}${showCents || fraction !== '00' ? `.${fraction}` : ''}`;
 }
 
 /** "1200.50" or "-48.60": a number that a spreadsheet can add. */

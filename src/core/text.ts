@@ -10,11 +10,14 @@ export function cleanLine(text: string): string {
   return cleanText(text).replace(/\s+/g, ' ');
 }
 
-// Hermes creates a native formatter on every toLocaleString() call, so one instance is reused.
-const COUNT_FORMAT = new Intl.NumberFormat('en-US');
+/** Avoids `Intl.NumberFormat`, whose first use loads locale data and delays the launch. */
+export function groupThousands(digits: string): string {
+  return digits.replace(/\B(?=(\d{3})+$)/g, ',');
+}
 
+/** `count` is an integer. */
 export function formatCount(count: number): string {
-  return COUNT_FORMAT.format(count);
+  return groupThousands(String(count));
 }
 
 /** "1 receipt", "1,200 receipts". */

@@ -1,4 +1,4 @@
-import { createContext, use, type ReactNode } from 'react';
+import { createContext, memo, use, type ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
 import { Icon, type Glyph } from './icon';
@@ -33,7 +33,7 @@ export function ButtonRow({ children }: { children: ReactNode }): ReactNode {
   );
 }
 
-export function Button({
+export const Button = memo(function Button({
   label,
   kind = 'outlined',
   destructive,
@@ -70,7 +70,7 @@ export function Button({
       </Text>
     </Touchable>
   );
-}
+});
 
 interface IconButtonProps {
   icon: Glyph;
@@ -78,14 +78,14 @@ interface IconButtonProps {
   onPress(): void;
 }
 
-export function IconButton({ icon, label, onPress }: IconButtonProps): ReactNode {
+export const IconButton = memo(function IconButton({ icon, label, onPress }: IconButtonProps): ReactNode {
   const colors = useColors();
   return (
     <Touchable aria-label={label} onPress={onPress} style={styles.round}>
       <Icon glyph={icon} color={colors.text} size={24} />
     </Touchable>
   );
-}
+});
 
 /** A list under a floating button ends with this much space, so that the button never hides its last row. */
 export const FLOATING_BUTTON_CLEARANCE = 112;

@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { memo, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { useColors } from './theme';
 
@@ -16,9 +16,9 @@ interface IconProps {
 /** Decoration only: the word beside it, or its button's label, carries the meaning. */
 export const Icon = memo(function Icon({ glyph: Drawing, color, size = 22 }: IconProps): ReactNode {
   const colors = useColors();
-  return (
-    <View aria-hidden>
-      <Drawing color={color ?? colors.secondaryText} size={size} />
-    </View>
-  );
+  return <Drawing aria-hidden color={color ?? colors.secondaryText} size={size} style={styles.icon} />;
+});
+
+const styles = StyleSheet.create({
+  icon: { flexShrink: 0 },
 });

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { formatMoney } from '../core/money';
@@ -10,13 +10,13 @@ interface MoneyProps extends TextProps {
   showCents?: boolean;
 }
 
-export function Money({ cents, showCents, style, ...rest }: MoneyProps): ReactNode {
+export const Money = memo(function Money({ cents, showCents, style, ...rest }: MoneyProps): ReactNode {
   return (
     <Text {...rest} style={[styles.money, style]}>
       {cents === null ? '—' : formatMoney(cents, showCents)}
     </Text>
   );
-}
+});
 
 const CARD_INSETS = 72;
 const CHARACTER_WIDTH_EM = 0.6;

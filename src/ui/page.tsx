@@ -36,7 +36,7 @@ export function Page({ title, onBack, backLabel = 'Back', actions, width = 'form
       >
         <Row gap="xs" style={[styles[width], styles.bar]}>
           {onBack && <IconButton icon={ArrowLeft} label={backLabel} onPress={onBack} />}
-          <Heading level={1} numberOfLines={2} maxFontSize={28} style={[styles.fill, !onBack && styles.indented]}>
+          <Heading level={1} numberOfLines={2} maxFontSize={28} style={onBack ? styles.fill : styles.indentedTitle}>
             {title}
           </Heading>
           {actions}
@@ -107,7 +107,7 @@ const styles = StyleSheet.create({
   form: { width: '100%', maxWidth: MAX_WIDTH.form, alignSelf: 'center' },
   wide: { width: '100%', maxWidth: MAX_WIDTH.wide, alignSelf: 'center' },
   bar: { minHeight: 60, paddingHorizontal: SPACE.xs },
-  indented: { marginLeft: SPACE.md - SPACE.xs },
+  indentedTitle: { flex: 1, marginLeft: SPACE.md - SPACE.xs },
   content: { padding: SPACE.md, paddingTop: SPACE.sm, paddingBottom: SPACE.xl, gap: SPACE.lg },
   footer: { borderTopWidth: 1 },
   footerContent: { paddingHorizontal: SPACE.md, paddingVertical: SPACE.sm },

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 
 import { limitFontSize, TYPE, useColors, type TextVariant } from './theme';
@@ -16,7 +16,15 @@ export interface TextProps extends NativeTextProps {
 // Above these sizes a long word no longer fits on one line of a phone.
 const MAX_FONT_SIZES: Partial<Record<TextVariant, number>> = { figure: 48, title: 44, heading: 40 };
 
-export function Text({ variant = 'body', strong, color, center, maxFontSize, style, ...rest }: TextProps): ReactNode {
+export const Text = memo(function Text({
+  variant = 'body',
+  strong,
+  color,
+  center,
+  maxFontSize,
+  style,
+  ...rest
+}: TextProps): ReactNode {
   const colors = useColors();
   const isSecondary = variant === 'secondary' || variant === 'caption';
   const colorStyle = { color: color ?? (isSecondary ? colors.secondaryText : colors.text) };
@@ -37,7 +45,7 @@ export function Text({ variant = 'body', strong, color, center, maxFontSize, sty
       ]}
     />
   );
-}
+});
 
 /** The page's title is level 1, so a section starts at 2. */
 export function Heading({ level = 2, ...rest }: TextProps & { level?: 1 | 2 | 3 }): ReactNode {

@@ -14,6 +14,8 @@ const LIGHT = {
   error: '#9A1C16',
   onError: '#FFFFFF',
   backdrop: 'rgba(17, 22, 20, 0.55)',
+  hoverOverlay: 'rgba(28, 36, 33, 0.06)',
+  pressOverlay: 'rgba(28, 36, 33, 0.12)',
   /** The filled card that carries a screen's one large figure. */
   hero: { fill: '#14594A', ink: '#FFFFFF', softInk: '#E4F4ED', rule: '#5C9183' },
   positive: { fill: '#D5EDE3', ink: '#0B3D32' },
@@ -38,6 +40,8 @@ const DARK: Colors = {
   error: '#FFB4AB',
   onError: '#4A0805',
   backdrop: 'rgba(0, 0, 0, 0.7)',
+  hoverOverlay: 'rgba(230, 235, 231, 0.06)',
+  pressOverlay: 'rgba(230, 235, 231, 0.12)',
   hero: { fill: '#15463A', ink: '#F2FBF7', softInk: '#C4F0DF', rule: '#4B8071' },
   positive: { fill: '#15463A', ink: '#C4F0DF' },
   neutral: { fill: '#323A36', ink: '#D5DCD7' },

@@ -1,8 +1,16 @@
 import type { KeyboardEvent, ReactNode } from 'react';
-import { Platform, StyleSheet, type AccessibilityProps, type StyleProp, type ViewStyle } from 'react-native';
-import { TouchableRipple } from 'react-native-paper';
+import {
+  Platform,
+  Pressable,
+  StyleSheet,
+  View,
+  type AccessibilityProps,
+  type PressableStateCallbackType,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 
-import { TARGET_SIZE } from './theme';
+import { TARGET_SIZE, useColors } from './theme';
 
 export interface TouchableProps extends AccessibilityProps {
   onPress(): void;
@@ -11,8 +19,15 @@ export interface TouchableProps extends AccessibilityProps {
   children: ReactNode;
 }
 
-/** The base of everything that can be tapped: thumb-sized, shows the press, and works from the keyboard. */
+/** React Native for Web adds `hovered`. */
+type InteractionState = PressableStateCallbackType & { hovered?: boolean };
+
+/**
+ * The base of everything that can be tapped: thumb-sized, shows the press, and works from the keyboard.
+ * It does not use Paper's TouchableRipple, which parses colors on every render of every row.
+ */
 export function Touchable({ role = 'button', onPress, style, children, ...rest }: TouchableProps): ReactNode {
+  const { hoverOverlay, pressOverlay } = useColors();
   // React Native for Web answers Space only on buttons, and it is the key for ticking a box.
   const pressOnSpace = (event: KeyboardEvent): void => {
     if (event.key !== ' ' || rest.disabled) return;
@@ -20,20 +35,29 @@ export function Touchable({ role = 'button', onPress, style, children, ...rest }
     onPress();
   };
   return (
-    <TouchableRipple
+    <Pressable
       {...rest}
       {...(Platform.OS === 'web' && role !== 'button' && { onKeyDown: pressOnSpace })}
+      // With React Native for Web's default delay, a tap shorter than 50 ms never shows as pressed.
+      {...(Platform.OS === 'web' && { delayPressIn: 0 })}
       role={role}
-      borderless
+      // Only a foreground ripple is clipped to rounded corners.
+      android_ripple={{ color: pressOverlay, foreground: true }}
       onPress={() => onPress()}
-      style={[styles.target, style]}
+      style={({ hovered }: InteractionState) => [styles.target, hovered && { backgroundColor: hoverOverlay }, style]}
     >
-      <>{children}</>
-    </TouchableRipple>
+      {({ pressed }) => (
+        <>
+          {children}
+          {pressed && Platform.OS !== 'android' && <View style={[styles.overlay, { backgroundColor: pressOverlay }]} />}
+        </>
+      )}
+    </Pressable>
   );
 }
 
 const styles = StyleSheet.create({
   // The focus ring is drawn inside, where a card's edge cannot cut it off.
-  target: { minHeight: TARGET_SIZE, minWidth: TARGET_SIZE, maxWidth: '100%', outlineOffset: -2 },
+  target: { minHeight: TARGET_SIZE, minWidth: TARGET_SIZE, maxWidth: '100%', overflow: 'hidden', outlineOffset: -2 },
+  overlay: { position: 'absolute', inset: 0, pointerEvents: 'none' },
 });

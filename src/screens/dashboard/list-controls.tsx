@@ -8,6 +8,7 @@ import { CATEGORY_LABELS } from '../../core/records/expense';
 import { countOf } from '../../core/text';
 import { Button } from '../../ui/button';
 import { Chip } from '../../ui/chip';
+import { Deferred } from '../../ui/deferred';
 import { optionsOf } from '../../ui/fields/choice';
 import { OptionDialog } from '../../ui/fields/option-dialog';
 import { SearchField } from '../../ui/fields/search-field';
@@ -15,6 +16,9 @@ import { Column, Row } from '../../ui/layout';
 import { Heading } from '../../ui/text';
 import { SPACE } from '../../ui/theme';
 import { FilterContext } from './filter-context';
+
+/** Later year chips start offscreen, so they mount in a second render. */
+const INITIAL_YEAR_COUNT = 10;
 
 type OnFilter = (change: Partial<ExpenseFilter>) => void;
 
@@ -63,6 +67,9 @@ const QueryField = memo(function QueryField({ query, onFilter }: { query: string
 type YearChipsProps = Pick<ListControlsProps, 'years' | 'onFilter'> & { selectedYear: number | null };
 
 const YearChips = memo(function YearChips({ years, selectedYear, onFilter }: YearChipsProps): ReactNode {
+  const chips = years.map(({ year }) => (
+    <YearChip key={year} year={year} selected={year === selectedYear} onFilter={onFilter} />
+  ));
   return (
     <ScrollView
       horizontal
@@ -72,9 +79,8 @@ const YearChips = memo(function YearChips({ years, selectedYear, onFilter }: Yea
       contentContainerStyle={styles.years}
     >
       <YearChip year={null} selected={selectedYear === null} onFilter={onFilter} />
-      {years.map(({ year }) => (
-        <YearChip key={year} year={year} selected={year === selectedYear} onFilter={onFilter} />
-      ))}
+      {chips.slice(0, INITIAL_YEAR_COUNT)}
+      <Deferred>{chips.slice(INITIAL_YEAR_COUNT)}</Deferred>
     </ScrollView>
   );
 });

@@ -2,6 +2,7 @@ import { useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
 import { RADIUS, SPACE, TARGET_SIZE, TYPE, useColors } from '../theme';
+import { InputLine } from './input-line';
 
 export interface InputBoxProps extends Omit<TextInputProps, 'style'> {
   invalid?: boolean;
@@ -19,29 +20,32 @@ export function InputBox({ invalid, leading, trailing, onFocus, onBlur, ...input
     borderColor: invalid || focused ? activeColor : colors.outline,
     boxShadow: focused ? `0 0 0 1.5px ${activeColor}` : undefined,
   };
+  const textInput = (
+    <TextInput
+      placeholderTextColor={colors.secondaryText}
+      cursorColor={colors.primary}
+      aria-invalid={invalid}
+      {...input}
+      onFocus={(event) => {
+        setFocused(true);
+        onFocus?.(event);
+      }}
+      onBlur={(event) => {
+        setFocused(false);
+        onBlur?.(event);
+      }}
+      style={[
+        styles.input,
+        leading ? styles.afterLeading : null,
+        input.multiline && styles.multiline,
+        { color: colors.text },
+      ]}
+    />
+  );
   return (
     <View style={[styles.box, paint]}>
       {leading ? <View style={styles.leading}>{leading}</View> : null}
-      <TextInput
-        placeholderTextColor={colors.secondaryText}
-        cursorColor={colors.primary}
-        aria-invalid={invalid}
-        {...input}
-        onFocus={(event) => {
-          setFocused(true);
-          onFocus?.(event);
-        }}
-        onBlur={(event) => {
-          setFocused(false);
-          onBlur?.(event);
-        }}
-        style={[
-          styles.input,
-          leading ? styles.afterLeading : null,
-          input.multiline && styles.multiline,
-          { color: colors.text },
-        ]}
-      />
+      {input.multiline ? textInput : <InputLine>{textInput}</InputLine>}
       {trailing}
     </View>
   );
