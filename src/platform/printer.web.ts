@@ -1,43 +1,25 @@
 import type { Printer } from '../data/services/printer';
-import type { RenderReply } from './pdfmake/pdf-worker.web';
+import { createPdfRenderer } from './pdfmake/pdf-renderer.web';
 
 /**
  * In a browser expo-print ignores the HTML and prints the screen, so pdfmake renders the report.
- * Its layout is synchronous and takes about a second per 1,000 rows, so it runs in a worker.
+ * Its layout is synchronous and takes about a second per 1,000 rows, so two workers take the calls in turn.
  */
 export function createPrinter(): Printer {
-  let sharedWorker: Worker | null = null;
+  const firstRenderer = createPdfRenderer();
+  const secondRenderer = createPdfRenderer();
+  let callCount = 0;
 
   function renderPdf(html: string): Promise<Uint8Array> {
-    sharedWorker ??= new Worker(new URL('./pdfmake/pdf-worker.web', window.location.href));
-    const worker = sharedWorker;
-    return new Promise((resolve, reject) => {
-      worker.onerror = (): void => {
-        // The next call creates a new worker, which requests the script again.
-        sharedWorker = null;
-        reject(new Error('The PDF worker failed to start.'));
-      };
-      requestPdf(worker, html).then(resolve, reject);
-    });
+    const renderer = callCount % 2 === 0 ? firstRenderer : secondRenderer;
+    callCount += 1;
+    return renderer.renderPdf(html);
   }
 
   function preload(): void {
-    if (sharedWorker) return;
-    // Rendering loads the worker and both font weights. A failure recurs in the export itself, which reports it.
-    renderPdf('<p>Regular <b>bold</b></p>').catch(() => undefined);
+    firstRenderer.preload();
+    secondRenderer.preload();
   }
 
-  return { renderPdf, preload };
-}
-
-async function requestPdf(worker: Worker, html: string): Promise<Uint8Array> {
-  const { convertHtml } = await import('./pdfmake/convert-html.web');
-  const { port1, port2 } = new MessageChannel();
-  worker.postMessage(convertHtml(html), [port2]);
-  const reply = await new Promise<RenderReply>((resolve) => {
-    port1.onmessage = ({ data }): void => resolve(data);
-  });
-  port1.close();
-  if ('error' in reply) throw new Error(`pdfmake failed: ${reply.error}`);
-  return reply.pdf;
+  return { renderPdf, preload, maxConcurrentRenders: 2 };
 }

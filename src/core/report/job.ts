@@ -15,6 +15,8 @@ export interface Job {
   progress: ReportProgress;
   readFile(document: DocumentRow): Promise<Result<Uint8Array>>;
   renderPdf(html: string): Promise<Uint8Array>;
+  /** How many `renderPdf` calls may run at once. Defaults to 1. */
+  maxConcurrentRenders?: number;
 }
 
 export interface MadeFile {

@@ -79,9 +79,11 @@ async function openVolume(): Promise<Volume> {
 async function printParts(report: Report, enclosures: Enclosures | null, job: Job): Promise<Uint8Array[]> {
   const htmlParts = renderReportHtml(report.records, report.selection, report.today, enclosures);
   const pdfParts: Uint8Array[] = [];
-  for (const html of htmlParts) {
-    await job.progress({ label: 'Laying out the report', done: pdfParts.length, total: htmlParts.length });
-    pdfParts.push(await job.renderPdf(html));
+  const { maxConcurrentRenders = 1 } = job;
+  for (let index = 0; index < htmlParts.length; index += maxConcurrentRenders) {
+    await job.progress({ label: 'Laying out the report', done: index, total: htmlParts.length });
+    const batch = htmlParts.slice(index, index + maxConcurrentRenders);
+    pdfParts.push(...(await Promise.all(batch.map((html) => job.renderPdf(html)))));
   }
   return pdfParts;
 }

@@ -29,6 +29,7 @@ export async function handOver(
     progress,
     readFile: (document) => unlessCanceled(account.files.read(document), signal),
     renderPdf: (html) => services.printer.renderPdf(html),
+    maxConcurrentRenders: services.printer.maxConcurrentRenders,
   };
   const openFile: OpenFile = async (name, mime) => {
     const file = await services.sharing.createFile(name, mime).catch(asWriteFailure);

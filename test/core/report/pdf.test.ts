@@ -1,3 +1,5 @@
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
+
 import { DISCLAIMER } from '../../../src/core/disclaimer';
 import { PLAIN_HISTORY } from '../../../src/core/records/property-history';
 import type { PropertyRecords } from '../../../src/core/records/property-records';
@@ -6,6 +8,7 @@ import { EVERYTHING, type Selection } from '../../../src/core/report/selection';
 import { writePdf } from '../../../src/core/report/write-report';
 import { aJob, collectFiles } from '../../support/node-printer';
 import { readPdfPages } from '../../support/pdf-text';
+import { aPdf } from '../../support/receipts';
 import {
   aClosingCost,
   aDocument,
@@ -183,4 +186,20 @@ test('a long report lists every row once, under a repeated header and above the 
     if (page.text.includes('Job '))
       expect(page.text).toContain('Date Description Category Proof Not counted Improvement');
   });
+});
+
+test('parts that render concurrently are joined in order, whichever finishes first', async () => {
+  const partPdfs = await Promise.all(['Part 1', 'Part 2', 'Part 3'].map((text) => aPdf([text])));
+  const renderPdf = jest
+    .fn()
+    .mockImplementationOnce(() => yieldToEventLoop(partPdfs[0]))
+    .mockResolvedValueOnce(partPdfs[1])
+    .mockResolvedValueOnce(partPdfs[2]);
+  const job = aJob({}, { renderPdf, maxConcurrentRenders: 2 });
+  const { files, sink } = collectFiles();
+
+  await writePdf({ records: aLargeHome(1_200), selection: EVERYTHING, today: '2027-01-07' }, null, job, sink);
+
+  const partNames = readPdfPages(files[0]!.bytes).map(({ text }) => /Part \d/.exec(text)?.[0]);
+  expect(partNames).toEqual(['Part 1', 'Part 2', 'Part 3']);
 });
