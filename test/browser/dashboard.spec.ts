@@ -13,6 +13,16 @@ test('the search box keeps the focus while each keystroke filters the list', asy
   await expectAccessible(page);
 });
 
+test('a button changes its appearance while it is pressed', async ({ page }) => {
+  const button = getButton(page, 'Select');
+  await button.hover();
+  const hoveredImage = await button.screenshot();
+
+  await page.mouse.down();
+
+  expect(await button.screenshot()).not.toEqual(hoveredImage);
+});
+
 test('Escape closes a dialog and returns the focus to its button', async ({ page }) => {
   await getButton(page, 'Select').click();
   await getButton(page, 'Select all').click();
