@@ -6,7 +6,9 @@ import type { Conflict, TableRow } from '../../src/core/records/tables';
 import { openSignInStore, startSignIn, type SignIn } from '../../src/data/auth/sign-in-store';
 import { MAX_UPLOAD_ATTEMPTS } from '../../src/data/files/upload-progress';
 import { recordSchemas } from '../../src/data/records/record-store';
+import { createRowReader } from '../../src/data/records/row-reader';
 import { placed, rowKey } from '../../src/data/records/synced-row';
+import { stampIfValid } from '../../src/data/records/validation-stamp';
 import { JournalStore } from '../../src/data/store/journal-store';
 import { createMemoryServices } from './memory-services';
 import { settingsRow } from './records';
@@ -56,9 +58,12 @@ export async function createSignedInServices(state: StoredState = {}) {
   await Promise.all(files.map(([id, bytes]) => storage.files.write(id, bytes)));
 
   const store = valueOf(await JournalStore.open(storage.records, recordSchemas));
+  const readRow = createRowReader();
   await store.update((stored) => {
     if (known) stored.times.set('listedAtMs', Date.now());
-    for (const each of rows) stored.confirmed.set(rowKey(each.table, each.row.id), placed(each));
+    for (const each of rows) {
+      stored.confirmed.set(rowKey(each.table, each.row.id), stampIfValid(placed(each), readRow));
+    }
     for (const [id] of files) stored.files.set(id, { keptAtMs: Date.now() });
     for (const [id, upload] of Object.entries(state.uploads ?? {})) {
       const { propertyId } = stored.confirmed.get(rowKey('documents', id))!;
