@@ -1,6 +1,7 @@
 import { expectAccessible } from '../support/browser/accessibility';
 import { expect, test } from '../support/browser/fixtures';
 import { getButton, openTab } from '../support/browser/steps';
+import { resizeViewport } from '../support/browser/viewport';
 import { aLargeHome } from '../support/records';
 
 test.beforeEach(({ openHome }) => openHome(aLargeHome(300)));
@@ -44,7 +45,7 @@ test('the list stays virtualized while another tab is open', async ({ page }) =>
 });
 
 test('the list keeps its scroll position after an expense is opened and closed', async ({ page }) => {
-  await page.setViewportSize({ width: 1280, height: 800 });
+  await resizeViewport(page, { width: 1280, height: 800 });
   await page.getByRole('searchbox').hover();
   await page.mouse.wheel(0, 5000);
   await expect(page.getByRole('searchbox')).not.toBeInViewport();

@@ -4,6 +4,7 @@ import { expectAccessible } from '../support/browser/accessibility';
 import { expect, test } from '../support/browser/fixtures';
 import { pickFiles } from '../support/browser/pick-files';
 import { getButton, getField, getFigure } from '../support/browser/steps';
+import { resizeViewport } from '../support/browser/viewport';
 import { aPdf, aPicture } from '../support/receipts';
 import { aHome, aHomeWithRoof, anExpense, aProject } from '../support/records';
 
@@ -57,7 +58,7 @@ test('Cancel asks before it discards a draft', async ({ page, openHome }) => {
 
 test('contractor completions and Save stay visible above a small phone’s keyboard', async ({ page, openHome }) => {
   await openHome(aHome({ expenses: [anExpense({ contractor: 'Summit Roofing' })] }), { path: '/expenses/new' });
-  await page.setViewportSize(VIEWPORT_ABOVE_KEYBOARD);
+  await resizeViewport(page, VIEWPORT_ABOVE_KEYBOARD);
   await getField(page, 'Contractor').evaluate((input) => input.scrollIntoView({ block: 'end' }));
 
   await fillFields(page, { Contractor: 'sum' });

@@ -5,6 +5,7 @@ import { expectAccessible } from '../support/browser/accessibility';
 import { downloadDocument, getCenterPixel, getDocumentButton } from '../support/browser/documents';
 import { expect, test } from '../support/browser/fixtures';
 import { getButton, getField } from '../support/browser/steps';
+import { resizeViewport } from '../support/browser/viewport';
 import { aPdf, aPicture, documentsOf } from '../support/receipts';
 import { aHome, anExpense } from '../support/records';
 
@@ -115,6 +116,18 @@ test('a 300-page PDF renders only the pages in view, in their own proportions', 
   await expectCenterColor(lastPage, BLUE);
   expect(await lastPage.evaluate((canvas: HTMLCanvasElement) => canvas.width / canvas.height)).toBeCloseTo(8.5 / 11);
   expect(await page.getByRole('img', { name: 'Page' }).count()).toBeLessThan(8);
+});
+
+test('a PDF stays on its page when the device is rotated', async ({ page, openHome }) => {
+  const { documents, files } = documentsOf({ name: 'Inspection', bytes: await aPdf(Array(40).fill('Page')) });
+  await openHome(aHome({ documents }), { path: `/viewer/${documents[0]!.id}`, files });
+  await expect(page.getByRole('img', { name: 'Page 1', exact: true })).toBeVisible();
+  await page.getByRole('group', { name: 'PDF' }).evaluate((frame) => frame.scrollTo(0, frame.scrollHeight / 2));
+  await expect(page.getByText('Page 21 of 40')).toBeVisible();
+
+  await resizeViewport(page, { width: 844, height: 390 });
+
+  await expect(page.getByText(/^Page \d+ of 40$/)).toHaveText('Page 21 of 40');
 });
 
 test('a locked or damaged PDF says why it is not shown, and downloads unchanged', async ({ page, openHome }) => {

@@ -1,6 +1,8 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
 
+import { resizeViewport } from './viewport';
+
 const NARROWEST_PHONE = { width: 320, height: 640 };
 const WCAG_22_AA = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 
@@ -33,8 +35,8 @@ export async function expectAccessible(page: Page) {
   await page.emulateMedia({ colorScheme: 'dark' });
   await expect.poll(() => axeFindings(page), { message: 'axe, dark' }).toEqual([]);
   await page.emulateMedia({ colorScheme: 'light' });
-  await page.setViewportSize(NARROWEST_PHONE);
+  await resizeViewport(page, NARROWEST_PHONE);
   await expect.poll(() => axeFindings(page), { message: 'axe, light at 320 px' }).toEqual([]);
   await expect.poll(() => overflowingContent(page), { message: 'content past the edge at 320 px' }).toEqual([]);
-  await page.setViewportSize(viewport);
+  await resizeViewport(page, viewport);
 }

@@ -23,13 +23,16 @@ export function ZoomFrame({ label, caption, children }: ZoomFrameProps): ReactNo
   const frameRef = useRef<HTMLDivElement>(null);
   /** The point of the content that is in the middle of the frame, as fractions of its size. */
   const middleRef = useRef<{ x: number; y: number } | null>(null);
+  /** `scrollTop` as a fraction of `scrollHeight`. */
+  const scrollFractionRef = useRef(0);
   const [box, setBox] = useState({ width: 0, height: 0, scrollTop: 0 });
   const [zoom, setZoom] = useState(1);
 
   function measure(): void {
     const frame = frameRef.current;
-    if (frame?.clientWidth)
-      setBox({ width: frame.clientWidth, height: frame.clientHeight, scrollTop: frame.scrollTop });
+    if (!frame?.clientWidth) return;
+    scrollFractionRef.current = frame.scrollTop / frame.scrollHeight;
+    setBox({ width: frame.clientWidth, height: frame.clientHeight, scrollTop: frame.scrollTop });
   }
 
   function zoomBy(factor: number): void {
@@ -54,6 +57,12 @@ export function ZoomFrame({ label, caption, children }: ZoomFrameProps): ReactNo
       middle.y * frame.scrollHeight - frame.clientHeight / 2,
     );
   }, [zoom]);
+
+  // The content scales with the frame's width, so an unchanged `scrollTop` would show another page.
+  useLayoutEffect(() => {
+    const frame = frameRef.current;
+    if (frame) frame.scrollTop = scrollFractionRef.current * frame.scrollHeight;
+  }, [box.width]);
 
   useEffect(() => {
     if (!frameRef.current) return undefined;
