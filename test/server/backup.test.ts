@@ -6,6 +6,7 @@ import path from 'node:path';
 import { promisify } from 'node:util';
 
 import { putHome, request, requestOk, type User } from '../../dev/stack/api';
+import { query } from '../../dev/stack/database';
 import { nextMail } from '../../dev/stack/mail-catcher';
 import { fromRoot } from '../../scripts/shell/paths';
 import { aHome, aHomeWithRoof, anExpense } from '../support/records';
@@ -21,13 +22,13 @@ let restoredDatabase: Awaited<ReturnType<typeof createTestDatabase>>;
 let fixture: Awaited<ReturnType<typeof rehearseRestore>>;
 
 /** Runs the first shell block under `heading` in docs/deploying.md. */
-async function runDocumentedCommands(heading: string, settings: { DATABASE_URL: string; FILES_DIR: string }) {
+async function runDocumentedCommands(heading: string, variables: Record<string, string>) {
   const section = readFileSync(fromRoot('docs/deploying.md'), 'utf8').split(`# ${heading}\n`)[1]!;
   const commands = /```sh\n(.*?)```/s.exec(section)![1]!;
   const BACKUP_DIR = path.join(directory, 'backup');
   const DELETED_ACCOUNTS_FILE = path.join(directory, 'deleted-accounts.txt');
-  const env = { ...process.env, ...settings, BACKUP_DIR, DELETED_ACCOUNTS_FILE };
-  await promisify(execFile)('sh', ['-euc', commands], { env, cwd: directory });
+  const env = { ...process.env, BACKUP_DIR, DELETED_ACCOUNTS_FILE, ...variables };
+  await promisify(execFile)('sh', ['-c', commands], { env, cwd: directory });
 }
 
 async function uploadDocument(user: User) {
@@ -116,4 +117,25 @@ test('an account deleted after the backup stays deleted', async () => {
 
 test('an account created after the backup is unknown, so its devices keep their data', async () => {
   expect(await getRefreshErrorCode(fixture.newUser)).toBe('unknown_user');
+});
+
+test.each(['Back up', 'Export the deleted accounts'])('"%s" fails if the database does not exist', async (heading) => {
+  const droppedDatabase = await createTestDatabase();
+  await droppedDatabase.drop();
+  const BACKUP_DIR = path.join(directory, 'failed-backup');
+  const variables = { DATABASE_URL: droppedDatabase.url, FILES_DIR: stack.filesDir, BACKUP_DIR };
+
+  await expect(runDocumentedCommands(heading, variables)).rejects.toThrow('does not exist');
+});
+
+test('"Restore" restores nothing if the list of deleted accounts is missing', async () => {
+  const emptyDatabase = await createTestDatabase();
+  const variables = { DATABASE_URL: emptyDatabase.url, FILES_DIR: 'unused', DELETED_ACCOUNTS_FILE: 'missing.txt' };
+  try {
+    await expect(runDocumentedCommands('Restore', variables)).rejects.toThrow('missing.txt');
+
+    await expect(query(emptyDatabase.url, 'SELECT 1 FROM users')).rejects.toThrow('"users" does not exist');
+  } finally {
+    await emptyDatabase.drop();
+  }
 });
