@@ -17,9 +17,10 @@ export interface LaunchOptions {
 /** Starts the real server. It inherits no setting, so a developer's production values cannot reach it. */
 export async function launchServer(settings: ServerSettings, options: LaunchOptions = {}): Promise<Service> {
   const javaOptions = options.fullSpeed ? [] : ['-XX:TieredStopAtLevel=1'];
+  const jar = process.env.SERVER_JAR || (await ensureServerJar());
   return startService({
     name: 'The server',
-    command: [...(options.wrapper ?? []), ...serverCommand(await ensureServerJar(), javaOptions)],
+    command: [...(options.wrapper ?? []), ...serverCommand(jar, javaOptions)],
     env: {
       PATH: process.env.PATH,
       HOST: LOOPBACK,

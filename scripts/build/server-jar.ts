@@ -5,9 +5,8 @@ import { SERVER_JAR } from '../shell/paths';
 import { findJava, findMaven, runProgram } from '../shell/programs';
 import { isStale } from './staleness';
 
-/** The server's jar, built again if its source has changed. The setting SERVER_JAR names one to use as it is. */
+/** The server's jar, built again if its source has changed. */
 export async function ensureServerJar(): Promise<string> {
-  if (process.env.SERVER_JAR) return process.env.SERVER_JAR;
   if (!isStale(SERVER_JAR, ['server/pom.xml', 'server/src/main'])) return SERVER_JAR;
   findJava();
   const maven = findMaven();
