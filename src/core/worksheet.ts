@@ -11,3 +11,5 @@ export interface WorksheetLine {
   /** Where an accountant finds it, such as "Pub. 523, Worksheet 2, line 4a". */
   source?: string;
 }
+
+export const WORKSHEET_SIGNS: Partial<Record<WorksheetLine['role'], string>> = { add: '+', subtract: '−' };

@@ -19,6 +19,8 @@ export interface ButtonProps {
   busy?: boolean;
   /** For a screen reader, where the label alone would not say which one: "Remove line 2". */
   'aria-label'?: string;
+  /** In pixels. For a fixed bar of several buttons, which would otherwise fill a phone's screen. */
+  maxFontSize?: number;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -40,6 +42,7 @@ export const Button = memo(function Button({
   icon,
   disabled,
   busy,
+  maxFontSize,
   style,
   ...rest
 }: ButtonProps): ReactNode {
@@ -54,6 +57,7 @@ export const Button = memo(function Button({
     <Touchable
       {...rest}
       disabled={disabled || busy}
+      isFilled={kind === 'filled'}
       aria-busy={busy}
       style={[
         styles.button,
@@ -65,7 +69,7 @@ export const Button = memo(function Button({
       ]}
     >
       {busy ? <ActivityIndicator aria-hidden color={ink} /> : icon && <Icon glyph={icon} color={ink} size={20} />}
-      <Text strong center color={ink}>
+      <Text strong center color={ink} maxFontSize={maxFontSize}>
         {label}
       </Text>
     </Touchable>

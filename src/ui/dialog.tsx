@@ -6,6 +6,10 @@ import { Button, ButtonRow } from './button';
 import { FailureNotice } from './notice';
 import { Heading, Text } from './text';
 import { MAX_WIDTH, RADIUS, SPACE } from './theme';
+import { useFontScale } from './use-font-scale';
+
+/** From this font scale, a dialog reduces its margins so that long words fit on a phone. */
+const COMPACT_FONT_SCALE = 1.5;
 
 interface DialogProps {
   title: string;
@@ -23,6 +27,7 @@ interface DialogProps {
  * modal at a time, so do not swap two dialogs, or unmount nested ones, in a single render.
  */
 export function Dialog({ title, onDismiss, actions, scrollRef, hasUnsavedInput, children }: DialogProps): ReactNode {
+  const isCompact = useFontScale() >= COMPACT_FONT_SCALE;
   function requestDismiss(): void {
     if (!hasUnsavedInput) onDismiss();
   }
@@ -37,18 +42,18 @@ export function Dialog({ title, onDismiss, actions, scrollRef, hasUnsavedInput, 
     >
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         <View style={styles.fill}>
-          <PaperDialog visible onDismiss={requestDismiss} style={styles.dialog}>
+          <PaperDialog visible onDismiss={requestDismiss} style={[styles.dialog, isCompact && styles.compactDialog]}>
             <ScrollView
               ref={scrollRef}
               style={styles.scroll}
-              contentContainerStyle={styles.content}
+              contentContainerStyle={[styles.content, isCompact && styles.compactPadding]}
               keyboardShouldPersistTaps="handled"
               tabIndex={0}
             >
               <Heading>{title}</Heading>
               {children}
             </ScrollView>
-            <View style={styles.actions}>
+            <View style={[styles.actions, isCompact && styles.compactPadding]}>
               <ButtonRow>{actions}</ButtonRow>
             </View>
           </PaperDialog>
@@ -107,6 +112,8 @@ const styles = StyleSheet.create({
     marginVertical: 0,
     borderRadius: RADIUS.card,
   },
+  compactDialog: { width: '97%' },
+  compactPadding: { paddingHorizontal: 12 },
   scroll: { marginTop: 0, flexGrow: 0 },
   content: { padding: SPACE.lg, paddingBottom: SPACE.sm, gap: SPACE.md },
   actions: { padding: SPACE.lg, paddingTop: SPACE.md },

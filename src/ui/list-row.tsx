@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { Icon, type Glyph } from './icon';
 import { Card, Column, Divider, Row } from './layout';
 import { Text } from './text';
-import { SPACE, useColors } from './theme';
+import { ROW_LABEL_STYLE, SPACE, useColors } from './theme';
 import { Touchable } from './touchable';
 
 interface ListRowProps {
@@ -23,13 +23,15 @@ export function ListRow({ title, detail, icon, trailing, destructive, onPress }:
   const colors = useColors();
   return (
     <Touchable onPress={onPress} style={styles.row}>
-      {icon && <Icon glyph={icon} color={destructive ? colors.error : colors.primary} />}
-      <Row wrap fill>
-        <Column gap="none" style={styles.labels}>
-          <Text color={destructive ? colors.error : undefined}>{title}</Text>
-          {detail !== undefined && <Text variant="secondary">{detail}</Text>}
-        </Column>
-        {trailing}
+      <Row wrap fill gap="xs" style={styles.content}>
+        {icon && <Icon glyph={icon} color={destructive ? colors.error : colors.primary} />}
+        <Row wrap style={styles.labels}>
+          <Column gap="none" style={styles.labels}>
+            <Text color={destructive ? colors.error : undefined}>{title}</Text>
+            {detail !== undefined && <Text variant="secondary">{detail}</Text>}
+          </Column>
+          {trailing}
+        </Row>
       </Row>
       <Icon glyph={ChevronRight} size={20} />
     </Touchable>
@@ -53,6 +55,7 @@ export function RowGroup({ children }: { children: ReactNode }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  labels: { flexGrow: 1, flexBasis: '50%' },
+  content: { columnGap: SPACE.md },
+  labels: ROW_LABEL_STYLE,
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md, paddingHorizontal: SPACE.md, paddingVertical: 12 },
 });

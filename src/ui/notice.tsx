@@ -9,7 +9,7 @@ import { DISCLAIMER } from '../core/disclaimer';
 import { Icon, type Glyph } from './icon';
 import { Column, Row } from './layout';
 import { Text } from './text';
-import { RADIUS, SPACE, useColors, type Tone } from './theme';
+import { RADIUS, ROW_LABEL_STYLE, SPACE, useColors, type Tone } from './theme';
 import { useAnnouncement } from './use-announcement';
 
 const GLYPHS: Record<Tone, Glyph> = {
@@ -33,12 +33,13 @@ export function Notice({ tone = 'neutral', title, message, children }: NoticePro
   useAnnouncement(tone === 'danger' ? message : undefined);
   return (
     <Row
+      wrap
       align="flex-start"
       role={tone === 'danger' ? 'alert' : undefined}
       style={[styles.notice, { backgroundColor: fill }]}
     >
       <Icon glyph={GLYPHS[tone]} color={ink} />
-      <Column gap="xs" fill>
+      <Column gap="xs" style={styles.body}>
         {title !== undefined && (
           <Text variant="secondary" strong color={ink}>
             {title}
@@ -68,4 +69,5 @@ export function Disclaimer(): ReactNode {
 
 const styles = StyleSheet.create({
   notice: { padding: SPACE.md, borderRadius: RADIUS.control },
+  body: ROW_LABEL_STYLE,
 });

@@ -1,5 +1,5 @@
 import { createContext, use } from 'react';
-import { Platform, type TextStyle } from 'react-native';
+import { PixelRatio, Platform, type TextStyle } from 'react-native';
 
 const LIGHT = {
   background: '#F7F5F0',
@@ -16,6 +16,7 @@ const LIGHT = {
   backdrop: 'rgba(17, 22, 20, 0.55)',
   hoverOverlay: 'rgba(28, 36, 33, 0.06)',
   pressOverlay: 'rgba(28, 36, 33, 0.12)',
+  filledPressOverlay: 'rgba(255, 255, 255, 0.16)',
   /** The filled card that carries a screen's one large figure. */
   hero: { fill: '#14594A', ink: '#FFFFFF', softInk: '#E4F4ED', rule: '#5C9183' },
   positive: { fill: '#D5EDE3', ink: '#0B3D32' },
@@ -42,6 +43,7 @@ const DARK: Colors = {
   backdrop: 'rgba(0, 0, 0, 0.7)',
   hoverOverlay: 'rgba(230, 235, 231, 0.06)',
   pressOverlay: 'rgba(230, 235, 231, 0.12)',
+  filledPressOverlay: 'rgba(17, 22, 20, 0.16)',
   hero: { fill: '#15463A', ink: '#F2FBF7', softInk: '#C4F0DF', rule: '#4B8071' },
   positive: { fill: '#15463A', ink: '#C4F0DF' },
   neutral: { fill: '#323A36', ink: '#D5DCD7' },
@@ -111,3 +113,13 @@ export const TYPE: Record<TextVariant, TextStyle> = {
   secondary: createFontStyle('secondary'),
   caption: createFontStyle('caption'),
 };
+
+/** The width of a 12-letter word in body text, at the default text size. */
+const LONG_WORD_WIDTH = 112;
+
+/** For a label in a wrapping row. Its sibling moves to another line before a long word has to be split. */
+export const ROW_LABEL_STYLE = {
+  flexGrow: 1,
+  flexBasis: Platform.OS === 'web' ? toScalableLength(LONG_WORD_WIDTH) : LONG_WORD_WIDTH * PixelRatio.getFontScale(),
+  maxWidth: '100%',
+} as const;

@@ -28,6 +28,7 @@ export function ToastBar({ message, action, onDismiss }: ToastBarProps): ReactNo
       pointerEvents={action ? 'auto' : 'none'}
       wrapperStyle={styles.wrapper}
       style={styles.toast}
+      contentStyle={styles.content}
     >
       <Text color={colors.background}>{message}</Text>
     </Snackbar>
@@ -36,6 +37,8 @@ export function ToastBar({ message, action, onDismiss }: ToastBarProps): ReactNo
 
 const styles = StyleSheet.create({
   wrapper: { position: 'relative' },
-  toast: { borderRadius: RADIUS.control },
+  toast: { borderRadius: RADIUS.control, flexWrap: 'wrap', justifyContent: 'flex-end' },
+  // With large text, the action wraps below the message instead of narrowing it.
+  content: { minWidth: '50%' },
   action: { ...TYPE.body, fontWeight: '600' },
 });

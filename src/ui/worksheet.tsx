@@ -2,14 +2,12 @@ import { memo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { formatMoney, hasCents } from '../core/money';
-import type { WorksheetLine } from '../core/worksheet';
+import { WORKSHEET_SIGNS, type WorksheetLine } from '../core/worksheet';
 import { Column, Divider, Row } from './layout';
 import { LargeMoney, Money, useFittingFontSize } from './money';
 import { Heading, Text } from './text';
-import { RADIUS, SPACE, useColors } from './theme';
+import { RADIUS, ROW_LABEL_STYLE, SPACE, useColors } from './theme';
 import { Touchable } from './touchable';
-
-const SIGNS: Partial<Record<WorksheetLine['role'], string>> = { add: '+', subtract: '−' };
 
 interface WorksheetProps {
   lines: readonly WorksheetLine[];
@@ -39,7 +37,7 @@ const Line = memo(function Line({ onHero, showCents, ...line }: LineProps): Reac
   const [explained, setExplained] = useState(false);
   const total = line.role === 'total';
   const color = line.role === 'note' ? inks.softInk : inks.ink;
-  const sign = SIGNS[line.role];
+  const sign = WORKSHEET_SIGNS[line.role];
   // Every line reserves room for a sign, so that amounts of equal length have equal size.
   const maxFontSize = useFittingFontSize(`+${formatMoney(line.amountCents ?? 0, showCents)}`);
   return (
@@ -106,7 +104,7 @@ const styles = StyleSheet.create({
     paddingVertical: SPACE.xs,
   },
   // The underline marks the label as tappable.
-  label: { flexGrow: 1, flexBasis: '50%', textDecorationLine: 'underline', textDecorationStyle: 'dotted' },
+  label: { ...ROW_LABEL_STYLE, textDecorationLine: 'underline', textDecorationStyle: 'dotted' },
   amount: { marginLeft: 'auto' },
   explanation: { marginBottom: SPACE.sm, paddingLeft: SPACE.sm, borderLeftWidth: 2 },
   card: { paddingHorizontal: 20, paddingTop: 20, paddingBottom: 12, borderRadius: RADIUS.card },

@@ -1,12 +1,15 @@
 import type { Page } from '@playwright/test';
 
 import { request } from '../../dev/stack/api';
+import { query } from '../../dev/stack/database';
 import { nextMail } from '../../dev/stack/mail-catcher';
 import { expectAccessible } from '../support/browser/accessibility';
 import { expect, test } from '../support/browser/fixtures';
+import { signIn } from '../support/browser/sign-in';
 import { getButton, getField } from '../support/browser/steps';
 import { aHomeWithRoof } from '../support/records';
-import { newCredentials } from '../support/users';
+import { sharedStack } from '../support/stack';
+import { newCredentials, signUp } from '../support/users';
 
 async function hasAccountDatabase(page: Page, userId: string) {
   const databases = await page.evaluate(() => indexedDB.databases());
@@ -74,4 +77,19 @@ test('deleting the account deletes the local database of a second browser', asyn
   await secondPage.reload();
   await expect(secondPage).toHaveURL('/sign-in');
   await expect.poll(() => hasAccountDatabase(secondPage, user.userId)).toBe(false);
+});
+
+test('a deletion is confirmed on a device that also holds an orphaned account', async ({ page, user, stack }) => {
+  await query(sharedStack().databaseUrl, 'DELETE FROM users WHERE id = $1', [user.userId]);
+  await page.reload();
+  await expect(page).toHaveURL(/\/sign-in/);
+  await signIn(page, await signUp(stack));
+  await page.goto('/settings/delete-account');
+  await getField(page, 'Type DELETE to confirm').fill('DELETE');
+
+  await getButton(page, 'Delete my account').click();
+
+  await expect(page.getByText('Your account was deleted.')).toBeVisible();
+  await expect(page).toHaveURL(/\/sign-in/);
+  await expect(getButton(page, 'Remove from this device')).toBeVisible();
 });

@@ -19,6 +19,10 @@ async function fillFields(page: Page, values: Record<string, string>) {
   for (const [name, value] of Object.entries(values)) await getField(page, name).fill(value);
 }
 
+async function readStoredText(page: Page) {
+  return JSON.stringify(await page.context().storageState({ indexedDB: true }));
+}
+
 test('an expense with a photo takes four taps from the dashboard', async ({ page, openHome }) => {
   await openHome(aHome());
 
@@ -38,7 +42,8 @@ test('an expense with a photo takes four taps from the dashboard', async ({ page
 test('a draft survives a reload', async ({ page, openHome }) => {
   await openHome(aHome());
   await clickButtons(page, 'Add expense');
-  await fillFields(page, { Title: 'Back deck', Amount: '3,200', Date: '2012' });
+  await fillFields(page, { Amount: '3,200', Date: '2012', Title: 'Back deck' });
+  await expect.poll(() => readStoredText(page)).toContain('Back deck');
 
   await page.reload();
   await clickButtons(page, 'Save');
@@ -120,6 +125,18 @@ test('a project gathers a payment, a return and a contract under one total', asy
   await pickFiles(page, 'Pick PDF', { 'Contract.pdf': await aPdf(['Contract']) });
   await expect(page.getByRole('button', { name: /^Contract/ })).toBeVisible();
   await expectAccessible(page);
+});
+
+test('a project is renamed', async ({ page, openHome }) => {
+  const project = aProject({ name: 'Kitchen' });
+  await openHome(aHome({ projects: [project] }), { path: `/projects/${project.id}` });
+  await clickButtons(page, 'Edit');
+  await fillFields(page, { 'Project name': 'Kitchen and pantry' });
+  await expectAccessible(page);
+
+  await clickButtons(page, 'Save');
+
+  await expect(page.getByRole('heading', { name: 'Kitchen and pantry' })).toBeVisible();
 });
 
 test('a whole project is marked replaced', async ({ page, openHome }) => {

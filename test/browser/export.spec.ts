@@ -56,6 +56,17 @@ test('Cancel downloads nothing, even while a receipt request is pending', async 
   expect(downloadCount).toBe(0);
 });
 
+test('Cancel does not wait for a PDF worker whose download has stalled', async ({ page, context, openHome }) => {
+  await context.route(/pdf-worker/, () => {});
+  await openHome(aHomeWithRoof(), { path: '/export' });
+  await getButton(page, 'Export').click();
+  await expect(page.getByRole('progressbar', { name: 'Laying out the report' })).toBeVisible({ timeout: 60_000 });
+
+  await getButton(page, 'Cancel').click();
+
+  await expect(page.getByText('The export was canceled.')).toBeVisible();
+});
+
 test('an export can be retried after the PDF worker fails to load', async ({
   page,
   context,

@@ -14,6 +14,7 @@ import {
   openTab,
   startExpense,
 } from '../support/browser/steps';
+import { setRootFontSize } from '../support/browser/viewport';
 import { pdfText } from '../support/pdf-text';
 import { aHome, aHomeWithRoof, anExpense, aSaleEstimate } from '../support/records';
 import { JOINT, recordsOf } from '../support/sales';
@@ -160,7 +161,7 @@ test('the largest amount fits its worksheet line at 320 px with 200% text', asyn
   await page.setViewportSize({ width: 320, height: 700 });
   const saleEstimates = [aSaleEstimate({ salePriceCents: MAX_AMOUNT_CENTS })];
   await openHome(aHome({ expenses: [anExpense({ amountCents: 1 })], saleEstimates }), { path: '/sale' });
-  await page.evaluate(() => (document.documentElement.style.fontSize = '200%'));
+  await setRootFontSize(page, '200%');
 
   const line = page.getByRole('button', { name: /^Sale price.*\$100,000,000\.00/ });
 

@@ -12,7 +12,7 @@ import { Badge } from '../../ui/badge';
 import { Row } from '../../ui/layout';
 import { Money } from '../../ui/money';
 import { Text } from '../../ui/text';
-import { SPACE } from '../../ui/theme';
+import { ROW_LABEL_STYLE, SPACE } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 
 const RAISES = { label: 'Raises basis', tone: 'positive', icon: TrendingUp } as const;
@@ -52,5 +52,5 @@ export function AdjustmentRow({ effect, documentCount, onPress }: AdjustmentRowP
 
 const styles = StyleSheet.create({
   row: { gap: SPACE.xs, padding: SPACE.md, borderRadius: 0 },
-  title: { flexGrow: 1, flexBasis: '60%' },
+  title: ROW_LABEL_STYLE,
 });

@@ -12,7 +12,7 @@ import { FigureCard, Worksheet } from '../../ui/worksheet';
 import { usePropertyRecords } from '../shared/app-context';
 import { IncompleteNotice } from '../shared/incomplete-notice';
 import { Screen } from '../shared/screen';
-import { SpouseDeathRow } from '../spouse-death/spouse-death-row';
+import { SpouseDeathRow } from '../shared/spouse-death-row';
 import { AdjustmentRow } from './adjustment-row';
 import { COMMON_KINDS } from './common-kinds';
 

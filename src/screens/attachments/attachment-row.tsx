@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { IconButton } from '../../ui/button';
 import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
-import { SPACE } from '../../ui/theme';
+import { ROW_LABEL_STYLE, SPACE } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 import type { NewDocument } from '../../core/documents/attachments';
 import { Thumbnail } from './thumbnail';
@@ -23,7 +23,7 @@ export function AttachmentRow({ document, onOpen, onRemove, children }: Attachme
     <Row gap="none">
       <Touchable onPress={onOpen} style={styles.opener}>
         <Thumbnail document={document} size={56} />
-        <Column gap="none" fill>
+        <Column gap="none" style={styles.labels}>
           <Text numberOfLines={2}>{document.name}</Text>
           {children}
         </Column>
@@ -34,5 +34,13 @@ export function AttachmentRow({ document, onOpen, onRemove, children }: Attachme
 }
 
 const styles = StyleSheet.create({
-  opener: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACE.md, padding: SPACE.sm },
+  opener: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACE.md,
+    padding: SPACE.sm,
+  },
+  labels: ROW_LABEL_STYLE,
 });

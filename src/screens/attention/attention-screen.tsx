@@ -5,7 +5,7 @@ import type { AttentionItem } from '../../data/account';
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
 import { Text } from '../../ui/text';
-import { DeletedActions } from '../deleted/deleted-actions';
+import { DeletedActions } from '../shared/deleted-actions';
 import { useAccount, useAccountRecords } from '../shared/app-context';
 import { Screen } from '../shared/screen';
 import { useGoBack } from '../shared/use-go-back';

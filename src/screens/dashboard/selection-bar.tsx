@@ -13,6 +13,9 @@ import { MoveDialog } from './move-dialog';
 import { useBulkChange } from './use-bulk-change';
 import type { Selection } from './use-selection';
 
+/** With larger text, the bar would leave a small phone no room for the list. */
+const MAX_FONT_SIZE = 22;
+
 const CLASSIFICATIONS = classificationSchema.options.map((value) => ({
   value,
   label: STANDING_LABELS[value],
@@ -26,19 +29,22 @@ export function SelectionBar({ shown, selection }: { shown: readonly Expense[]; 
   const finish = (): void => selection.setActive(false);
   const bulk = useBulkChange(chosen, finish);
   const close = (): void => setDialog(null);
-  const action = { disabled: chosen.length === 0 || bulk.busy, style: styles.action };
+  const action = { disabled: chosen.length === 0 || bulk.busy, maxFontSize: MAX_FONT_SIZE, style: styles.action };
   const all = chosen.length === shown.length;
   return (
     <>
       <FailureNotice message={bulk.failure} />
       <Row wrap gap="none">
-        <Text strong aria-live="polite" style={styles.action}>{`${formatCount(chosen.length)} selected`}</Text>
+        <Text strong aria-live="polite" maxFontSize={MAX_FONT_SIZE} style={styles.action}>
+          {`${formatCount(chosen.length)} selected`}
+        </Text>
         <Button
           kind="text"
           label={all ? 'Select none' : 'Select all'}
+          maxFontSize={MAX_FONT_SIZE}
           onPress={() => selection.replace(all ? [] : shown.map(({ id }) => id))}
         />
-        <Button kind="text" label="Done" onPress={finish} />
+        <Button kind="text" label="Done" maxFontSize={MAX_FONT_SIZE} onPress={finish} />
       </Row>
       <Row wrap>
         <Button {...action} kind="filled" label="Classify" onPress={() => setDialog('classify')} />

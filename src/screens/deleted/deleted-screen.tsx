@@ -13,7 +13,7 @@ import { SPACE } from '../../ui/theme';
 import { useAccountRecords } from '../shared/app-context';
 import { Screen } from '../shared/screen';
 import { VirtualList } from '../../ui/virtual-list';
-import { DeletedActions, deletedTitle } from './deleted-actions';
+import { DeletedActions, deletedTitle } from '../shared/deleted-actions';
 
 const TITLE = 'Recently deleted';
 const MIN_ITEMS_FOR_SEARCH = 10;

@@ -4,7 +4,7 @@ import { Keyboard } from 'react-native';
 import { CATEGORY_LABELS, classificationSchema, STANDING_LABELS } from '../../core/records/expense';
 import { Choice, optionsOf } from '../../ui/fields/choice';
 import { Select } from '../../ui/fields/select';
-import { HelperDialog } from '../classification-helper/helper-dialog';
+import { HelperDialog } from './classification-helper/helper-dialog';
 import { EffectCard } from './effect-card';
 import { useChoices } from './use-choices';
 import type { ExpenseForm } from './use-expense-editor';

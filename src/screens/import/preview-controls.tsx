@@ -1,6 +1,6 @@
 import Columns from 'lucide-react-native/icons/columns-3';
 import Funnel from 'lucide-react-native/icons/funnel';
-import { useMemo, useState, type ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { VIEWS, type View } from '../../core/import/narrowing';
@@ -10,7 +10,7 @@ import { Chip } from '../../ui/chip';
 import { SearchField } from '../../ui/fields/search-field';
 import { Column, Row } from '../../ui/layout';
 import { SPACE } from '../../ui/theme';
-import { NarrowDialog, NarrowingOffer } from './narrow-dialog';
+import { NarrowingOffer } from './narrow-dialog';
 import { PreviewSummary } from './preview-summary';
 import type { Preview } from './use-preview';
 
@@ -24,14 +24,21 @@ interface PreviewControlsProps {
   preview: Preview;
   filter: RowFilter;
   onFilter(filter: RowFilter): void;
+  onNarrow(): void;
   onColumns(): void;
 }
 
 const MIN_ROWS_FOR_SEARCH = 15;
 
-export function PreviewControls({ fileName, preview, filter, onFilter, onColumns }: PreviewControlsProps): ReactNode {
+export function PreviewControls({
+  fileName,
+  preview,
+  filter,
+  onFilter,
+  onNarrow,
+  onColumns,
+}: PreviewControlsProps): ReactNode {
   const { rows } = preview;
-  const [isNarrowing, setIsNarrowing] = useState(false);
   const views = useMemo(
     () => (Object.keys(VIEWS) as View[]).map((view) => ({ view, count: rows.filter(VIEWS[view].has).length })),
     [rows],
@@ -45,7 +52,7 @@ export function PreviewControls({ fileName, preview, filter, onFilter, onColumns
       <PreviewSummary fileName={fileName} rows={rows} />
       <NarrowingOffer preview={preview} />
       <ButtonRow>
-        <Button icon={Funnel} label="Narrow down" onPress={() => setIsNarrowing(true)} />
+        <Button icon={Funnel} label="Narrow down" onPress={onNarrow} />
         <Button icon={Columns} label="Columns" onPress={onColumns} />
       </ButtonRow>
       {(rows.length >= MIN_ROWS_FOR_SEARCH || filter.query !== '') && (
@@ -68,7 +75,6 @@ export function PreviewControls({ fileName, preview, filter, onFilter, onColumns
           ))}
         </Row>
       )}
-      {isNarrowing && <NarrowDialog preview={preview} onDismiss={() => setIsNarrowing(false)} />}
     </Column>
   );
 }

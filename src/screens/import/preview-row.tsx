@@ -12,7 +12,7 @@ import { Icon } from '../../ui/icon';
 import { Card, Row } from '../../ui/layout';
 import { Money } from '../../ui/money';
 import { Text } from '../../ui/text';
-import { SPACE, TARGET_SIZE, useColors } from '../../ui/theme';
+import { ROW_LABEL_STYLE, SPACE, TARGET_SIZE, useColors } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 
 interface PreviewRowProps {
@@ -90,6 +90,6 @@ const styles = StyleSheet.create({
   notLast: { borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
   checkbox: { width: TARGET_SIZE, alignItems: 'center', paddingTop: 13 },
   body: { flex: 1, gap: SPACE.xs, paddingVertical: 12, paddingLeft: SPACE.xs, paddingRight: SPACE.md },
-  title: { flexGrow: 1, flexBasis: '50%', paddingRight: SPACE.sm },
+  title: { ...ROW_LABEL_STYLE, paddingRight: SPACE.sm },
   warning: { alignSelf: 'flex-start', maxWidth: '100%', padding: SPACE.sm, borderRadius: SPACE.sm },
 });

@@ -16,6 +16,7 @@ import { Screen } from '../shared/screen';
 import type { Action } from '../shared/use-action';
 import { VirtualList } from '../../ui/virtual-list';
 import { BulkChanges } from './bulk-changes';
+import { NarrowDialog } from './narrow-dialog';
 import { PreviewControls, type RowFilter } from './preview-controls';
 import { PreviewRow } from './preview-row';
 import { RowDialog } from './row-dialog';
@@ -39,6 +40,7 @@ export function PreviewStep({ fileName, preview, saving, onImport, onColumns, on
   const [search] = useState(createRowSearch);
   const [filter, setFilter] = useState(NO_FILTER);
   const [editedRow, setEditedRow] = useState<ImportRow | null>(null);
+  const [isNarrowing, setIsNarrowing] = useState(false);
   const visibleRows = useMemo(() => search(rows.filter(VIEWS[filter.view].has), filter.query), [rows, filter, search]);
   const includedCount = useMemo(() => rows.filter(isIncluded).length, [rows]);
 
@@ -64,7 +66,14 @@ export function PreviewStep({ fileName, preview, saving, onImport, onColumns, on
   );
 
   const controls = (
-    <PreviewControls fileName={fileName} preview={preview} filter={filter} onFilter={setFilter} onColumns={onColumns} />
+    <PreviewControls
+      fileName={fileName}
+      preview={preview}
+      filter={filter}
+      onFilter={setFilter}
+      onNarrow={() => setIsNarrowing(true)}
+      onColumns={onColumns}
+    />
   );
   const footer = (
     <Column gap="sm" align={wide ? 'flex-end' : undefined}>
@@ -103,6 +112,7 @@ export function PreviewStep({ fileName, preview, saving, onImport, onColumns, on
           />
         </Column>
       </Row>
+      {isNarrowing && <NarrowDialog preview={preview} onDismiss={() => setIsNarrowing(false)} />}
       {editedRow && (
         <RowDialog
           row={editedRow}

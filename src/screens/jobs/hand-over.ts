@@ -5,7 +5,7 @@ import type { Account } from '../../data/account';
 import type { DeviceServices } from '../../data/services/device-services';
 import type { OutgoingFile } from '../../data/services/sharing';
 import { unlessCanceled } from './unless-canceled';
-import type { JobControls } from './use-job';
+import { JobCanceledError, type JobControls } from './use-job';
 
 export interface HandedOver {
   fileNames: string[];
@@ -28,7 +28,11 @@ export async function handOver(
   const job: Job = {
     progress,
     readFile: (document) => unlessCanceled(account.files.read(document), signal),
-    renderPdf: (html) => services.printer.renderPdf(html),
+    async renderPdf(html) {
+      const rendered = await unlessCanceled<Uint8Array>(services.printer.renderPdf(html).then(success), signal);
+      if (!rendered.ok) throw new JobCanceledError();
+      return rendered.value;
+    },
     maxConcurrentRenders: services.printer.maxConcurrentRenders,
   };
   const openFile: OpenFile = async (name, mime) => {

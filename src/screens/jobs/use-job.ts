@@ -43,7 +43,7 @@ export function useJob<Value>(): RunningJob<Value> {
         await yieldToEventLoop();
         shown = { label: next.label, at: performance.now() };
       }
-      if (signal.aborted) throw new Canceled();
+      if (signal.aborted) throw new JobCanceledError();
     }
 
     try {
@@ -51,7 +51,7 @@ export function useJob<Value>(): RunningJob<Value> {
       const result = await work({ progress, signal });
       setState(result.ok ? { phase: 'done', value: result.value } : { phase: 'failed', message: result.message });
     } catch (error) {
-      if (error instanceof Canceled) return setState({ phase: 'canceled' });
+      if (error instanceof JobCanceledError) return setState({ phase: 'canceled' });
       setState({ phase: 'failed', message: 'That did not work. Your records are unchanged. Try again.' });
       throw error;
     } finally {
@@ -74,4 +74,4 @@ async function yieldToEventLoop(): Promise<void> {
   await new Promise((resolve) => setTimeout(resolve));
 }
 
-class Canceled extends Error {}
+export class JobCanceledError extends Error {}

@@ -91,7 +91,7 @@ function ReceiptStep({ receipt, following }: { receipt: DocumentRow; following: 
     />
   );
   const progress = (
-    <Text variant="secondary" style={styles.progress}>
+    <Text variant="secondary" maxFontSize={22} style={styles.progress}>
       {following.length > 0 ? `${following.length} more to go` : 'The last one'}
     </Text>
   );

@@ -39,7 +39,7 @@ export function DepreciationPrompt({ use }: { use: keyof typeof USES }): ReactNo
       title={`${formatMoney(sumCents(recorded))} of depreciation is recorded`}
       message="Check that it covers every year."
     >
-      <Button label="See adjustments" onPress={() => router.push(path)} />
+      <Button label="See the entries" onPress={() => router.push(path)} />
     </Notice>
   );
 }

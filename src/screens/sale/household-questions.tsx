@@ -9,7 +9,7 @@ import { parseTypedDate } from '../../core/typed-date';
 import { optionsOf } from '../../ui/fields/choice';
 import { FormCheckbox, FormChoice, FormDate } from '../../ui/form/form-fields';
 import { usePropertyRecords, useToday } from '../shared/app-context';
-import { SpouseDeathRow } from '../spouse-death/spouse-death-row';
+import { SpouseDeathRow } from '../shared/spouse-death-row';
 import { AbsenceList } from './absence-list';
 import { FormQuestion, Question } from './question';
 import type { SalePartProps } from './use-sale-form';

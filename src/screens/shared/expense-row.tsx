@@ -11,7 +11,7 @@ import { Icon } from '../../ui/icon';
 import { Column, Row } from '../../ui/layout';
 import { Money } from '../../ui/money';
 import { Text } from '../../ui/text';
-import { RADIUS, SPACE, useColors } from '../../ui/theme';
+import { RADIUS, ROW_LABEL_STYLE, SPACE, useColors } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 import { UploadBadge } from '../attachments/upload-state';
 
@@ -92,5 +92,5 @@ const styles = StyleSheet.create({
   },
   first: { borderTopWidth: 1, borderTopLeftRadius: RADIUS.card, borderTopRightRadius: RADIUS.card },
   last: { borderBottomLeftRadius: RADIUS.card, borderBottomRightRadius: RADIUS.card },
-  title: { flexGrow: 1, flexBasis: '50%', paddingRight: SPACE.sm },
+  title: { ...ROW_LABEL_STYLE, paddingRight: SPACE.sm },
 });

@@ -1,8 +1,6 @@
 import { formatMoney } from '../../money';
-import type { WorksheetLine } from '../../worksheet';
+import { WORKSHEET_SIGNS, type WorksheetLine } from '../../worksheet';
 import { table, type Html, type Tone } from '../html';
-
-const SIGNS: Record<WorksheetLine['role'], string> = { start: '', add: '+', subtract: '−', total: '', note: '' };
 
 /** With cents, so that a column's decimal points line up. */
 export function amount(cents: number | null): string {
@@ -58,5 +56,5 @@ export function factTable(facts: readonly Fact[]): Html {
 }
 
 function signed({ role, amountCents }: WorksheetLine): string {
-  return `${SIGNS[role]} ${amount(amountCents)}`.trim();
+  return `${WORKSHEET_SIGNS[role] ?? ''} ${amount(amountCents)}`.trim();
 }

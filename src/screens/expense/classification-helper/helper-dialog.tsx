@@ -1,15 +1,16 @@
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, type ScrollView } from 'react-native';
 
-import { helperResult, nextHelperQuestion, NO_ANSWERS } from '../../core/classification/helper';
-import { canBeCasualty, getSecondOpinion } from '../../core/classification/second-opinion';
-import { STANDING_LABELS, type Classification, type HelperAnswers } from '../../core/records/expense';
-import { Button, type ButtonProps } from '../../ui/button';
-import { Dialog } from '../../ui/dialog';
-import { Checkbox } from '../../ui/fields/checkbox';
-import { Column } from '../../ui/layout';
-import { Disclaimer } from '../../ui/notice';
-import { useAnnouncement } from '../../ui/use-announcement';
+import { helperResult, nextHelperQuestion, NO_ANSWERS } from '../../../core/classification/helper';
+import { canBeCasualty, getSecondOpinion } from '../../../core/classification/second-opinion';
+import { STANDING_LABELS, type Classification, type HelperAnswers } from '../../../core/records/expense';
+import { Button, ButtonRow, type ButtonProps } from '../../../ui/button';
+import { Dialog } from '../../../ui/dialog';
+import { Checkbox } from '../../../ui/fields/checkbox';
+import { Column } from '../../../ui/layout';
+import { Disclaimer } from '../../../ui/notice';
+import { ROW_LABEL_STYLE } from '../../../ui/theme';
+import { useAnnouncement } from '../../../ui/use-announcement';
 import { HelperOutcome } from './helper-outcome';
 import { QuestionStep } from './question-step';
 
@@ -66,9 +67,13 @@ export function HelperDialog({ description, onApply, onDismiss }: HelperDialogPr
   const actions = (
     <>
       <Button kind="text" label={isFirstStep ? 'Cancel' : 'Back'} onPress={isFirstStep ? onDismiss : goBack} />
-      {getButtons().map((button, index) => (
-        <Button key={index + keyOffset} {...button} />
-      ))}
+      <Column style={!question && irsGuidance ? styles.longChoices : styles.choices}>
+        <ButtonRow>
+          {getButtons().map((button, index) => (
+            <Button key={index + keyOffset} {...button} />
+          ))}
+        </ButtonRow>
+      </Column>
     </>
   );
   return (
@@ -91,4 +96,7 @@ export function HelperDialog({ description, onApply, onDismiss }: HelperDialogPr
 const styles = StyleSheet.create({
   // About the height of the longer questions on a phone, so that Yes and No stay under the finger between steps.
   question: { minHeight: 360 },
+  // With large text, Yes and No wrap to the next line together.
+  choices: { ...ROW_LABEL_STYLE, flexGrow: 2 },
+  longChoices: { width: '100%' },
 });

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 
-import type { HelperResult } from '../../core/classification/helper';
-import { formatGuidance, type Guidance } from '../../core/classification/rulings';
-import { STANDING_LABELS } from '../../core/records/expense';
-import { StandingBadge } from '../../ui/badge';
-import { Column } from '../../ui/layout';
-import { Notice } from '../../ui/notice';
-import { Heading, Text } from '../../ui/text';
+import type { HelperResult } from '../../../core/classification/helper';
+import { formatGuidance, type Guidance } from '../../../core/classification/rulings';
+import { STANDING_LABELS } from '../../../core/records/expense';
+import { StandingBadge } from '../../../ui/badge';
+import { Column } from '../../../ui/layout';
+import { Notice } from '../../../ui/notice';
+import { Heading, Text } from '../../../ui/text';
 
 interface HelperOutcomeProps {
   result: HelperResult;

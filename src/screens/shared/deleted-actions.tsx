@@ -9,8 +9,8 @@ import { ConfirmDialog } from '../../ui/dialog';
 import { Row } from '../../ui/layout';
 import { FailureNotice } from '../../ui/notice';
 import { useToast } from '../../ui/toast';
-import { useAccount } from '../shared/app-context';
-import { useAction } from '../shared/use-action';
+import { useAccount } from './app-context';
+import { useAction } from './use-action';
 
 export function deletedTitle({ table, row }: DeletedItem): string {
   return table === 'properties' ? row.nickname : row.title;

@@ -6,7 +6,7 @@ import { TITLE_KINDS } from '../../core/basis/step-up';
 import { listEntriesStraddlingDeath } from '../../core/basis/straddling-entries';
 import { formatDate } from '../../core/dates';
 import { ListRow, RowGroup } from '../../ui/list-row';
-import { usePropertyRecords } from '../shared/app-context';
+import { usePropertyRecords } from './app-context';
 
 const MAX_LISTED_ENTRIES = 3;
 

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 
-import { HELPER_QUESTIONS, type HelperQuestion } from '../../core/classification/helper';
-import { Card, Column, Divider } from '../../ui/layout';
-import { Bar } from '../../ui/progress';
-import { Heading, Text } from '../../ui/text';
+import { HELPER_QUESTIONS, type HelperQuestion } from '../../../core/classification/helper';
+import { Card, Column, Divider } from '../../../ui/layout';
+import { Bar } from '../../../ui/progress';
+import { Heading, Text } from '../../../ui/text';
 
 export function QuestionStep({ question }: { question: HelperQuestion }): ReactNode {
   return (
