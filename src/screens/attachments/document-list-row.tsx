@@ -4,9 +4,9 @@ import { StyleSheet } from 'react-native';
 
 import type { DocumentRow } from '../../core/records/document';
 import { Icon } from '../../ui/icon';
-import { Card, Column } from '../../ui/layout';
+import { Card, Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
-import { SPACE } from '../../ui/theme';
+import { ROW_LABEL_STYLE, SPACE } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 import { Thumbnail } from './thumbnail';
 import { UploadBadge } from './upload-state';
@@ -15,11 +15,13 @@ export function DocumentListRow({ document, onPress }: { document: DocumentRow; 
   return (
     <Card flush>
       <Touchable onPress={onPress} style={styles.row}>
-        <Thumbnail document={document} size={56} />
-        <Column gap="xs" fill>
-          <Text>{document.name}</Text>
-          <UploadBadge documentId={document.id} />
-        </Column>
+        <Row wrap fill gap="xs" style={styles.content}>
+          <Thumbnail document={document} size={56} />
+          <Column gap="xs" style={styles.labels}>
+            <Text>{document.name}</Text>
+            <UploadBadge documentId={document.id} />
+          </Column>
+        </Row>
         <Icon glyph={ChevronRight} size={20} />
       </Touchable>
     </Card>
@@ -28,4 +30,6 @@ export function DocumentListRow({ document, onPress }: { document: DocumentRow; 
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md, padding: SPACE.sm, paddingRight: SPACE.md },
+  content: { columnGap: SPACE.md },
+  labels: ROW_LABEL_STYLE,
 });
