@@ -120,6 +120,9 @@ const LONG_WORD_WIDTH = 112;
 /** For a label in a wrapping row. Its sibling moves to another line before a long word has to be split. */
 export const ROW_LABEL_STYLE = {
   flexGrow: 1,
-  flexBasis: Platform.OS === 'web' ? toScalableLength(LONG_WORD_WIDTH) : LONG_WORD_WIDTH * PixelRatio.getFontScale(),
+  // Yoga ignores the basis of a row's only flexible child if that child can also shrink.
+  flexShrink: 0,
+  flexBasis:
+    Platform.OS === 'web' ? toScalableLength(LONG_WORD_WIDTH) : Math.round(LONG_WORD_WIDTH * PixelRatio.getFontScale()),
   maxWidth: '100%',
 } as const;

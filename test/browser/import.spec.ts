@@ -2,8 +2,10 @@ import { readFile } from 'node:fs/promises';
 
 import { expectAccessible } from '../support/browser/accessibility';
 import { expect, test } from '../support/browser/fixtures';
+import { findSplitWords } from '../support/browser/layout-checks';
 import { pickFiles } from '../support/browser/pick-files';
 import { getButton, getField, getFigure } from '../support/browser/steps';
+import { resizeViewport, setRootFontSize } from '../support/browser/viewport';
 import { aHomeWithRoof } from '../support/records';
 
 const BANK_CSV = `Date,Description,Amount
@@ -33,6 +35,19 @@ test('a workbook is imported, and one tap undoes it', async ({ page }) => {
   await expectAccessible(page);
   await getButton(page, 'Back').click();
   await expect(getFigure(page, 'Adjusted basis')).toHaveText('$428,000');
+});
+
+test('a toast with an action splits no word at 320 px with 200% text', async ({ page }) => {
+  await resizeViewport(page, { width: 320, height: 640 });
+  await setRootFontSize(page, '200%');
+  await pickFiles(page, 'Choose a file', { 'checking.csv': Buffer.from(BANK_CSV) });
+  await getButton(page, 'Import 5 expenses').click();
+
+  await getButton(page, 'Undo import').click();
+
+  await expect(getButton(page, 'Put back')).toBeVisible();
+  // Not polled, because a poll would pass once the toast has closed.
+  expect(await findSplitWords(page)).toEqual([]);
 });
 
 test('a bank’s history is narrowed down to the home', async ({ page }) => {

@@ -15,13 +15,11 @@ async function findAxeViolations(page: Page) {
 /** Runs axe in both layouts and color schemes, and checks that the content fits the narrowest phone with 200% text. */
 export async function expectAccessible(page: Page) {
   const viewport = page.viewportSize()!;
-  // Polled, because colors are wrong for a moment while a dialog fades in.
   await page.emulateMedia({ colorScheme: 'dark' });
-  await resizeViewport(page, DESKTOP);
-  await expect.poll(() => findAxeViolations(page), { message: 'axe, dark at 1,280 px' }).toEqual([]);
-
-  await page.emulateMedia({ colorScheme: 'light' });
   await resizeViewport(page, NARROWEST_PHONE);
+  // Polled, because colors are wrong for a moment while a dialog fades in.
+  await expect.poll(() => findAxeViolations(page), { message: 'axe, dark at 320 px' }).toEqual([]);
+  await page.emulateMedia({ colorScheme: 'light' });
   await expect.poll(() => findAxeViolations(page), { message: 'axe, light at 320 px' }).toEqual([]);
   await expect.poll(() => findOverflowingContent(page), { message: 'overflow at 320 px' }).toEqual([]);
 
@@ -29,6 +27,10 @@ export async function expectAccessible(page: Page) {
   await expect.poll(() => findOverflowingContent(page), { message: 'overflow with 200% text' }).toEqual([]);
   await expect.poll(() => findSplitWords(page), { message: 'split words with 200% text' }).toEqual([]);
 
+  // Last, because the wide layout remounts the sale screen with its disclosures closed.
   await setRootFontSize(page, '100%');
+  await resizeViewport(page, DESKTOP);
+  await expect.poll(() => findAxeViolations(page), { message: 'axe, light at 1,280 px' }).toEqual([]);
+
   await resizeViewport(page, viewport);
 }

@@ -62,6 +62,7 @@ export function ZoomFrame({ label, caption, children }: ZoomFrameProps): ReactNo
   useLayoutEffect(() => {
     const frame = frameRef.current;
     if (frame) frame.scrollTop = scrollFractionRef.current * frame.scrollHeight;
+    measure();
   }, [box.width]);
 
   useEffect(() => {

@@ -66,3 +66,11 @@ test('a re-enabled button passes `disabled: false` to its native view, which And
 
   expect(screen.getByRole('button', { name: 'Save and add another' }).props.accessibilityState.disabled).toBe(false);
 });
+
+test('a worksheet label cannot shrink, which Yoga requires to wrap the amount beside it', async () => {
+  const home = aHome();
+
+  await renderApp(`/homes/${home.property.id}`, { homes: [home] });
+
+  expect(screen.getByText('Purchase price')).toHaveStyle({ flexShrink: 0, maxWidth: '100%' });
+});
