@@ -86,18 +86,23 @@ test('a PDF of exactly 20 MB uploads, and one byte more is refused', async ({ pa
   await expectAccessible(page);
 });
 
-test('an upload that the server keeps refusing is marked failed, and Retry sends it', async ({ page, openHome }) => {
+test('an upload is marked failed after five attempts, and Retry sends it', async ({ page, openHome }) => {
   await page.clock.install();
   await openHome(aHome(), { path: '/documents' });
-  await page.route('**/documents/*', (route) =>
-    route.fulfill({ status: 507, json: { code: 'storage_full', message: 'The server is out of room.' } }),
-  );
+  let attemptCount = 0;
+  await page.route('**/documents/*', (route) => {
+    attemptCount += 1;
+    return route.fulfill({ status: 507, json: { code: 'storage_full', message: 'The server is out of room.' } });
+  });
   await pickFiles(page, 'Pick photo', { 'Scan.jpg': aPicture() });
 
   await expect(async () => {
+    // Advancing the clock during a request could fire its timeout, which does not count as an attempt.
+    await expect(getDocumentButton(page, 'Scan')).toContainText(/Pending|Failed/);
     await page.clock.fastForward(2000);
     await expect(getDocumentButton(page, 'Scan')).toContainText('Failed', { timeout: 100 });
   }).toPass({ intervals: [100] });
+  expect(attemptCount).toBe(5);
   await expect(page.getByRole('alert')).toContainText('The server is out of room.');
   await expectAccessible(page);
 

@@ -16,10 +16,11 @@ async function findAxeViolations(page: Page) {
 export async function expectAccessible(page: Page) {
   const viewport = page.viewportSize()!;
   await page.emulateMedia({ colorScheme: 'dark' });
-  await resizeViewport(page, NARROWEST_PHONE);
   // Polled, because colors are wrong for a moment while a dialog fades in.
-  await expect.poll(() => findAxeViolations(page), { message: 'axe, dark at 320 px' }).toEqual([]);
+  await expect.poll(() => findAxeViolations(page), { message: 'axe, dark' }).toEqual([]);
+
   await page.emulateMedia({ colorScheme: 'light' });
+  await resizeViewport(page, NARROWEST_PHONE);
   await expect.poll(() => findAxeViolations(page), { message: 'axe, light at 320 px' }).toEqual([]);
   await expect.poll(() => findOverflowingContent(page), { message: 'overflow at 320 px' }).toEqual([]);
 
